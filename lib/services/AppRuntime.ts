@@ -1,0 +1,64 @@
+import { createStore } from 'zustand/vanilla';
+
+import { signOutUser, subscribeToUserId } from '@/lib/api/auth';
+import type { AppServices } from '@/lib/platform/appServices';
+import { SerialQueue } from '@/lib/utils/SerialQueue';
+import type { ReadableStore, Unsubscribe } from '@/lib/utils/store';
+
+import { UserSession } from './UserSession';
+
+type RuntimeState =
+  | { status: 'loading' | 'signedOut' | 'failed'; session: null }
+  | { status: 'signedIn'; session: UserSession };
+
+/**
+ * Keeps one UserSession running for the signed-in user. An entry point creates it outside React,
+ * because a background location update starts the process without mounting a component.
+ */
+export class AppRuntime {
+  private readonly state = createStore<RuntimeState>(() => ({ status: 'loading', session: null }));
+  private readonly transitions = new SerialQueue();
+  private readonly unsubscribeFromUserId: Unsubscribe;
+  readonly store: ReadableStore<RuntimeState> = this.state;
+
+  constructor(readonly services: AppServices) {
+    this.unsubscribeFromUserId = subscribeToUserId(
+      services.backend,
+      (userId) => void this.switchUser(userId),
+    );
+  }
+
+  async signOut(): Promise<void> {
+    await this.state.getState().session?.prepareSignOut();
+    await signOutUser(this.services.backend);
+    await this.switchUser(null);
+  }
+
+  /** Stops the session without signing out. */
+  stop(): Promise<void> {
+    this.unsubscribeFromUserId();
+    return this.switchUser(null);
+  }
+
+  private switchUser(userId: string | null): Promise<void> {
+    return this.transitions.runTask(async () => {
+      const previousSession = this.state.getState().session;
+      if (previousSession || userId === null) this.state.setState({ status: 'signedOut', session: null });
+      await previousSession?.stop();
+      if (userId !== null) await this.startSession(userId);
+    });
+  }
+
+  private async startSession(userId: string): Promise<void> {
+    const session = new UserSession(this.services, userId);
+    try {
+      await session.start();
+      this.state.setState({ status: 'signedIn', session });
+    } catch (error) {
+      // Running with state that failed to load would overwrite the user's files.
+      this.services.errorReporter.reportError(error);
+      await session.stop();
+      this.state.setState({ status: 'failed', session: null });
+    }
+  }
+}

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+import { type Settings, settingsSchema } from '@/domain/settings';
+import { type UserProfile, userProfileSchema } from '@/domain/users/userProfile';
+import type { FileFormat } from '@/lib/storage/JsonFile';
+
+export const settingsFormat: FileFormat<Settings> = { name: 'settings', version: 1, schema: settingsSchema };
+
+export const ownProfileFormat: FileFormat<UserProfile> = {
+  name: 'ownProfile',
+  version: 1,
+  schema: userProfileSchema,
+};
+
+export const profileCacheFormat: FileFormat<UserProfile[]> = {
+  name: 'profileCache',
+  version: 1,
+  schema: z.array(userProfileSchema),
+};
