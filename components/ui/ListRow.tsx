@@ -1,0 +1,95 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import { spacing } from '@/constants/theme';
+
+import { Icon } from './Icon';
+import { PressTarget } from './PressTarget';
+import { Text } from './Text';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** An avatar or thumbnail, in place of `icon`. */
+  leading?: ReactNode;
+  /** The current value of a setting. */
+  value?: string;
+  trailing?: ReactNode;
+  /** Makes the row a checkbox or radio button. */
+  selection?: { role: 'checkbox' | 'radio'; isSelected: boolean };
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  trailing,
+  selection,
+  hasChevron = false,
+  isDestructive = false,
+  onPress,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={isDestructive ? 'error' : 'primaryForeground'} />}
+      {leading}
+      <View style={styles.texts}>
+        <Text
+          variant={leading ? 'rowTitle' : 'body'}
+          color={isDestructive ? 'error' : 'onSurface'}
+          numberOfLines={2}
+        >
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="secondary" color="onSurfaceVariant">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {Boolean(value) && (
+        <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {selection?.isSelected === true && <Icon name="check-circle" size={26} color="primaryForeground" />}
+      {selection?.isSelected === false && <Icon name="circle-outline" size={26} color="outline" />}
+      {hasChevron && <Icon name="chevron-right" size={20} color="onSurfaceVariant" />}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <PressTarget
+      label={[title, subtitle, value].filter(Boolean).join(', ')}
+      role={selection?.role}
+      aria-checked={selection?.isSelected}
+      feedback="row"
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </PressTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: '45%' },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+
+import { HeaderBar } from './HeaderBar';
+import { COMPACT_FONT_SCALE, Text } from './Text';
+
+interface TabHeaderProps {
+  title: string;
+  trailing?: ReactNode;
+  scrollOffset?: SharedValue<number>;
+}
+
+/** The large-title header of a tab's screen. */
+export function TabHeader({ title, trailing, scrollOffset }: TabHeaderProps): ReactElement {
+  return (
+    <HeaderBar scrollOffset={scrollOffset}>
+      <Text
+        role="heading"
+        variant="pageTitle"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      {trailing}
+    </HeaderBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1, paddingVertical: 3 },
+});

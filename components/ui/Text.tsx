@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+import { type TextVariant, typography } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+
+const MAX_FONT_SCALE = 2;
+
+/** The `maxFontSizeMultiplier` of text in a control whose size is fixed. */
+export const COMPACT_FONT_SCALE = 1.3;
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+  /** Gives digits equal widths, for a number that changes. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'onSurface',
+  isCentered,
+  isTabular,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        isCentered && styles.centered,
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
