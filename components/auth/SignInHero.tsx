@@ -1,0 +1,47 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import signInImage from '@/assets/sign-in.jpg';
+import { BrandMark } from '@/components/ui/BrandMark';
+import { Card } from '@/components/ui/Card';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { radius, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+
+export function SignInHero(): ReactElement {
+  const { t } = useTranslation(['auth', 'common']);
+  const { mediaScrim, transparent } = useTheme().colors;
+  return (
+    <Card color="primary" style={styles.hero}>
+      <Image source={signInImage} contentFit="cover" contentPosition="top" style={StyleSheet.absoluteFill} />
+      <LinearGradient
+        colors={[transparent, mediaScrim]}
+        locations={[0.55, 0.95]}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={styles.brand}>
+        <BrandMark size={34} />
+        <Text role="heading" variant="sheetTitle" color="onMedia">
+          {t('common:appName')}
+        </Text>
+      </View>
+      <Text variant="pageTitle" color="onMedia" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        {t('tagline')}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    flexGrow: 1,
+    minHeight: 220,
+    justifyContent: 'space-between',
+    padding: spacing.xl,
+    borderRadius: radius.sheet,
+  },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,23 @@
+// Hermes has no Intl.PluralRules, which i18next requires.
+import 'intl-pluralrules';
+
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { readEnvironment } from '@/config/environment';
+import { createBackend } from '@/lib/api/backend';
+import { secureCredentialStorage } from '@/lib/platform/credentials/secureCredentialStorage';
+import { createDeviceServices } from '@/lib/platform/deviceServices';
+import { createSentryErrorReporter } from '@/lib/platform/errors/sentryErrorReporter';
+import { AppRuntime } from '@/lib/services/AppRuntime';
+
+import { App } from './App';
+
+void preventAutoHideAsync();
+
+const environment = readEnvironment();
+const errorReporter = createSentryErrorReporter(environment.sentryDsn);
+const backend = createBackend(environment.firebase, secureCredentialStorage);
+const runtime = new AppRuntime({ ...createDeviceServices(), backend, errorReporter });
+
+registerRootComponent(() => <App runtime={runtime} />);

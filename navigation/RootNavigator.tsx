@@ -1,0 +1,41 @@
+import { PortalProvider } from '@gorhom/portal';
+import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ConfirmationProvider } from '@/contexts/ConfirmationContext';
+import { useTheme } from '@/contexts/ThemeContext';
+import { ToastProvider } from '@/contexts/ToastContext';
+
+import { AuthNavigator } from './AuthNavigator';
+import { SignedInNavigator } from './SignedInNavigator';
+
+/** The providers draw their overlays in this order, lowest first: screens, sheets, dialogs, toasts. */
+export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
+  const { colors, isDark } = useTheme();
+  const navigationTheme = useMemo<NavigationTheme>(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, isDark],
+  );
+
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <ToastProvider>
+        <ConfirmationProvider>
+          {/* Limits a sheet's `aria-modal` to the screens, so that dialogs and toasts stay accessible. */}
+          <View collapsable={false} style={styles.content}>
+            <PortalProvider>{isSignedIn ? <SignedInNavigator /> : <AuthNavigator />}</PortalProvider>
+          </View>
+        </ConfirmationProvider>
+      </ToastProvider>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

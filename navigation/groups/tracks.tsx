@@ -1,0 +1,3 @@
+import { Stack } from '@/navigation/stack';
+
+export const tracksScreens = <Stack.Group>{null}</Stack.Group>;

@@ -1,0 +1,1 @@
+export type ChatsParamList = Record<never, never>;

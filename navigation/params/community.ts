@@ -1,0 +1,2 @@
+export type CommunityParamList = Record<never, never>;
+export type CommunityTabParams = undefined;

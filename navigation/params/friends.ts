@@ -1,0 +1,1 @@
+export type FriendsParamList = Record<never, never>;

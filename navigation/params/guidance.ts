@@ -1,0 +1,1 @@
+export type GuidanceParamList = Record<never, never>;

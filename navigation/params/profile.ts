@@ -1,0 +1,1 @@
+export type ProfileParamList = Record<never, never>;

@@ -1,0 +1,1 @@
+export type RoutingParamList = Record<never, never>;

@@ -1,0 +1,2 @@
+export type SharingParamList = Record<never, never>;
+export type MapTabParams = undefined;

@@ -1,0 +1,1 @@
+export type TracksParamList = Record<never, never>;
