@@ -1,0 +1,24 @@
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { createDevProviders } from '@/dev/functions/devProviders';
+import type { ServerContext } from '@/functions/src/serverContext';
+
+import { getPort, LOOPBACK_HOST, PROJECT_ID } from './addresses';
+
+/** Returns the context that handlers receive, connected to the emulators, for seeds and tests. */
+export function createAdminContext(projectId: string = PROJECT_ID): ServerContext {
+  Object.assign(process.env, {
+    FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${getPort('firestore')}`,
+    FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${getPort('auth')}`,
+    METADATA_SERVER_DETECTION: 'none',
+  });
+  const app = initializeApp({ projectId }, crypto.randomUUID());
+  return { ...createDevProviders(), auth: getAuth(app), firestore: getFirestore(app), getNowMs: Date.now };
+}
+
+export async function closeAdminContext({ auth, firestore }: ServerContext): Promise<void> {
+  await firestore.terminate();
+  await deleteApp(auth.app);
+}

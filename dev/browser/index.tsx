@@ -1,0 +1,29 @@
+// `/` is the preview page. `/?phone=<name>` is one phone, which that page shows in a frame.
+import '@expo/metro-runtime';
+
+import './preview.css';
+
+import { getDevServerUrl } from '@/dev/backend/addresses';
+import { registerRootComponent } from 'expo';
+
+import { PreviewPage } from './panel/PreviewPage';
+import { createBrowserPhone } from './phone/createBrowserPhone';
+import { PhoneScreen } from './phone/PhoneScreen';
+
+// Stand-ins for the system fonts of iOS and Android.
+for (const family of ['inter', 'roboto']) {
+  document.head.append(
+    Object.assign(document.createElement('link'), {
+      rel: 'stylesheet',
+      href: getDevServerUrl(`/fonts/${family}/index.css`),
+    }),
+  );
+}
+
+const phoneName = new URLSearchParams(location.search).get('phone');
+if (phoneName === null) {
+  registerRootComponent(PreviewPage);
+} else {
+  const phone = createBrowserPhone(phoneName);
+  registerRootComponent(() => <PhoneScreen phone={phone} />);
+}

@@ -1,0 +1,47 @@
+import type { DesignLanguage } from '@/constants/theme';
+import type { SimulatedPhone } from '@/dev/simulated/SimulatedPhone';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+
+import { AccountControls } from './AccountControls';
+import { DeviceControls } from './DeviceControls';
+
+interface PhoneStationProps {
+  name: string;
+  initialDesignLanguage: DesignLanguage;
+}
+
+/** One phone, in a frame with its own JavaScript realm, beside the panel that controls it. */
+export function PhoneStation({ name, initialDesignLanguage }: PhoneStationProps): ReactElement {
+  const frameRef = useRef<HTMLIFrameElement>(null);
+  const [phone, setPhone] = useState<SimulatedPhone>();
+  const [designLanguage, setDesignLanguage] = useState(initialDesignLanguage);
+
+  useEffect(
+    () => frameRef.current?.contentWindow?.displayStore?.setState({ designLanguage }),
+    [designLanguage, phone],
+  );
+
+  return (
+    <div className="phone-station">
+      <aside className="panel" aria-label={`${name} panel`}>
+        {phone && (
+          <>
+            <AccountControls phone={phone} />
+            <DeviceControls
+              phone={phone}
+              designLanguage={designLanguage}
+              onDesignLanguageChange={setDesignLanguage}
+            />
+          </>
+        )}
+      </aside>
+      <iframe
+        ref={frameRef}
+        title={`${name} phone`}
+        src={`/?phone=${name}`}
+        allow="microphone; clipboard-write"
+        onLoad={(event) => setPhone(event.currentTarget.contentWindow?.phone)}
+      />
+    </div>
+  );
+}

@@ -1,0 +1,58 @@
+import { deleteApp, type FirebaseOptions, initializeApp } from 'firebase/app';
+import { connectAuthEmulator, initializeAuth, inMemoryPersistence, type Persistence } from 'firebase/auth';
+import {
+  connectFirestoreEmulator,
+  disableNetwork,
+  enableNetwork,
+  getFirestore,
+  terminate,
+} from 'firebase/firestore';
+import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
+
+import { getBackendHost, getPort, PROJECT_ID } from '@/dev/backend/addresses';
+import { signInWithToken } from '@/lib/api/auth';
+import type { Backend } from '@/lib/api/backend';
+
+export const EMULATOR_OPTIONS: FirebaseOptions = { projectId: PROJECT_ID, apiKey: 'dev' };
+
+export function connectToEmulators(backend: Backend): Backend {
+  connectAuthEmulator(backend.auth, `http://${getBackendHost()}:${getPort('auth')}`, {
+    disableWarnings: true,
+  });
+  connectFirestoreEmulator(backend.firestore, getBackendHost(), getPort('firestore'));
+  connectFunctionsEmulator(backend.functions, getBackendHost(), getPort('functions'));
+  return backend;
+}
+
+/** `appName` separates the credentials of phones that share a process or a browser. */
+export function createEmulatorBackend(
+  appName: string,
+  persistence: Persistence = inMemoryPersistence,
+): Backend {
+  const app = initializeApp(EMULATOR_OPTIONS, appName);
+  return connectToEmulators({
+    auth: initializeAuth(app, { persistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app),
+  });
+}
+
+/** Disconnects Firestore and makes function calls fail as they do without a network, or restores both. */
+export function setBackendReachable(backend: Backend, isReachable: boolean): Promise<void> {
+  connectFunctionsEmulator(
+    backend.functions,
+    getBackendHost(),
+    getPort(isReachable ? 'functions' : 'devServer'),
+  );
+  return isReachable ? enableNetwork(backend.firestore) : disableNetwork(backend.firestore);
+}
+
+/** Signs in without a code: the Auth emulator accepts unsigned JSON as a custom token. */
+export function signInAsUser(backend: Backend, userId: string): Promise<void> {
+  return signInWithToken(backend, JSON.stringify({ uid: userId }));
+}
+
+export async function closeBackend(backend: Backend): Promise<void> {
+  await terminate(backend.firestore);
+  await deleteApp(backend.auth.app);
+}

@@ -1,0 +1,3 @@
+const { createNodeProject, sharedOptions } = require('../jest/projects');
+
+module.exports = { ...sharedOptions, ...createNodeProject(['<rootDir>/tests/integration/*.test.ts']) };

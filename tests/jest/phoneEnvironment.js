@@ -1,0 +1,11 @@
+const { TestEnvironment } = require('jest-environment-node');
+
+/** React Native's test environment, keeping Node's network globals for phoneSetup.js to restore. */
+module.exports = class PhoneEnvironment extends TestEnvironment {
+  customExportConditions = ['require', 'react-native'];
+
+  async setup() {
+    await super.setup();
+    this.global.nodeGlobals = { fetch, URL, URLSearchParams, TextDecoder, performance };
+  }
+};

@@ -1,0 +1,15 @@
+const resolveReactNative = require('@react-native/jest-preset/jest/resolver');
+
+// Firestore's phone build needs XMLHttpRequest, which Jest lacks, so the tests use its Node build.
+const NODE_PACKAGE_PATTERN = /^(firebase|@firebase\/(?!auth)|@grpc\/|protobufjs)/;
+
+module.exports = (request, options) => {
+  if (NODE_PACKAGE_PATTERN.test(request) || request === 'uuid') {
+    return resolveReactNative(request, { ...options, conditions: ['node', 'require', 'default'] });
+  }
+  if (`${options.basedir} ${request}`.includes('react-native-worklets')) {
+    const extensions = options.extensions?.filter((extension) => !extension.includes('native'));
+    return resolveReactNative(request, { ...options, extensions });
+  }
+  return resolveReactNative(request, options);
+};
