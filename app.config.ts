@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 const APP_ID = 'app.flockway';
 const BRAND_COLOR = '#0B6158';
@@ -31,6 +32,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
   },
   android: {
     package: APP_ID,
@@ -82,4 +84,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// The plugin of expo-task-manager always adds the `fetch` background mode, which Flockway does not use.
+export default withInfoPlist(config, (plistConfig) => {
+  plistConfig.modResults.UIBackgroundModes = ['audio', 'location'];
+  return plistConfig;
+});

@@ -13,13 +13,18 @@ import { useTheme } from '@/contexts/ThemeContext';
 
 export function SignInHero(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
-  const { mediaScrim, transparent } = useTheme().colors;
+  const { scrim, mediaScrim, transparent } = useTheme().colors;
   return (
     <Card color="primary" style={styles.hero}>
-      <Image source={signInImage} contentFit="cover" contentPosition="top" style={StyleSheet.absoluteFill} />
+      <Image
+        source={signInImage}
+        contentFit="cover"
+        contentPosition="center"
+        style={StyleSheet.absoluteFill}
+      />
       <LinearGradient
-        colors={[transparent, mediaScrim]}
-        locations={[0.55, 0.95]}
+        colors={[scrim, transparent, transparent, mediaScrim]}
+        locations={[0, 0.3, 0.5, 0.85]}
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.brand}>
