@@ -52,5 +52,332 @@ service cloud.firestore {
         && isText(request.resource.data.nickname, 2, 20)
         && (request.resource.data.avatarUrl == null || isUrl(request.resource.data.avatarUrl));
     }
+
+    // Media. A request may evaluate only 1,000 expressions, so these checks are kept short.
+
+    function isMediaRef(value) {
+      return value.size() == 6
+        && value.id.matches('[\\w-]{1,256}')
+        && value.url.matches('.{1,1000}')
+        && value.sizeBytes <= {'image': 10485760, 'audio': 10485760, 'video': 104857600}[value.kind]
+        && (value.durationS == null || value.durationS <= {'audio': 300, 'video': 60}[value.kind])
+        && (value.waveform == null || value.waveform.matches('\\d{1,32}'));
+    }
+
+    // Up to nine images and one clip. The language has no loops.
+    function isMediaList(items) {
+      let count = items.size();
+      return items is list
+        && count <= 10
+        && (count < 1 || isMediaRef(items[0]))
+        && (count < 2 || isMediaRef(items[1]))
+        && (count < 3 || isMediaRef(items[2]))
+        && (count < 4 || isMediaRef(items[3]))
+        && (count < 5 || isMediaRef(items[4]))
+        && (count < 6 || isMediaRef(items[5]))
+        && (count < 7 || isMediaRef(items[6]))
+        && (count < 8 || isMediaRef(items[7]))
+        && (count < 9 || isMediaRef(items[8]))
+        && (count < 10 || isMediaRef(items[9]));
+    }
+
+    // Friends and Radar
+
+    // Without a friendship document this is an error, which denies like false but cannot be negated.
+    function areFriends(userA, userB) {
+      let friendshipId = userA < userB ? userA + '_' + userB : userB + '_' + userA;
+      return get(/databases/$(database)/documents/friendships/$(friendshipId)).data.status == 'accepted';
+    }
+
+    match /friendships/{friendshipId} {
+      allow read: if request.auth.uid in resource.data.memberIds;
+    }
+
+    match /users/{userId}/blocks/{blockedId} {
+      allow read: if isUser(userId);
+    }
+
+    match /groupInvites/{inviteId} {
+      allow read: if isUser(resource.data.inviteeId)
+        || isUser(resource.data.inviterId);
+    }
+
+    // Chats
+
+    function getChat(chatId) {
+      return get(/databases/$(database)/documents/chats/$(chatId)).data;
+    }
+
+    function isChatMember(chatId) {
+      return request.auth.uid in getChat(chatId).memberIds;
+    }
+
+    function acceptsMessages(chat) {
+      return chat.kind == 'group'
+        || areFriends(chat.memberIds[0], chat.memberIds[1]);
+    }
+
+    function isTextBody(body) {
+      return hasExactKeys(body, ['text'])
+        && isText(body.text, 1, 2000);
+    }
+
+    function isMediaBody(body, mediaKind) {
+      return hasExactKeys(body, ['media'])
+        && isMediaRef(body.media)
+        && body.media.kind == mediaKind;
+    }
+
+    function isLocationBody(body) {
+      return hasExactKeys(body, ['place', 'isGuide'])
+        && isNamedCoordinate(body.place)
+        && body.isGuide is bool;
+    }
+
+    // The language has no loops, so each reader validates the via points themselves.
+    function isRouteBody(body) {
+      return hasExactKeys(body, ['plan'])
+        && hasExactKeys(body.plan, ['destination', 'mode', 'viaPoints', 'avoidsMotorways', 'avoidsTolls'])
+        && isNamedCoordinate(body.plan.destination)
+        && body.plan.mode in ['drive', 'moto', 'transit', 'cycle', 'walk']
+        && body.plan.viaPoints is list
+        && body.plan.viaPoints.size() <= 200
+        && body.plan.avoidsMotorways is bool
+        && body.plan.avoidsTolls is bool;
+    }
+
+    function isTrackBody(body) {
+      return hasExactKeys(body, ['trackId', 'title'])
+        && isText(body.trackId, 1, 256)
+        && isText(body.title, 1, 200);
+    }
+
+    function isRequestBody(body) {
+      return hasExactKeys(body, ['topic'])
+        && body.topic in ['shareBack', 'guideMe'];
+    }
+
+    function isMessageContent(kind, body) {
+      return (kind == 'text' && isTextBody(body))
+        || (kind == 'image' && isMediaBody(body, 'image'))
+        || (kind == 'voice' && isMediaBody(body, 'audio'))
+        || (kind == 'location' && isLocationBody(body))
+        || (kind == 'route' && isRouteBody(body))
+        || (kind == 'track' && isTrackBody(body))
+        || (kind == 'request' && isRequestBody(body));
+    }
+
+    match /chats/{chatId} {
+      allow read: if request.auth.uid in resource.data.memberIds;
+
+      match /messages/{messageId} {
+        // Only members have an entry in joinedAt.
+        allow read: if resource.data.sentAt >= getChat(chatId).joinedAt[request.auth.uid];
+        // Ids with an underscore are reserved for system messages.
+        allow create: if isChatMember(chatId)
+          && acceptsMessages(getChat(chatId))
+          && messageId.matches('[A-Za-z0-9][A-Za-z0-9-]{0,63}')
+          && hasExactKeys(request.resource.data, ['chatId', 'clientId', 'senderId', 'sentAt', 'kind', 'body'])
+          && request.resource.data.chatId == chatId
+          && request.resource.data.clientId == messageId
+          && isUser(request.resource.data.senderId)
+          && request.resource.data.sentAt == request.time
+          && isMessageContent(request.resource.data.kind, request.resource.data.body);
+      }
+    }
+
+    match /users/{userId}/chatStates/{chatId} {
+      allow read: if isUser(userId);
+      allow create, update: if isUser(userId)
+        && request.resource.data.keys().hasOnly(['lastReadAt', 'isMuted'])
+        && request.resource.data.get('lastReadAt', request.time) is timestamp
+        && request.resource.data.get('isMuted', false) is bool;
+    }
+
+    // Team trips
+
+    match /teamSessions/{teamSessionId} {
+      allow get: if isChatMember(resource.data.chatId);
+    }
+
+    // Live positions and routes
+
+    function getTeamSession(teamSessionId) {
+      return get(/databases/$(database)/documents/teamSessions/$(teamSessionId)).data;
+    }
+
+    function isActiveTeamMember(teamSessionId) {
+      let teamSession = getTeamSession(teamSessionId);
+      return teamSession.state == 'active'
+        && request.auth.uid in teamSession.memberIds;
+    }
+
+    // An open listener keeps the request.time at which it was attached, so the time of the write is
+    // compared too. A missing document is readable, or the listener would end before the first write.
+    function isBeforeExpiry(expiresAt) {
+      return request.time < expiresAt
+        && (resource == null || resource.data.at < expiresAt);
+    }
+
+    function isLocationViewer(ownerId) {
+      let share = get(/databases/$(database)/documents/locationShares/$(ownerId + '_' + request.auth.uid)).data;
+      return share.active
+        && (share.expiresAt == null || isBeforeExpiry(share.expiresAt));
+    }
+
+    function isNullOrBetween(value, minimum, maximum) {
+      return value == null || (value >= minimum && value <= maximum);
+    }
+
+    function isLivePosition(position) {
+      return hasExactKeys(position, ['userId', 'lat', 'lon', 'heading', 'speedMps', 'status', 'statusDurationS',
+          'routeId', 'remainingDistanceM', 'estimatedArrivalAt', 'teamSessionId', 'reachedStopId', 'deviceId',
+          'claimedAt', 'at'])
+        && isUser(position.userId)
+        && hasCoordinate(position)
+        && isNullOrBetween(position.heading, 0, 360)
+        && isNullOrBetween(position.speedMps, 0, 1000)
+        && position.status in ['moving', 'stopped', 'arrived']
+        && position.statusDurationS is int
+        && (position.routeId == null || isText(position.routeId, 1, 256))
+        && isNullOrBetween(position.remainingDistanceM, 0, 100000000)
+        && (position.estimatedArrivalAt == null || position.estimatedArrivalAt is timestamp)
+        && (position.teamSessionId == null || request.auth.uid in getTeamSession(position.teamSessionId).memberIds)
+        && (position.reachedStopId == null || isText(position.reachedStopId, 1, 256))
+        && isText(position.deviceId, 1, 256)
+        && position.claimedAt is timestamp
+        && position.at == request.time;
+    }
+
+    // Of a user's phones, the one that last started to share or navigate publishes.
+    function isPublishingDevice(position) {
+      return position.deviceId == resource.data.deviceId
+        || position.claimedAt > resource.data.claimedAt;
+    }
+
+    match /livePositions/{ownerId} {
+      allow get: if isUser(ownerId)
+        || isLocationViewer(ownerId);
+      allow read: if isActiveTeamMember(resource.data.teamSessionId);
+      allow create, update: if isUser(ownerId)
+        && isLivePosition(request.resource.data)
+        && (resource == null || isPublishingDevice(request.resource.data));
+      allow delete: if isUser(ownerId);
+    }
+
+    match /liveRoutes/{ownerId} {
+      allow get: if isUser(ownerId)
+        || isLocationViewer(ownerId);
+      allow create, update: if isUser(ownerId)
+        && hasExactKeys(request.resource.data, ['routeId', 'mode', 'polyline', 'destination', 'at'])
+        && isText(request.resource.data.routeId, 1, 256)
+        && request.resource.data.mode in ['drive', 'moto', 'transit', 'cycle', 'walk']
+        && isText(request.resource.data.polyline, 1, 100000)
+        && isNamedCoordinate(request.resource.data.destination)
+        && request.resource.data.at == request.time;
+      allow delete: if isUser(ownerId);
+    }
+
+    // Tracks and works
+
+    function isTrackContent(track) {
+      return isText(track.title, 1, 60)
+        && track.mode in ['drive', 'moto', 'transit', 'cycle', 'walk']
+        && track.distanceM >= 0
+        && isText(track.polyline, 0, 40000)
+        && track.hidesEnds is bool
+        && isText(track.intro, 0, 2000)
+        && isMediaList(track.media)
+        && track.changeIds is list
+        && track.changeIds.size() <= 50
+        && track.mediaUrls is list
+        && track.updatedAt == request.time;
+    }
+
+    function isNewTrack(track) {
+      return isUser(track.ownerId)
+        && track.size() == 19
+        && track.source in ['recorded', 'manual', 'imported']
+        && (track.durationS == null || track.durationS >= 0)
+        && track.pointChunkCount is int
+        && track.createdAt is timestamp
+        && track.revision == 1
+        && track.status == 'draft'
+        && track.publishedRevision == null
+        && track.deletedAt == null;
+    }
+
+    function isTrackPlace(place) {
+      return place.size() == 6
+        && place.order is int
+        && place.order < 50
+        && hasCoordinate(place)
+        && isText(place.name, 1, 200)
+        && isText(place.text, 0, 2000)
+        && isMediaList(place.media);
+    }
+
+    function isPointChunk(chunk) {
+      return chunk.size() == 3
+        && isText(chunk.polyline, 1, 60000)
+        && isText(chunk.timeDeltas, 0, 90000)
+        && chunk.segmentStarts is list;
+    }
+
+    match /tracks/{trackId} {
+      function ownsTrack() {
+        return isUser(get(/databases/$(database)/documents/tracks/$(trackId)).data.ownerId);
+      }
+
+      // A new track and its places arrive in one commit.
+      function canEditTrack() {
+        let track = getAfter(/databases/$(database)/documents/tracks/$(trackId)).data;
+        return isUser(track.ownerId)
+          && track.deletedAt == null;
+      }
+
+      // A phone looks a new track up before it uploads it.
+      allow get: if isSignedIn()
+        && resource == null;
+      allow read: if isUser(resource.data.ownerId);
+      allow create: if isNewTrack(request.resource.data)
+        && isTrackContent(request.resource.data);
+      allow update: if isUser(resource.data.ownerId)
+        && resource.data.deletedAt == null
+        && request.resource.data.revision == resource.data.revision + 1
+        && changesOnly(['title', 'mode', 'distanceM', 'polyline', 'hidesEnds', 'intro', 'media', 'revision',
+          'changeIds', 'mediaUrls', 'updatedAt'])
+        && isTrackContent(request.resource.data);
+
+      match /places/{placeId} {
+        allow read: if ownsTrack();
+        allow create, update: if canEditTrack()
+          && isTrackPlace(request.resource.data);
+        allow delete: if canEditTrack();
+      }
+
+      match /pointChunks/{index} {
+        allow read: if ownsTrack();
+        allow create, update: if canEditTrack()
+          && isPointChunk(request.resource.data);
+      }
+    }
+
+    function isReadableWork(work) {
+      return isSignedIn()
+        && (work.status == 'visible' || isUser(work.ownerId));
+    }
+
+    function canReadWork(trackId) {
+      return isReadableWork(get(/databases/$(database)/documents/works/$(trackId)).data);
+    }
+
+    match /works/{trackId} {
+      allow read: if isReadableWork(resource.data);
+
+      match /places/{placeId} {
+        allow read: if canReadWork(trackId);
+      }
+    }
   }
 }

@@ -1,1 +1,6 @@
-export type ChatsParamList = Record<never, never>;
+export type ChatsParamList = {
+  Chat: { chatId: string };
+  NewGroup: undefined;
+  GroupDetails: { chatId: string };
+  AddGroupMembers: { chatId: string };
+};

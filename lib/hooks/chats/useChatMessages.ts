@@ -1,0 +1,54 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { useSessionServices, useUserId } from '@/contexts/RuntimeContext';
+import { listDisplayedMessages } from '@/domain/chats/messageHistory';
+import type { DisplayedMessage } from '@/domain/chats/outgoingMessage';
+import { AppError } from '@/domain/errors';
+import { useIsOnline } from '@/lib/hooks/useIsOnline';
+
+export interface ChatMessages {
+  /** Oldest first, followed by the user's unsent messages. */
+  messages: DisplayedMessage[];
+  /** True until the phone's storage or the server has supplied the chat's messages. */
+  isLoading: boolean;
+  /** Being offline before the first load counts as an error. */
+  error: AppError | null;
+  reloadMessages: () => void;
+  hasOlderMessages: boolean;
+  olderPage: UseMutationResult<void, Error, void>;
+}
+
+export function useChatMessages(chatId: string): ChatMessages {
+  const services = useSessionServices();
+  const userId = useUserId();
+  const feed = services.messages.getFeed(chatId);
+  const { history, unconfirmedMessages, error } = useStore(feed.store);
+  const { entries, failedIds } = useStore(services.outbox.store);
+  const isUnreachable = !useIsOnline() && history === null;
+  const olderPage = useMutation({ mutationFn: () => feed.loadOlderMessages() });
+
+  useEffect(() => feed.addConsumer(), [feed]);
+
+  const messages = useMemo(
+    () =>
+      listDisplayedMessages({
+        userId,
+        storedMessages: history?.messages ?? [],
+        unconfirmedMessages,
+        outboxEntries: entries.filter((entry) => entry.chatId === chatId),
+        failedIds,
+      }),
+    [chatId, entries, failedIds, history, unconfirmedMessages, userId],
+  );
+
+  return {
+    messages,
+    isLoading: history === null,
+    error: isUnreachable ? new AppError('common/UNREACHABLE') : error,
+    reloadMessages: () => feed.restartListener(),
+    hasOlderMessages: Boolean(history?.olderCursor),
+    olderPage,
+  };
+}

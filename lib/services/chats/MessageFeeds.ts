@@ -1,0 +1,92 @@
+import { getJoinedAt } from '@/domain/chats/chat';
+import { isSentBefore, type Message, type MessageCursor } from '@/domain/chats/message';
+import type { MessageRange } from '@/lib/api/messages';
+import type { SessionContext, SessionService } from '@/lib/services/sessionService';
+import { recentMessagesFormat } from '@/lib/storage/formats/chats';
+import type { Unsubscribe } from '@/lib/utils/store';
+
+import type { ChatList, ChatListState } from './ChatList';
+import { MessageFeed, type MessageFeedState } from './MessageFeed';
+
+/** The number of most recently active chats whose messages are stored without being opened. */
+const PREFETCHED_CHAT_COUNT = 20;
+
+/** Holds one MessageFeed per chat, so that a chat's screen and the navigation screen share a listener. */
+export class MessageFeeds implements SessionService {
+  private readonly feeds = new Map<string, MessageFeed>();
+  private subscriptions: Unsubscribe[] = [];
+
+  constructor(
+    private readonly context: SessionContext,
+    private readonly dependencies: { chats: ChatList },
+  ) {}
+
+  start(): void {
+    this.subscriptions = [
+      this.dependencies.chats.store.subscribe((_, previousState) => this.handleChatsChange(previousState)),
+      this.context.deviceStatus.subscribe(() => this.prefetchRecentChats()),
+    ];
+  }
+
+  stop(): void {
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    this.feeds.forEach((feed) => feed.setRange(null));
+  }
+
+  getFeed(chatId: string): MessageFeed {
+    const existingFeed = this.feeds.get(chatId);
+    if (existingFeed) return existingFeed;
+
+    const path = `${getChatDirectoryPath(chatId)}/${recentMessagesFormat.name}.json`;
+    const feed = new MessageFeed(this.context, this.context.storage.openFile(recentMessagesFormat, path));
+    feed.setRange(this.getReadableRange(chatId));
+    this.feeds.set(chatId, feed);
+    return feed;
+  }
+
+  /** Calls `onMessage` once for each message that others send from now on, in order. */
+  subscribeToIncomingMessages(chatId: string, onMessage: (message: Message) => void): Unsubscribe {
+    const { userId } = this.context;
+    // The phone's clock stands in for the newest message only until the server has answered.
+    let cursor: MessageCursor = { id: '', sentAt: new Date() };
+
+    function emitNewMessages({ history, isLive }: MessageFeedState): void {
+      if (!history || !isLive) return;
+      const newMessages = history.messages.filter((message) => isSentBefore(cursor, message));
+      cursor = history.messages.at(-1) ?? cursor;
+      newMessages.filter(({ senderId }) => senderId !== userId).forEach((message) => onMessage(message));
+    }
+
+    const feed = this.getFeed(chatId);
+    emitNewMessages(feed.store.getState());
+    const subscriptions = [feed.store.subscribe(emitNewMessages), feed.addConsumer()];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  private getReadableRange(chatId: string): MessageRange | null {
+    const chat = this.dependencies.chats.findChat(chatId);
+    return chat && { chatId, since: getJoinedAt(chat, this.context.userId) };
+  }
+
+  private handleChatsChange(previousState: ChatListState): void {
+    const { fileStore, storage, errorReporter } = this.context;
+    this.feeds.forEach((feed, chatId) => feed.setRange(this.getReadableRange(chatId)));
+    const leftChats = previousState.chats.filter(({ id }) => !this.dependencies.chats.findChat(id));
+    for (const { id } of leftChats)
+      fileStore
+        .deleteDirectory(storage.resolvePath(getChatDirectoryPath(id)))
+        .catch(errorReporter.reportError);
+    this.prefetchRecentChats();
+  }
+
+  private prefetchRecentChats(): void {
+    const { chats, isFromServer } = this.dependencies.chats.store.getState();
+    if (!isFromServer || !this.context.deviceStatus.getState().isOnline) return;
+    for (const { id, lastMessage } of chats.slice(0, PREFETCHED_CHAT_COUNT))
+      if (lastMessage) this.getFeed(id).prefetchMessages(lastMessage);
+  }
+}
+
+function getChatDirectoryPath(chatId: string): string {
+  return `chats/${chatId}`;
+}

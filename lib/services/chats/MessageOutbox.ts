@@ -1,0 +1,201 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { MessageContent } from '@/domain/chats/message';
+import {
+  getLocalMedia,
+  type OutboxEntry,
+  type OutgoingContent,
+  outgoingContentSchema,
+} from '@/domain/chats/outgoingMessage';
+import { AppError, hasErrorCode } from '@/domain/errors';
+import { SECOND_MS } from '@/domain/time';
+import type { UploadQueue } from '@/lib/services/media/UploadQueue';
+import type { SessionContext, SessionService } from '@/lib/services/sessionService';
+import { outboxFormat } from '@/lib/storage/formats/chats';
+import type { PersistedState } from '@/lib/storage/PersistedState';
+import type { ReadableStore, Unsubscribe } from '@/lib/utils/store';
+
+import { deliverMessage } from './deliverMessage';
+
+const RETRY_DELAY_MS = 5 * SECOND_MS;
+
+type OutboxContext = Pick<
+  SessionContext,
+  'userId' | 'backend' | 'storage' | 'deviceStatus' | 'errorReporter' | 'createId'
+>;
+
+interface OutboxState {
+  /** Oldest first. */
+  entries: OutboxEntry[];
+  /** The entries that were refused, or whose upload failed. */
+  failedIds: string[];
+}
+
+/**
+ * Delivers each message once, in the order of its chat, across restarts and offline periods.
+ * A failed message waits for the user and does not block the messages after it.
+ */
+export class MessageOutbox implements SessionService {
+  private readonly state = createStore<OutboxState>(() => ({ entries: [], failedIds: [] }));
+  private readonly storedEntries: PersistedState<OutboxEntry[]>;
+  /** Results that the file does not hold yet, so that delivery continues on a full disk. */
+  private readonly unsavedResults = new Map<string, 'delivered' | 'refused'>();
+  private readonly busyChatIds = new Set<string>();
+  private retryTimer: ReturnType<typeof setTimeout> | null = null;
+  private subscriptions: Unsubscribe[] = [];
+  private isRunning = false;
+  readonly store: ReadableStore<OutboxState> = this.state;
+
+  constructor(
+    private readonly context: OutboxContext,
+    private readonly dependencies: { uploads: UploadQueue },
+  ) {
+    this.storedEntries = context.storage.openState(outboxFormat, []);
+  }
+
+  async start(): Promise<void> {
+    await this.storedEntries.loadValue();
+    this.isRunning = true;
+    this.subscriptions = [
+      this.storedEntries.store.subscribe(() => this.processEntries()),
+      this.dependencies.uploads.store.subscribe(() => this.processEntries()),
+      this.context.deviceStatus.subscribe(() => this.resumeDelivery()),
+    ];
+    this.processEntries();
+  }
+
+  stop(): void {
+    this.isRunning = false;
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    if (this.retryTimer) clearTimeout(this.retryTimer);
+  }
+
+  /** Leaves out the messages that the upload queue counts. */
+  countUnsentItems(): number {
+    return this.state.getState().entries.filter((entry) => this.getDeliverableContent(entry) !== null).length;
+  }
+
+  /** Resolves with the message's id once it is stored on the phone; it never waits for the network. */
+  async enqueueMessage(chatId: string, content: OutgoingContent): Promise<string> {
+    const validContent = outgoingContentSchema.safeParse(content).data;
+    if (!validContent) throw new AppError('common/INVALID_REQUEST');
+    const id = this.context.createId();
+    const entry = { id, chatId, content: validContent, queuedAt: new Date(), isRefused: false };
+    await this.storedEntries.updateValue((entries) => [...entries, entry]);
+    return id;
+  }
+
+  async retryMessage(messageId: string): Promise<void> {
+    const entry = this.findFailedEntry(messageId);
+    if (!entry) return;
+    const media = getLocalMedia(entry);
+    if (media) this.dependencies.uploads.retryUpload(media.id);
+    if (!entry.isRefused) return;
+    await this.storedEntries.updateValue((entries) => setRefused(entries, messageId, false));
+    if (this.unsavedResults.get(messageId) === 'refused') this.unsavedResults.delete(messageId);
+    this.processEntries();
+  }
+
+  /** Only a failed message can be discarded: any other may already be on its way. */
+  async discardMessage(messageId: string): Promise<void> {
+    const entry = this.findFailedEntry(messageId);
+    if (!entry) return;
+    await this.storedEntries.updateValue((entries) => entries.filter(({ id }) => id !== messageId));
+    const media = getLocalMedia(entry);
+    if (media) await this.dependencies.uploads.discardAttachment(media);
+  }
+
+  private findFailedEntry(messageId: string): OutboxEntry | undefined {
+    const { entries, failedIds } = this.state.getState();
+    return entries.find(({ id }) => id === messageId && failedIds.includes(id));
+  }
+
+  private hasFailed(entry: OutboxEntry): boolean {
+    const media = getLocalMedia(entry);
+    const upload = media && this.dependencies.uploads.store.getState()[media.id];
+    return entry.isRefused || upload?.status === 'retry';
+  }
+
+  /** Returns null until the entry's media is uploaded. */
+  private getDeliverableContent({ content }: OutboxEntry): MessageContent | null {
+    if (content.kind !== 'image' && content.kind !== 'voice') return content;
+    const media = this.dependencies.uploads.getMediaRef(content.body.media.id);
+    return media && { kind: content.kind, body: { media } };
+  }
+
+  private resumeDelivery(): void {
+    if (this.retryTimer) clearTimeout(this.retryTimer);
+    this.retryTimer = null;
+    this.processEntries();
+  }
+
+  private publishEntries(): void {
+    const entries = this.storedEntries.store
+      .getState()
+      .filter(({ id }) => this.unsavedResults.get(id) !== 'delivered')
+      .map((entry) => (this.unsavedResults.has(entry.id) ? { ...entry, isRefused: true } : entry));
+    const failedIds = entries.filter((entry) => this.hasFailed(entry)).map(({ id }) => id);
+    const published = this.state.getState();
+    if (shallow(entries, published.entries) && shallow(failedIds, published.failedIds)) return;
+    this.state.setState({ entries, failedIds });
+  }
+
+  /** Advances the first entry of each chat that has not failed. */
+  private processEntries(): void {
+    if (!this.isRunning) return;
+    this.publishEntries();
+    if (this.retryTimer || !this.context.deviceStatus.getState().isOnline) return;
+
+    const visitedChatIds = new Set<string>();
+    for (const entry of this.state.getState().entries) {
+      if (this.hasFailed(entry) || visitedChatIds.has(entry.chatId)) continue;
+      visitedChatIds.add(entry.chatId);
+      if (!this.busyChatIds.has(entry.chatId)) this.advanceEntry(entry);
+    }
+  }
+
+  private advanceEntry(entry: OutboxEntry): void {
+    const { uploads } = this.dependencies;
+    const content = this.getDeliverableContent(entry);
+    const media = getLocalMedia(entry);
+    if (content) void this.runChatTask(entry.chatId, () => this.deliverEntry(entry, content));
+    else if (media && !uploads.store.getState()[media.id])
+      void this.runChatTask(entry.chatId, () => uploads.enqueueUpload(media));
+  }
+
+  private async runChatTask(chatId: string, task: () => Promise<void>): Promise<void> {
+    this.busyChatIds.add(chatId);
+    try {
+      await task();
+    } catch (error) {
+      if (!this.isRunning) return;
+      if (!hasErrorCode(error, 'common/UNREACHABLE')) this.context.errorReporter.reportError(error);
+      this.retryTimer ??= setTimeout(() => this.resumeDelivery(), RETRY_DELAY_MS);
+    }
+    this.busyChatIds.delete(chatId);
+    this.processEntries();
+  }
+
+  private async deliverEntry(entry: OutboxEntry, content: MessageContent): Promise<void> {
+    const { backend, userId, errorReporter } = this.context;
+    const message = { id: entry.id, chatId: entry.chatId, senderId: userId, content };
+    const isDelivered = await deliverMessage(backend, message, entry.queuedAt);
+    if (!this.isRunning) return;
+    this.unsavedResults.set(entry.id, isDelivered ? 'delivered' : 'refused');
+    await this.saveResult(entry, isDelivered).catch(errorReporter.reportError);
+  }
+
+  private async saveResult(entry: OutboxEntry, isDelivered: boolean): Promise<void> {
+    await this.storedEntries.updateValue((entries) =>
+      isDelivered ? entries.filter(({ id }) => id !== entry.id) : setRefused(entries, entry.id, true),
+    );
+    this.unsavedResults.delete(entry.id);
+    const media = getLocalMedia(entry);
+    if (isDelivered && media) await this.dependencies.uploads.releaseUpload(media.id);
+  }
+}
+
+function setRefused(entries: OutboxEntry[], messageId: string, isRefused: boolean): OutboxEntry[] {
+  return entries.map((entry) => (entry.id === messageId ? { ...entry, isRefused } : entry));
+}
