@@ -278,6 +278,54 @@ service cloud.firestore {
       allow delete: if isUser(ownerId);
     }
 
+    // Location sharing and Guide me
+
+    function isStartedShare(shareId, share) {
+      return hasExactKeys(share, ['ownerId', 'viewerId', 'duration', 'startedAt', 'expiresAt', 'active'])
+        && isUser(share.ownerId)
+        && shareId == share.ownerId + '_' + share.viewerId
+        && areFriends(share.ownerId, share.viewerId)
+        && share.duration in ['oneHour', 'eightHours', 'untilStopped']
+        && share.startedAt == request.time
+        && (share.duration == 'untilStopped' ? share.expiresAt == null : share.expiresAt is timestamp)
+        && share.active == true;
+    }
+
+    match /locationShares/{shareId} {
+      allow read: if isUser(resource.data.ownerId)
+        || isUser(resource.data.viewerId);
+      allow create, update: if isStartedShare(shareId, request.resource.data);
+      allow update: if isUser(resource.data.ownerId)
+        && changesOnly(['active'])
+        && request.resource.data.active == false;
+    }
+
+    // The same batch creates the card, so the recipient's chat shows every place that they are sent to.
+    function hasGuideCard(requestId, guideRequest) {
+      let userA = request.auth.uid;
+      let userB = guideRequest.toUserId;
+      let chatId = userA < userB ? userA + '_' + userB : userB + '_' + userA;
+      let card = getAfter(/databases/$(database)/documents/chats/$(chatId)/messages/$(requestId)).data;
+      return card.sentAt == request.time
+        && card.body == {'place': guideRequest.destination, 'isGuide': true};
+    }
+
+    function isNewGuideRequest(requestId, guideRequest) {
+      return hasExactKeys(guideRequest, ['fromFriendId', 'toUserId', 'destination', 'state', 'queuedAt', 'at'])
+        && isUser(guideRequest.fromFriendId)
+        && isLocationViewer(guideRequest.toUserId)
+        && hasGuideCard(requestId, guideRequest)
+        && guideRequest.state == 'sent'
+        && request.time < guideRequest.queuedAt + duration.value(10, 'm')
+        && guideRequest.at == request.time;
+    }
+
+    match /guideRequests/{requestId} {
+      allow read: if isUser(resource.data.fromFriendId)
+        || isUser(resource.data.toUserId);
+      allow create: if isNewGuideRequest(requestId, request.resource.data);
+    }
+
     // Tracks and works
 
     function isTrackContent(track) {

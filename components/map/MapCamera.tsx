@@ -1,0 +1,25 @@
+import { useEffect, useMemo, useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { type Camera, getCameraMove } from './camera';
+import { useMapViewState } from './MapViewContext';
+
+/**
+ * Moves the enclosing MapView whenever the value of `camera` or the map's layout changes. A child that
+ * subscribes to fixes renders it in place of MapView's `camera`, so that a fix does not re-render the screen.
+ */
+export function MapCamera({ camera }: { camera: Camera }): null {
+  const { layout, cameraMoveStore } = useMapViewState();
+  const isMotionReduced = useReducedMotion();
+  const move = useMemo(() => getCameraMove(camera, layout), [camera, layout]);
+  const previousMoveJsonRef = useRef('');
+
+  useEffect(() => {
+    const moveJson = JSON.stringify(move);
+    if (moveJson === previousMoveJsonRef.current) return;
+    previousMoveJsonRef.current = moveJson;
+    if (move) cameraMoveStore.setState(isMotionReduced ? { ...move, durationMs: 0 } : move, true);
+  }, [move, cameraMoveStore, isMotionReduced]);
+
+  return null;
+}

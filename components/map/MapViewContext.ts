@@ -1,0 +1,19 @@
+import { createContext } from 'react';
+import type { StoreApi } from 'zustand';
+
+import { useRequiredContext } from '@/contexts/useRequiredContext';
+import type { CameraMove } from '@/lib/platform/map/mapProvider';
+
+import type { MapLayout } from './camera';
+
+interface MapViewState {
+  layout: MapLayout;
+  /** The latest move. It is a store, so that a move does not re-render the map's layers. */
+  cameraMoveStore: StoreApi<CameraMove | null>;
+}
+
+export const MapViewContext = createContext<MapViewState | null>(null);
+
+export function useMapViewState(): MapViewState {
+  return useRequiredContext(MapViewContext, 'MapView');
+}

@@ -1,0 +1,103 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { mapColors } from '@/constants/mapColors';
+import { type Theme, typography } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { Coordinate } from '@/domain/geo/coordinate';
+import { useInterpolatedMarkers } from '@/lib/hooks/map/useInterpolatedMarkers';
+import type { MapLayer } from '@/lib/platform/map/mapProvider';
+
+import { createPointFeature } from './features';
+import { createDiscStyle, createLabelStyle, createShadowStyle, OVERLAP_STYLE } from './layerStyles';
+import { MapSource } from './MapSource';
+
+const DISC_RADIUS = 16.5;
+const SHADOW_RADIUS = 26;
+/** In ems. */
+const LABEL_OFFSET = 2.85;
+/**
+ * A layer draws all of its features before the next layer starts, so a single set of layers would show
+ * the text of a covered marker through the one above it. Markers are spread over this many sets.
+ */
+const MAX_Z_INDEX_COUNT = 8;
+
+export interface PersonMarker {
+  id: string;
+  coordinate: Coordinate;
+  initial: string;
+  color: string;
+  label: string;
+  isLeader?: boolean;
+  isDimmed?: boolean;
+}
+
+interface PeopleMarkersProps {
+  /** Must be memoized, and keep its order between updates. */
+  people: readonly PersonMarker[];
+  onPress?: (personId: string) => void;
+}
+
+function createMarkerLayers(theme: Theme, zIndex: number): MapLayer[] {
+  const filter: MapLayer['filter'] = ['==', ['get', 'zIndex'], zIndex];
+  return [
+    {
+      name: `disc${zIndex}`,
+      type: 'circle',
+      filter,
+      style: {
+        ...createDiscStyle(DISC_RADIUS, ['get', 'color']),
+        circleStrokeColor: ['get', 'outlineColor'],
+      },
+    },
+    {
+      name: `initial${zIndex}`,
+      type: 'symbol',
+      filter,
+      style: {
+        ...OVERLAP_STYLE,
+        textField: ['get', 'initial'],
+        textSize: typography.label.fontSize,
+        textColor: mapColors.onMarker,
+      },
+    },
+    {
+      name: `label${zIndex}`,
+      type: 'symbol',
+      filter,
+      style: { ...createLabelStyle(theme, typography.caption.fontSize), textOffset: [0, LABEL_OFFSET] },
+    },
+  ];
+}
+
+/** Friends or team members, from one source. Overlapping markers are all drawn. */
+export function PeopleMarkers({ people, onPress }: PeopleMarkersProps): ReactElement {
+  const theme = useTheme();
+  const drawnPeople = useInterpolatedMarkers(people);
+  const zIndexCount = Math.min(people.length, MAX_Z_INDEX_COUNT);
+
+  const features = useMemo(
+    () =>
+      drawnPeople.map(({ id, coordinate, initial, color, label, isLeader, isDimmed }, index) =>
+        createPointFeature(coordinate, {
+          id,
+          initial,
+          label,
+          color: isDimmed ? theme.colors.outline : color,
+          outlineColor: isLeader ? theme.colors.accent : mapColors.markerOutline,
+          zIndex: index % MAX_Z_INDEX_COUNT,
+        }),
+      ),
+    [drawnPeople, theme],
+  );
+  const layers = useMemo(
+    (): MapLayer[] => [
+      { name: 'shadow', type: 'circle', style: createShadowStyle(SHADOW_RADIUS) },
+      ...Array.from({ length: zIndexCount }, (_, zIndex) => createMarkerLayers(theme, zIndex)).flat(),
+    ],
+    [theme, zIndexCount],
+  );
+
+  return (
+    <MapSource name="peopleMarkers" level="people" features={features} layers={layers} onPress={onPress} />
+  );
+}

@@ -1,0 +1,46 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { MapSource } from './MapSource';
+import { createRouteGeometry, getLineProgress, type LinePosition } from './routeGeometry';
+import {
+  ALTERNATIVE_ROUTE_LAYERS,
+  createRouteFeatures,
+  createRouteLayers,
+  type DrawnRoute,
+  getRouteColors,
+} from './routeStyle';
+
+interface RouteLineProps {
+  route: DrawnRoute;
+  /** Drawn pale, below the selected route. */
+  isAlternative?: boolean;
+  /** The line is dimmed up to this position. A change updates two gradients, never the geometry. */
+  progress?: LinePosition | null;
+  onPress?: () => void;
+}
+
+export function RouteLine({ route, isAlternative = false, progress, onPress }: RouteLineProps): ReactElement {
+  const { polyline, congestionSpans, legs } = route;
+  const geometry = useMemo(() => createRouteGeometry(polyline), [polyline]);
+  const features = useMemo(() => createRouteFeatures(geometry, legs), [geometry, legs]);
+  const colors = useMemo(
+    () => getRouteColors(geometry, { congestionSpans, legs }),
+    [geometry, congestionSpans, legs],
+  );
+
+  const lineProgress = progress ? getLineProgress(geometry, progress.segmentIndex, progress.coordinate) : 0;
+  const layers = useMemo(
+    () => (isAlternative ? ALTERNATIVE_ROUTE_LAYERS : createRouteLayers(colors, lineProgress)),
+    [isAlternative, colors, lineProgress],
+  );
+
+  return (
+    <MapSource
+      name="routeLine"
+      level={isAlternative ? 'secondaryLines' : 'lines'}
+      features={features}
+      layers={layers}
+      onPress={onPress}
+    />
+  );
+}

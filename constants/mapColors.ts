@@ -1,0 +1,19 @@
+/** Colours of what the app draws on the map. They are the same by day and by night. */
+export const mapColors = {
+  route: '#3B7BFF',
+  routeCasing: '#1746B8',
+  alternativeRoute: '#B9CBF2',
+  alternativeRouteCasing: '#7F96C9',
+  travelledRoute: '#A9B4C2',
+  travelledRouteCasing: '#7C8898',
+  moderateTraffic: '#F5A524',
+  heavyTraffic: '#E5484D',
+  severeTraffic: '#8E1B20',
+  /** The user's position and the start of a route. */
+  position: '#2563EB',
+  destination: '#C62F35',
+  markerOutline: '#FFFFFF',
+  onMarker: '#FFFFFF',
+  markerShadow: 'rgba(10, 16, 17, 0.35)',
+  transparent: 'rgba(0, 0, 0, 0)',
+} as const;
