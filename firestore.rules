@@ -304,7 +304,7 @@ service cloud.firestore {
     function hasGuideCard(requestId, guideRequest) {
       let userA = request.auth.uid;
       let userB = guideRequest.toUserId;
-      let chatId = userA < userB ? userA + '_' + userB : userB + '_' + userA;
+      let chatId = 'direct_' + (userA < userB ? userA + '_' + userB : userB + '_' + userA);
       let card = getAfter(/databases/$(database)/documents/chats/$(chatId)/messages/$(requestId)).data;
       return card.sentAt == request.time
         && card.body == {'place': guideRequest.destination, 'isGuide': true};
@@ -426,6 +426,127 @@ service cloud.firestore {
       match /places/{placeId} {
         allow read: if canReadWork(trackId);
       }
+    }
+
+    // Community
+
+    function isDocumentId(value) {
+      return value.matches('[A-Za-z0-9][\\w-]{0,255}');
+    }
+
+    // Up to nine images, or one video.
+    function isPostMedia(items) {
+      let count = items.size();
+      return isMediaList(items)
+        && count <= 9
+        && (count < 1 || items[0].kind == 'image' || (count == 1 && items[0].kind == 'video'))
+        && (count < 2 || items[1].kind == 'image')
+        && (count < 3 || items[2].kind == 'image')
+        && (count < 4 || items[3].kind == 'image')
+        && (count < 5 || items[4].kind == 'image')
+        && (count < 6 || items[5].kind == 'image')
+        && (count < 7 || items[6].kind == 'image')
+        && (count < 8 || items[7].kind == 'image')
+        && (count < 9 || items[8].kind == 'image');
+    }
+
+    function hasPostContent(post) {
+      return post.category in ['cars', 'tips', 'moto', 'travel', 'food']
+        && isText(post.title, 1, 60)
+        && isText(post.body, 0, 5000)
+        && (post.trackId == null || isDocumentId(post.trackId))
+        && isPostMedia(post.media);
+    }
+
+    function isNewContribution(id, data) {
+      return isUser(data.authorId)
+        && isDocumentId(id)
+        && data.status == 'visible'
+        && data.createdAt == request.time;
+    }
+
+    function canReadContribution(data) {
+      return isSignedIn()
+        && (data.status == 'visible' || isUser(data.authorId));
+    }
+
+    function isNewPost(postId, post) {
+      return isNewContribution(postId, post)
+        && post.size() == 11
+        && post.likeCount == 0
+        && post.commentCount == 0
+        && post.editedAt == null
+        && !exists(/databases/$(database)/documents/deletedPosts/$(postId))
+        && hasPostContent(post);
+    }
+
+    match /posts/{postId} {
+      // Saving reads the post first, to learn whether an earlier attempt has created it.
+      allow get: if isSignedIn()
+        && resource == null;
+      allow read: if canReadContribution(resource.data);
+      allow create: if isNewPost(postId, request.resource.data);
+      allow update: if isUser(resource.data.authorId)
+        && resource.data.status == 'visible'
+        && changesOnly(['category', 'title', 'body', 'trackId', 'media', 'editedAt'])
+        && request.resource.data.editedAt == request.time
+        && hasPostContent(request.resource.data);
+    }
+
+    // Comments and likes, under a post or a work.
+    match /{itemCollection}/{itemId} {
+      function getItem() {
+        let collectionName = {'posts': 'posts', 'works': 'works'}[itemCollection];
+        return get(/databases/$(database)/documents/$(collectionName)/$(itemId)).data;
+      }
+
+      function canReadItem(item) {
+        return item.status == 'visible' || isUser(item[itemCollection == 'posts' ? 'authorId' : 'ownerId']);
+      }
+
+      match /comments/{commentId} {
+        allow read: if canReadContribution(resource.data)
+          && canReadItem(getItem());
+        allow create: if isNewContribution(commentId, request.resource.data)
+          && hasExactKeys(request.resource.data, ['authorId', 'body', 'status', 'createdAt'])
+          && isText(request.resource.data.body, 1, 500)
+          && getItem().status == 'visible';
+        // A hidden comment stays, so that its author cannot create it again.
+        allow delete: if isUser(resource.data.authorId)
+          && resource.data.status == 'visible';
+      }
+
+      match /likes/{userId} {
+        // A replayed like is an update that changes nothing.
+        allow create, update: if isUser(userId)
+          && request.resource.data == {'userId': userId, 'itemPath': itemCollection + '/' + itemId}
+          && getItem().status == 'visible';
+        allow delete: if isUser(userId);
+      }
+    }
+
+    match /{itemPath=**}/likes/{likeId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    // Moderation
+
+    function isNewReport(reportId, report) {
+      let segments = report.targetPath.split('/');
+      let collectionPatterns = {'post': 'posts', 'track': 'works', 'comment': '(posts|works)/[\\w-]{1,256}/comments'};
+      return isUser(report.reporterId)
+        && report.size() == 7
+        && reportId == [report.targetType, report.targetId, report.reporterId].join('_')
+        && report.targetPath.matches(collectionPatterns[report.targetType] + '/[\\w-]{1,256}')
+        && report.targetId == segments[segments.size() - 1]
+        && report.reason in ['spam', 'harassment', 'dangerous', 'inappropriate', 'privacy', 'other']
+        && report.state == 'open'
+        && report.createdAt == request.time;
+    }
+
+    match /reports/{reportId} {
+      allow read: if isModerator();
+      allow create: if isNewReport(reportId, request.resource.data);
     }
   }
 }

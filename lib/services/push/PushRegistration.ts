@@ -1,0 +1,124 @@
+import type { PermissionStatus } from '@/domain/location/permission';
+import { pushDataSchema, type PushTarget } from '@/domain/push/pushPayload';
+import type { PushToken } from '@/domain/push/pushToken';
+import { registerPushToken, unregisterPushToken } from '@/lib/api/pushTokens';
+import type { SessionContext, SessionService } from '@/lib/services/sessionService';
+import { SerialQueue } from '@/lib/utils/SerialQueue';
+import type { Unsubscribe } from '@/lib/utils/store';
+
+/** Keeps this phone's token assigned to the signed-in user, and accepts only that user's notifications. */
+export class PushRegistration implements SessionService {
+  /** Stops a slow registration from reaching the server after the removal at sign-out. */
+  private readonly requests = new SerialQueue();
+  private subscriptions: Unsubscribe[] = [];
+  private isRunning = false;
+  private hasOfferedPermission = false;
+  private deviceToken: PushToken | null = null;
+  private acknowledgedToken: string | null = null;
+  private openChatId: string | null = null;
+
+  constructor(private readonly context: SessionContext) {}
+
+  start(): void {
+    const { pushService, deviceStatus } = this.context;
+    this.isRunning = true;
+    pushService.setBannerFilter((data) => this.shouldShowBanner(data));
+    this.subscriptions = [
+      pushService.onTokenChange((pushToken) => this.uploadToken(pushToken)),
+      // Repeats a failed upload, and notices a permission that was granted in the system's settings.
+      deviceStatus.subscribe(({ isOnline, isForeground }) => {
+        if (isOnline && isForeground) this.refreshToken();
+      }),
+    ];
+    this.refreshToken();
+  }
+
+  stop(): void {
+    this.isRunning = false;
+    this.subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
+    this.context.pushService.setBannerFilter(null);
+  }
+
+  async prepareSignOut(): Promise<void> {
+    this.stop();
+    await Promise.all([this.unregisterDevice(), this.removeToken()]);
+  }
+
+  /** Shows the system's prompt if it is still available, and registers the phone if the user agrees. */
+  async requestPermission(): Promise<PermissionStatus> {
+    const status = await this.context.permissions.requestPermission('notifications');
+    this.refreshToken();
+    return status;
+  }
+
+  /** Prompts at most once per launch, because Android would prompt again after a first refusal. */
+  async offerPermission(): Promise<void> {
+    if (this.hasOfferedPermission) return;
+    this.hasOfferedPermission = true;
+    if ((await this.context.permissions.getStatus('notifications')) === 'undetermined')
+      await this.requestPermission();
+  }
+
+  /** Names the chat on screen, whose messages need no banner. */
+  setOpenChatId(chatId: string | null): void {
+    this.openChatId = chatId;
+  }
+
+  /** A tap that launched the app waits for the first subscriber. */
+  subscribeToOpenedTargets(listener: (target: PushTarget) => void): Unsubscribe {
+    return this.context.pushService.onOpen((data) => {
+      const target = this.parseOwnTarget(data);
+      if (target) listener(target);
+    });
+  }
+
+  private refreshToken(): void {
+    this.context.pushService.register().then((pushToken) => {
+      if (pushToken) this.uploadToken(pushToken);
+    }, this.context.errorReporter.reportError);
+  }
+
+  private uploadToken(pushToken: PushToken): void {
+    const { backend, deviceStatus, errorReporter } = this.context;
+    this.deviceToken = pushToken;
+    this.requests
+      .runTask(async () => {
+        const canUpload = this.isRunning && deviceStatus.getState().isOnline;
+        if (!canUpload || pushToken.token === this.acknowledgedToken) return;
+        await registerPushToken(backend, pushToken);
+        this.acknowledgedToken = pushToken.token;
+      })
+      .catch(errorReporter.reportError);
+  }
+
+  private removeToken(): Promise<void> {
+    return this.requests.runTask(async () => {
+      if (this.deviceToken) await unregisterPushToken(this.context.backend, this.deviceToken);
+    });
+  }
+
+  /** Offline, the server keeps the token and Android cannot revoke it, so this repeats on reconnection. */
+  private unregisterDevice(): Promise<void> {
+    const { pushService, deviceStatus, errorReporter } = this.context;
+    if (!deviceStatus.getState().isOnline) {
+      const unsubscribe = deviceStatus.subscribe(({ isOnline }) => {
+        if (!isOnline) return;
+        unsubscribe();
+        pushService.unregister().catch(errorReporter.reportError);
+      });
+    }
+    return pushService.unregister();
+  }
+
+  private parseOwnTarget(data: unknown): PushTarget | null {
+    const pushData = pushDataSchema.safeParse(data).data;
+    return pushData?.recipientId === this.context.userId ? pushData.target : null;
+  }
+
+  private shouldShowBanner(data: unknown): boolean {
+    const target = this.parseOwnTarget(data);
+    // In the foreground, a guide request starts navigation by itself.
+    if (target === null || target.kind === 'guideRequest') return false;
+    return !('chatId' in target && target.chatId === this.openChatId);
+  }
+}
