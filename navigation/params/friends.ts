@@ -1,1 +1,6 @@
-export type FriendsParamList = Record<never, never>;
+export type FriendsParamList = {
+  Friends: undefined;
+  BlockedUsers: undefined;
+  Radar: undefined;
+  Invitations: undefined;
+};

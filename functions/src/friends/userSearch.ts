@@ -1,0 +1,74 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { RequestOf, ResponseOf } from '@/domain/callable';
+import type { searchUsersContract } from '@/domain/friends/contracts';
+import { listSearchTerms, parsePublicId, toSearchTerm } from '@/domain/friends/userSearch';
+import { countCharacters } from '@/domain/text';
+import { MINUTE_MS } from '@/domain/time';
+import { type UserProfile, userProfileSchema } from '@/domain/users/userProfile';
+import { readProfile } from '@/functions/src/account/profiles';
+import type { Caller } from '@/functions/src/core/callable';
+import { parseDocuments } from '@/functions/src/core/documents';
+import { enforceRateLimit, type RateLimit } from '@/functions/src/core/rateLimit';
+import type { ServerContext } from '@/functions/src/serverContext';
+
+import { hasBlocked } from './relationships';
+
+export const MAX_SEARCH_RESULT_COUNT = 20;
+const SEARCH_RATE_LIMIT: RateLimit = { name: 'searchUsers', maxCount: 150, windowMs: 10 * MINUTE_MS };
+
+/**
+ * Copies the profile to `userSearch/{uid}` with its search terms. It reads the current profile instead of a
+ * trigger's snapshot, so that repeated or reordered events give the same result.
+ */
+export function updateSearchIndex({ firestore }: ServerContext, userId: string): Promise<void> {
+  const reference = firestore.doc(`userSearch/${userId}`);
+  return firestore.runTransaction(async (transaction) => {
+    const profile = await readProfile(firestore, transaction, userId);
+    if (profile === null) {
+      transaction.delete(reference);
+      return;
+    }
+    transaction.set(reference, {
+      ...profile,
+      terms: listSearchTerms(profile.nickname),
+      nicknameLength: countCharacters(toSearchTerm(profile.nickname)),
+    });
+  });
+}
+
+async function findByPublicId(firestore: Firestore, query: string): Promise<UserProfile[]> {
+  const publicId = parsePublicId(query);
+  if (publicId === null) return [];
+  const snapshot = await firestore.collection('userSearch').where('publicId', '==', publicId).get();
+  return parseDocuments(snapshot, userProfileSchema);
+}
+
+/** The shortest nicknames that contain the query come first, so an exact match is never crowded out. */
+async function findByNickname(firestore: Firestore, query: string): Promise<UserProfile[]> {
+  const snapshot = await firestore
+    .collection('userSearch')
+    .where('terms', 'array-contains', toSearchTerm(query))
+    .orderBy('nicknameLength')
+    .limit(MAX_SEARCH_RESULT_COUNT)
+    .get();
+  return parseDocuments(snapshot, userProfileSchema);
+}
+
+/** Leaves out the caller and the users who have blocked the caller. */
+export async function searchUsers(
+  context: ServerContext,
+  caller: Caller,
+  { query }: RequestOf<typeof searchUsersContract>,
+): Promise<ResponseOf<typeof searchUsersContract>> {
+  const { firestore } = context;
+  await enforceRateLimit(context, SEARCH_RATE_LIMIT, caller.userId);
+
+  const matches = await Promise.all([findByPublicId(firestore, query), findByNickname(firestore, query)]);
+  const usersById = new Map(matches.flat().map((user) => [user.id, user]));
+  usersById.delete(caller.userId);
+
+  const users = [...usersById.values()];
+  const isCallerBlocked = await Promise.all(users.map(({ id }) => hasBlocked(firestore, id, caller.userId)));
+  return { users: users.filter((_user, index) => !isCallerBlocked[index]) };
+}
