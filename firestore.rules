@@ -496,8 +496,12 @@ service cloud.firestore {
     // Comments and likes, under a post or a work.
     match /{itemCollection}/{itemId} {
       function getItem() {
-        let collectionName = {'posts': 'posts', 'works': 'works'}[itemCollection];
-        return get(/databases/$(database)/documents/$(collectionName)/$(itemId)).data;
+        return get(/databases/$(database)/documents/$(itemCollection)/$(itemId)).data;
+      }
+
+      function acceptsReactions() {
+        return itemCollection in ['posts', 'works']
+          && getItem().status == 'visible';
       }
 
       function canReadItem(item) {
@@ -510,7 +514,7 @@ service cloud.firestore {
         allow create: if isNewContribution(commentId, request.resource.data)
           && hasExactKeys(request.resource.data, ['authorId', 'body', 'status', 'createdAt'])
           && isText(request.resource.data.body, 1, 500)
-          && getItem().status == 'visible';
+          && acceptsReactions();
         // A hidden comment stays, so that its author cannot create it again.
         allow delete: if isUser(resource.data.authorId)
           && resource.data.status == 'visible';
@@ -520,7 +524,7 @@ service cloud.firestore {
         // A replayed like is an update that changes nothing.
         allow create, update: if isUser(userId)
           && request.resource.data == {'userId': userId, 'itemPath': itemCollection + '/' + itemId}
-          && getItem().status == 'visible';
+          && acceptsReactions();
         allow delete: if isUser(userId);
       }
     }

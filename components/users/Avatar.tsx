@@ -8,6 +8,7 @@ import { radius } from '@/constants/theme';
 import { useUserId } from '@/contexts/RuntimeContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { getInitial, type UserProfile } from '@/domain/users/userProfile';
+import { useMediaUri } from '@/lib/hooks/media/useMediaUri';
 
 const INITIAL_SIZE_RATIO = 0.4;
 
@@ -22,6 +23,7 @@ interface AvatarProps {
 export function Avatar({ user, size = 44, ringColor }: AvatarProps): ReactElement {
   const { colors } = useTheme();
   const backgroundColor = user.id === useUserId() ? colors.primary : getIdentityColor(user.id);
+  const photoUri = useMediaUri(user.avatarUrl);
   const fontSize = Math.round(size * INITIAL_SIZE_RATIO);
 
   return (
@@ -42,8 +44,8 @@ export function Avatar({ user, size = 44, ringColor }: AvatarProps): ReactElemen
         >
           {getInitial(user.nickname)}
         </Text>
-        {user.avatarUrl !== null && (
-          <Image source={user.avatarUrl} recyclingKey={user.id} style={StyleSheet.absoluteFill} />
+        {photoUri !== null && (
+          <Image source={photoUri} recyclingKey={user.id} style={StyleSheet.absoluteFill} />
         )}
       </View>
     </View>

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { PressTarget } from '@/components/ui/PressTarget';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { radius } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import { MAX_IMAGE_COUNT } from '@/domain/media/limits';
+
+interface AddMediaTileProps {
+  imageCount: number;
+  isBusy: boolean;
+  onPress: () => void;
+}
+
+export function AddMediaTile({ imageCount, isBusy, onPress }: AddMediaTileProps): ReactElement {
+  const { t } = useTranslation('media');
+  const { colors } = useTheme();
+  return (
+    <PressTarget
+      label={t('add')}
+      aria-busy={isBusy}
+      disabled={isBusy}
+      onPress={onPress}
+      style={[styles.tile, { backgroundColor: colors.primaryContainer }]}
+    >
+      {isBusy ? (
+        <ActivityIndicator color={colors.primaryForeground} />
+      ) : (
+        <Icon name="plus" size={24} color="primaryForeground" />
+      )}
+      <Text variant="caption" color="primaryForeground" isCentered maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        {imageCount === 0 ? t('addShort') : t('imageCount', { count: imageCount, max: MAX_IMAGE_COUNT })}
+      </Text>
+    </PressTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.field },
+});

@@ -1,0 +1,105 @@
+import { Portal } from '@gorhom/portal';
+import { NavigationContext } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, use, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { Attachment } from '@/domain/media/media';
+import { useAndroidBackHandler } from '@/lib/hooks/useAndroidBackHandler';
+
+import { ImagePager } from './ImagePager';
+import { MediaBadge } from './MediaBadge';
+import { DISMISS_DISTANCE, ZoomableImage } from './ZoomableImage';
+
+const BACKDROP_FADE_DISTANCE = 3 * DISMISS_DISTANCE;
+
+interface MediaViewerProps {
+  images: readonly Attachment[];
+  /** Null while the viewer is closed. */
+  initialIndex: number | null;
+  onClose: () => void;
+}
+
+/** Full-screen photos, with paging, pinch or double tap to zoom, and drag to dismiss. */
+export function MediaViewer({ images, initialIndex, onClose }: MediaViewerProps): ReactElement | null {
+  const navigation = use(NavigationContext);
+  const isOpen = initialIndex !== null;
+
+  // A guide request can start navigation at any time, and the viewer would cover it.
+  useEffect(
+    () => (isOpen ? navigation?.addListener('blur', onClose) : undefined),
+    [isOpen, navigation, onClose],
+  );
+
+  if (!isOpen) return null;
+  return (
+    <Portal>
+      <ViewerContent images={images} initialIndex={initialIndex} onClose={onClose} />
+    </Portal>
+  );
+}
+
+function ViewerContent({
+  images,
+  initialIndex,
+  onClose,
+}: MediaViewerProps & { initialIndex: number }): ReactElement {
+  const { t } = useTranslation(['media', 'common']);
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const [currentIndex, setCurrentIndex] = useState(initialIndex);
+  const [isZoomed, setIsZoomed] = useState(false);
+  const dismissOffset = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: Math.max(0, 1 - Math.abs(dismissOffset.get()) / BACKDROP_FADE_DISTANCE),
+  }));
+
+  useAndroidBackHandler(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <View role="dialog" aria-modal style={StyleSheet.absoluteFill}>
+      <StatusBar style="light" />
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.mediaBackground }, fadeStyle]}
+      />
+      <ImagePager
+        images={images}
+        pageWidth={width}
+        initialIndex={initialIndex}
+        isScrollEnabled={!isZoomed}
+        onIndexChange={setCurrentIndex}
+        renderPage={(image, index) => (
+          <ZoomableImage
+            image={image}
+            label={t('photo', { position: index + 1, count: images.length })}
+            isZoomed={isZoomed}
+            dismissOffset={dismissOffset}
+            onZoomChange={setIsZoomed}
+            onDismiss={onClose}
+          />
+        )}
+      />
+      <View style={[styles.closeButton, { top: top + spacing.sm }]}>
+        <IconButton icon="close" label={t('common:actions.close')} onPress={onClose} />
+      </View>
+      {images.length > 1 && (
+        <MediaBadge
+          text={t('counter', { position: currentIndex + 1, count: images.length })}
+          style={{ top: top + spacing.lg, right: spacing.lg }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  closeButton: { position: 'absolute', left: spacing.lg },
+});

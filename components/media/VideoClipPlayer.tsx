@@ -1,0 +1,81 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useEvent } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { type ReactElement, use, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { radius, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { Attachment } from '@/domain/media/media';
+import { useMediaUri } from '@/lib/hooks/media/useMediaUri';
+import { formatMinutesAndSeconds } from '@/lib/i18n/measurements';
+
+import { MediaBadge } from './MediaBadge';
+
+/** Limits the mobile data that a video uses when the user only scrolls past it. */
+const FORWARD_BUFFER_S = 3;
+
+export function VideoClipPlayer({ media }: { media: Attachment }): ReactElement {
+  const { t } = useTranslation(['media', 'common']);
+  const { colors } = useTheme();
+  const navigation = use(NavigationContext);
+  const uri = useMediaUri(media);
+  const player = useVideoPlayer(uri, (createdPlayer) => {
+    createdPlayer.bufferOptions = { preferredForwardBufferDuration: FORWARD_BUFFER_S };
+  });
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
+  const [hasStarted, setHasStarted] = useState(false);
+  const duration = formatMinutesAndSeconds(media.durationS ?? 0);
+  const frameStyle = [styles.frame, { backgroundColor: colors.mediaBackground }];
+
+  useEffect(() => navigation?.addListener('blur', () => player.pause()), [navigation, player]);
+
+  function startPlayback(): void {
+    setHasStarted(true);
+    player.play();
+  }
+
+  if (uri === null || status === 'error') {
+    return (
+      <View style={frameStyle}>
+        <Text role="alert" variant="secondary" color="onMedia">
+          {t('video.failed')}
+        </Text>
+        <Button
+          size="small"
+          label={t('common:actions.retry')}
+          onPress={() => void player.replaceAsync(uri)}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View style={frameStyle}>
+      {/* Android's default SurfaceView ignores rounded corners and draws over sheets. */}
+      <VideoView player={player} nativeControls={hasStarted} surfaceType="textureView" style={styles.video} />
+      {!hasStarted && (
+        <>
+          <IconButton icon="play" size={56} label={t('video.play', { duration })} onPress={startPlayback} />
+          <MediaBadge text={duration} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    aspectRatio: 16 / 9,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    borderRadius: radius.field,
+    overflow: 'hidden',
+  },
+  video: { position: 'absolute', width: '100%', height: '100%' },
+});

@@ -1,0 +1,26 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { useSessionServices } from '@/contexts/RuntimeContext';
+import type { LocalMedia } from '@/domain/media/media';
+
+interface AvatarChange {
+  /** Null removes the photo. */
+  image: LocalMedia | null;
+  /** Saved in the same write, because the rules refuse a profile without a nickname. */
+  nickname?: string;
+}
+
+/** Uploads the image, saves the profile and then deletes the previous photo. A failed change can be repeated. */
+export function useChangeAvatar(): UseMutationResult<void, Error, AvatarChange> {
+  const { ownProfile, uploads } = useSessionServices();
+
+  return useMutation({
+    async mutationFn({ image, ...changes }) {
+      const previousUrl = ownProfile.store.getState().profile?.avatarUrl;
+      const avatarUrl = image && (await uploads.waitForUpload(image)).url;
+      await ownProfile.updateProfile({ ...changes, avatarUrl });
+      if (image) await uploads.releaseUpload(image.id);
+      if (previousUrl && previousUrl !== avatarUrl) await uploads.discardUrl(previousUrl);
+    },
+  });
+}
