@@ -1,0 +1,90 @@
+import { type ReactElement, useMemo } from 'react';
+
+import type { Camera } from '@/components/map/camera';
+import { MapView } from '@/components/map/MapView';
+import { type PlaceMarker, PlaceMarkers } from '@/components/map/PlaceMarkers';
+import { RouteLabels } from '@/components/map/RouteLabels';
+import { RouteLine } from '@/components/map/RouteLine';
+import { UserPuck } from '@/components/map/UserPuck';
+import { getElementAt } from '@/domain/array';
+import type { Coordinate } from '@/domain/geo/coordinate';
+import { decodePolyline } from '@/domain/geo/polyline';
+import { getLabelPositions } from '@/domain/routing/labelPositions';
+import { useUserLocation } from '@/lib/hooks/location/useUserLocation';
+import type { RouteChoices } from '@/lib/hooks/routing/useRouteChoices';
+import { formatDuration } from '@/lib/i18n/measurements';
+
+interface RoutePreviewMapProps {
+  destination: Coordinate;
+  /** Without it, the map shows the destination alone. */
+  choices: RouteChoices | undefined;
+  selectedRouteId: string | null;
+  padding: { top: number; bottom: number };
+  onSelect: (routeId: string) => void;
+}
+
+function createMarkers(destination: Coordinate, choices: RouteChoices | undefined): PlaceMarker[] {
+  const viaPoints = choices?.plan.viaPoints ?? [];
+  // Points with a heading only shape the route; they are not places that anyone chose.
+  const places = viaPoints.every(({ headingDeg }) => headingDeg === null) ? viaPoints : [];
+  return [
+    ...places.map<PlaceMarker>((coordinate, index) => ({
+      id: String(index),
+      kind: 'numbered',
+      number: index + 1,
+      coordinate,
+    })),
+    { id: 'destination', kind: 'destination', coordinate: destination },
+  ];
+}
+
+export function RoutePreviewMap({
+  destination,
+  choices,
+  selectedRouteId,
+  padding,
+  onSelect,
+}: RoutePreviewMapProps): ReactElement {
+  const routes = useMemo(() => choices?.routes ?? [], [choices]);
+  const lines = useMemo(() => routes.map((route) => decodePolyline(route.polyline)), [routes]);
+  const markers = useMemo(() => createMarkers(destination, choices), [destination, choices]);
+  const camera = useMemo<Camera>(
+    () =>
+      lines.length > 0
+        ? { mode: 'fit', coordinates: [...lines.flat(), destination] }
+        : { mode: 'center', coordinate: destination },
+    [lines, destination],
+  );
+  const labelPositions = useMemo(() => getLabelPositions(lines), [lines]);
+  const labels = useMemo(
+    () =>
+      routes.map(({ id, durationS }, index) => ({
+        id,
+        coordinate: getElementAt(labelPositions, index),
+        label: formatDuration(durationS),
+        isSelected: id === selectedRouteId,
+      })),
+    [routes, labelPositions, selectedRouteId],
+  );
+
+  return (
+    <MapView camera={camera} padding={padding}>
+      {routes.map((route) => (
+        <RouteLine
+          key={route.id}
+          route={route}
+          isAlternative={route.id !== selectedRouteId}
+          onPress={() => onSelect(route.id)}
+        />
+      ))}
+      <RouteLabels labels={labels} onPress={onSelect} />
+      <PlaceMarkers places={markers} />
+      <UserLocationLayer />
+    </MapView>
+  );
+}
+
+function UserLocationLayer(): ReactElement | null {
+  const userLocation = useUserLocation();
+  return userLocation && <UserPuck coordinate={userLocation} />;
+}

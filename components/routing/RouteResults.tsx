@@ -1,0 +1,49 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Notice } from '@/components/ui/Notice';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { radius, spacing } from '@/constants/theme';
+import { hasErrorCode } from '@/domain/errors';
+import type { RouteChoices } from '@/lib/hooks/routing/useRouteChoices';
+import { getErrorMessage } from '@/lib/i18n/errorMessage';
+
+import { RouteList } from './RouteList';
+import { ROUTE_OPTION_HEIGHT } from './RouteOption';
+
+interface RouteResultsProps {
+  query: UseQueryResult<RouteChoices>;
+  selectedRouteId: string | null;
+  onSelect: (routeId: string) => void;
+}
+
+export function RouteResults({ query, ...listProps }: RouteResultsProps): ReactElement {
+  const { t } = useTranslation();
+  if (query.data) return <RouteList choices={query.data} {...listProps} />;
+
+  if (query.error) {
+    return (
+      <Notice
+        icon={hasErrorCode(query.error, 'common/UNREACHABLE') ? 'cloud-off-outline' : 'alert-circle-outline'}
+        color="surfaceVariant"
+        message={getErrorMessage(query.error)}
+        action={{ label: t('actions.retry'), onPress: () => void query.refetch() }}
+        style={styles.error}
+      />
+    );
+  }
+
+  return (
+    <Skeleton style={styles.skeleton}>
+      <SkeletonBlock height={ROUTE_OPTION_HEIGHT} borderRadius={radius.card} />
+      <SkeletonBlock height={ROUTE_OPTION_HEIGHT} borderRadius={radius.card} />
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { paddingVertical: spacing.md },
+  skeleton: { flexShrink: 1, gap: spacing.sm, overflow: 'hidden' },
+});

@@ -1,0 +1,18 @@
+import { planRoutesContract, reverseGeocodeContract, searchPlacesContract } from '@/domain/routing/contracts';
+import { createCallable } from '@/functions/src/core/callable';
+import type { FunctionGroup, GetServerContext } from '@/functions/src/serverContext';
+
+import { reverseGeocode, searchPlaces } from './geocoding';
+import { planRoutes } from './planRoutes';
+
+export function createRoutingFunctions(getContext: GetServerContext): FunctionGroup {
+  return {
+    // A reroute cannot wait for a cold start, and concurrent responses of several megabytes need the memory.
+    planRoutes: createCallable(getContext, planRoutesContract, planRoutes, {
+      minInstances: 1,
+      memory: '512MiB',
+    }),
+    searchPlaces: createCallable(getContext, searchPlacesContract, searchPlaces),
+    reverseGeocode: createCallable(getContext, reverseGeocodeContract, reverseGeocode),
+  };
+}

@@ -1,0 +1,47 @@
+import { AppError } from '@/domain/errors';
+import type { RouteRequest } from '@/domain/routing/contracts';
+import type { RoutePath } from '@/domain/routing/route';
+import { createDirectPlan } from '@/domain/routing/routePlan';
+import type { UnitSystem } from '@/domain/settings';
+import type { ServerContext } from '@/functions/src/serverContext';
+
+import { createTransitPath } from './paths/transitPath';
+import type { ItineraryLeg } from './providers/motisItineraries';
+import type { StreetRouter } from './providers/streetRouter';
+import { createStreetRequest } from './streetRequest';
+
+const MAX_WALK_DETOUR_RATIO = 1.3;
+const WALK_DETOUR_ALLOWANCE_M = 50;
+
+/** MOTIS gives no turns, so the street router plans each walk again. Null keeps the leg as MOTIS drew it. */
+async function fetchWalkPath(
+  streetRouter: StreetRouter,
+  leg: ItineraryLeg,
+  units: UnitSystem,
+): Promise<RoutePath | null> {
+  if (leg.mode !== 'walk') return null;
+  const plan = createDirectPlan(leg.to, 'walk');
+  const request = { origin: leg.from, headingDeg: null, plan, units, includesAlternatives: false };
+  const [path] = await streetRouter.fetchPaths(createStreetRequest(request, 'walk')).catch(() => []);
+
+  // A longer walk, such as one around a station instead of through it, could miss the connection.
+  const maxLengthM = leg.distanceM * MAX_WALK_DETOUR_RATIO + WALK_DETOUR_ALLOWANCE_M;
+  return path && path.lengthM <= maxLengthM ? path : null;
+}
+
+export async function fetchTransitPaths(
+  { transitPlanner, streetRouter, getNowMs }: ServerContext,
+  { origin, plan, units }: RouteRequest,
+): Promise<RoutePath[]> {
+  const itineraries = await transitPlanner.fetchItineraries(origin, plan.destination, new Date(getNowMs()));
+  if (itineraries.length === 0) throw new AppError('routing/NO_CONNECTION');
+
+  return Promise.all(
+    itineraries.map(async (itinerary) => {
+      const walkPaths = await Promise.all(
+        itinerary.legs.map((leg) => fetchWalkPath(streetRouter, leg, units)),
+      );
+      return createTransitPath(itinerary, walkPaths, plan.destination.name);
+    }),
+  );
+}

@@ -1,0 +1,41 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import { useAppServices, useSessionServices } from '@/contexts/RuntimeContext';
+import { placeQuerySchema } from '@/domain/routing/contracts';
+import type { Place } from '@/domain/routing/place';
+import { normalizeSearchText } from '@/domain/text';
+import { searchPlaces } from '@/lib/api/routing';
+import { useDebouncedValue } from '@/lib/hooks/useDebouncedValue';
+
+const SEARCH_DEBOUNCE_MS = 300;
+
+type PlaceSearch =
+  | { status: 'idle' | 'loading' }
+  | { status: 'error'; error: Error; retry: () => void }
+  | { status: 'success'; places: Place[] };
+
+function isSearchable(text: string): boolean {
+  return placeQuerySchema.safeParse(text).success;
+}
+
+/** Searches for `text` once typing pauses. Earlier results stay until the next ones arrive. */
+export function usePlaceSearch(text: string): PlaceSearch {
+  const { backend } = useAppServices();
+  const { location } = useSessionServices();
+  const query = useDebouncedValue(text, SEARCH_DEBOUNCE_MS);
+
+  const { data, error, isFetching, refetch } = useQuery({
+    queryKey: ['places', normalizeSearchText(query)],
+    queryFn() {
+      const fix = location.store.getState().lastFix;
+      return searchPlaces(backend, { query, near: fix && { lat: fix.lat, lon: fix.lon } });
+    },
+    enabled: isSearchable(query),
+    placeholderData: isSearchable(query) ? keepPreviousData : undefined,
+  });
+
+  if (!isSearchable(text)) return { status: 'idle' };
+  if (data?.length) return { status: 'success', places: data };
+  if (isFetching || query !== text) return { status: 'loading' };
+  return error ? { status: 'error', error, retry: () => void refetch() } : { status: 'success', places: [] };
+}

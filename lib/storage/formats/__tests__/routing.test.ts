@@ -1,0 +1,5 @@
+import { expectSampleToOpen } from '@/tests/support/storedFiles';
+
+import { recentPlacesFormat } from '../routing';
+
+test('version 1 of recentPlaces opens whole', () => expectSampleToOpen(recentPlacesFormat));

@@ -1,0 +1,72 @@
+import { type ReactElement, useState } from 'react';
+
+import { ShareToChatSheet } from '@/components/chats/ShareToChatSheet';
+import { LocationPermissionNotice } from '@/components/location/LocationPermissionNotice';
+import { MapControls } from '@/components/map/MapControls';
+import { MapPanel } from '@/components/map/MapPanel';
+import { RouteActions } from '@/components/routing/RouteActions';
+import { RouteOptionsButton } from '@/components/routing/RouteOptionsButton';
+import { RoutePreviewHeader } from '@/components/routing/RoutePreviewHeader';
+import { RoutePreviewMap } from '@/components/routing/RoutePreviewMap';
+import { RouteResults } from '@/components/routing/RouteResults';
+import { Screen } from '@/components/ui/Screen';
+import { spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import { isMotorizedMode, type RoutePlan } from '@/domain/routing/routePlan';
+import { createSharedPlan } from '@/domain/routing/viaPoints';
+import { useEditablePlan } from '@/lib/hooks/routing/useEditablePlan';
+import { useRouteChoices } from '@/lib/hooks/routing/useRouteChoices';
+import type { MainScreenProps } from '@/navigation/types';
+import { StyleSheet } from 'react-native';
+
+export function RoutePreviewScreen({
+  navigation,
+  route: { params },
+}: MainScreenProps<'RoutePreview'>): ReactElement {
+  const { destination, teamChatId, keepsAllViaPoints = false } = params;
+  const { colors } = useTheme();
+  const { plan, setMode, setAvoidOptions } = useEditablePlan(params);
+  const query = useRouteChoices(plan, keepsAllViaPoints);
+  const [chosenRouteId, setChosenRouteId] = useState<string | null>(null);
+  const [sharedPlan, setSharedPlan] = useState<RoutePlan | null>(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [panelHeight, setPanelHeight] = useState(0);
+
+  const { routes = [], plan: routePlan = plan } = query.data ?? {};
+  const route = routes.find(({ id }) => id === chosenRouteId) ?? routes[0] ?? null;
+  const selectionProps = { selectedRouteId: route?.id ?? null, onSelect: setChosenRouteId };
+
+  return (
+    <Screen>
+      <RoutePreviewMap
+        destination={destination}
+        choices={query.data}
+        padding={{ top: headerHeight, bottom: panelHeight }}
+        {...selectionProps}
+      />
+      <RoutePreviewHeader
+        plan={plan}
+        onModeChange={setMode}
+        onSearch={() => navigation.popTo('PlaceSearch', { mode: plan.mode, teamChatId })}
+        onSend={() => setSharedPlan(route ? createSharedPlan(routePlan, route) : plan)}
+        onHeightChange={setHeaderHeight}
+      />
+      <MapControls top={headerHeight + spacing.md}>
+        {isMotorizedMode(plan.mode) && <RouteOptionsButton options={plan} onChange={setAvoidOptions} />}
+      </MapControls>
+      <MapPanel onHeightChange={setPanelHeight} style={styles.panel}>
+        <LocationPermissionNotice style={{ backgroundColor: colors.surfaceVariant }} />
+        {query.isEnabled && <RouteResults query={query} {...selectionProps} />}
+        <RouteActions route={route} plan={routePlan} teamChatId={teamChatId} />
+      </MapPanel>
+      <ShareToChatSheet
+        content={sharedPlan && { kind: 'route', body: { plan: sharedPlan } }}
+        onClose={() => setSharedPlan(null)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { maxHeight: '52%' },
+});
