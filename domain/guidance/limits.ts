@@ -1,0 +1,20 @@
+import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+
+export const OFF_ROUTE_DISTANCE_M = 50;
+export const OFF_ROUTE_DURATION_MS = 10 * SECOND_MS;
+
+/** The line of a ride can be straight between its stops, and a passenger cannot act on a reroute. */
+export const RIDE_OFF_ROUTE_DISTANCE_M = 500;
+
+/** How far the user moves between two reroute requests. From the same place, the answer is the same. */
+export const MIN_REROUTE_DISTANCE_M = 50;
+
+export const ARRIVAL_RADIUS_M = 50;
+
+/** The last part of a route, where being within `ARRIVAL_RADIUS_M` of the destination counts as arriving. */
+export const FINAL_APPROACH_LENGTH_M = 120;
+
+export const TRAFFIC_REFRESH_INTERVAL_MS = 2 * MINUTE_MS;
+
+/** Within this distance the user is at a stop. It covers a platform and the error of a fix. */
+export const STOP_RADIUS_M = 40;
