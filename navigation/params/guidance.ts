@@ -1,1 +1,3 @@
-export type GuidanceParamList = Record<never, never>;
+export type GuidanceParamList = {
+  Guidance: undefined;
+};

@@ -1,0 +1,34 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
+import type { ReactElement, ReactNode } from 'react';
+
+import { ThemeProvider, useTheme } from '@/contexts/ThemeContext';
+import { isNight } from '@/domain/guidance/daylight';
+import { useSetting } from '@/lib/hooks/account/useSettings';
+import { useGuidance } from '@/lib/hooks/guidance/useGuidance';
+
+/** While the navigation screen is visible, keeps the display on, and dark after sunset. */
+export function GuidanceLayout({ children }: { children: ReactNode }): ReactElement {
+  const { isMaterial } = useTheme();
+  const isFocused = useIsFocused();
+  const isNightMapEnabled = useSetting('isNightMapEnabled');
+  const isAfterSunset = useGuidance(
+    ({ progress }) => progress !== null && isNight(progress.position, Date.now()),
+  );
+
+  return (
+    <ThemeProvider
+      designLanguage={isMaterial ? 'material' : 'glass'}
+      prefersDark={isFocused && isNightMapEnabled && isAfterSunset}
+    >
+      {isFocused && <WakeLock />}
+      {children}
+    </ThemeProvider>
+  );
+}
+
+function WakeLock(): null {
+  // On Android, releasing the lock rejects if the activity has already been destroyed.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}

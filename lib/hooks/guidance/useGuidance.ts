@@ -1,0 +1,32 @@
+import { useStore } from 'zustand';
+
+import { useSessionServices } from '@/contexts/RuntimeContext';
+import type { Trip } from '@/domain/guidance/trip';
+import type { TripProgress } from '@/domain/guidance/tripProgress';
+import type { GuidanceSessionState } from '@/lib/services/guidance/GuidanceSession';
+
+/** Re-renders the caller only when the selected value changes. */
+export function useGuidance<Value>(selector: (state: GuidanceSessionState) => Value): Value {
+  return useStore(useSessionServices().guidance.store, selector);
+}
+
+export function useTrip(): Trip | null {
+  return useGuidance((state) => state.trip);
+}
+
+/** Re-renders the caller on every fix, so call it only from a small component. */
+export function useTripProgress(): TripProgress | null {
+  return useGuidance((state) => state.progress);
+}
+
+export function useEndTrip(): () => void {
+  const { guidance } = useSessionServices();
+  return () => guidance.endTrip();
+}
+
+/** True while fixes are too inaccurate to use, or have stopped arriving. */
+export function useIsGpsWeak(): boolean {
+  const isSignalLost = useStore(useSessionServices().location.store, (state) => state.isSignalLost);
+  const isInaccurate = useGuidance((state) => state.progress?.isGpsWeak ?? false);
+  return isSignalLost || isInaccurate;
+}
