@@ -1,0 +1,16 @@
+export const TRACKS_ERROR_CODES = [
+  'tracks/TOO_FEW_PLACES',
+  'tracks/TOO_MANY_PLACES',
+  'tracks/NOTHING_VISIBLE',
+  'tracks/WORK_HIDDEN',
+  'tracks/UPLOADS_FAILED',
+  'tracks/REVISION_CONFLICT',
+  'tracks/POINTS_UNAVAILABLE',
+  'tracks/GPX_TOO_LARGE',
+  'tracks/GPX_UNREADABLE',
+  'tracks/GPX_WRONG_FORMAT',
+  'tracks/GPX_TRUNCATED',
+  'tracks/GPX_INVALID_COORDINATES',
+  'tracks/GPX_NO_POINTS',
+  'tracks/GPX_EMPTY',
+] as const;

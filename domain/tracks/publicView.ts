@@ -1,0 +1,81 @@
+import { getElementAt } from '@/domain/array';
+import { AppError } from '@/domain/errors';
+import type { Coordinate } from '@/domain/geo/coordinate';
+import { decodePolyline } from '@/domain/geo/polyline';
+import { getBearingDeg, getDistanceM, getLineLengthM, offsetCoordinate } from '@/domain/geo/spherical';
+
+import { createEndPlaces } from './endPlaces';
+import { MIN_PLACE_COUNT } from './limits';
+import type { Track, TrackContent, TrackPlace } from './track';
+
+const MAX_HIDDEN_RADIUS_M = 200;
+const HIDDEN_SHARE_OF_SHORT_TRACK = 1 / 5;
+const CUT_PRECISION_M = 2;
+
+type ViewedTrack = Pick<TrackContent, 'polyline' | 'distanceM' | 'hidesEnds' | 'places'>;
+
+/** What other people see of a track. The editor previews it and the server publishes it. */
+export interface PublicView {
+  line: Coordinate[];
+  places: TrackPlace[];
+  distanceM: number;
+}
+
+/** Returns the distance from a coordinate to the nearest hidden zone; negative inside one. */
+type GetClearanceM = (coordinate: Coordinate) => number;
+
+export function getHiddenRadiusM(distanceM: number): number {
+  return Math.min(MAX_HIDDEN_RADIUS_M, distanceM * HIDDEN_SHARE_OF_SHORT_TRACK);
+}
+
+/** Returns the vertices after `from` up to `to`, bisecting where the segment may cross the edge of a zone. */
+function subdivideSegment(from: Coordinate, to: Coordinate, getClearanceM: GetClearanceM): Coordinate[] {
+  const lengthM = getDistanceM(from, to);
+  if (lengthM <= Math.max(CUT_PRECISION_M, Math.abs(getClearanceM(from)))) return [to];
+  const midpoint = offsetCoordinate(from, getBearingDeg(from, to), lengthM / 2);
+  return [
+    ...subdivideSegment(from, midpoint, getClearanceM),
+    ...subdivideSegment(midpoint, to, getClearanceM),
+  ];
+}
+
+/**
+ * Hides everything within a radius of either end. A length along the line would not do: GPS drift can
+ * use it up indoors, and a track can pass its start again.
+ */
+export function getPublicView(track: ViewedTrack): PublicView {
+  const fullLine = decodePolyline(track.polyline);
+  if (!track.hidesEnds || fullLine.length === 0)
+    return { line: fullLine, places: track.places, distanceM: track.distanceM };
+
+  const start = getElementAt(fullLine, 0);
+  const finish = getElementAt(fullLine, fullLine.length - 1);
+  const radiusM = getHiddenRadiusM(track.distanceM);
+  const getClearanceM: GetClearanceM = (coordinate) =>
+    Math.min(getDistanceM(start, coordinate), getDistanceM(finish, coordinate)) - radiusM;
+  const isVisible = (coordinate: Coordinate): boolean => getClearanceM(coordinate) > 0;
+
+  const line = fullLine
+    .slice(1)
+    .flatMap((vertex, index) => subdivideSegment(getElementAt(fullLine, index), vertex, getClearanceM))
+    .filter(isVisible);
+  if (line.length < 2) return { line: [], places: [], distanceM: 0 };
+
+  const [startPlace, finishPlace] = createEndPlaces(line, 'public-');
+  const places = track.places.flatMap((place, index) => {
+    if (isVisible(place)) return [place];
+    if (index === 0) return [startPlace];
+    return index === track.places.length - 1 ? [finishPlace] : [];
+  });
+  // The full distance would tell how far along the road each hidden end lies.
+  const visibleShare = getLineLengthM(line) / getLineLengthM(fullLine);
+  return { line, places, distanceM: track.distanceM * visibleShare };
+}
+
+/** Throws the reason, if any, why `track` cannot be published. */
+export function assertPublishable(track: ViewedTrack & Pick<Track, 'status'>): void {
+  if (track.status === 'hidden') throw new AppError('tracks/WORK_HIDDEN');
+  if (track.places.length < MIN_PLACE_COUNT)
+    throw new AppError('tracks/TOO_FEW_PLACES', { min: MIN_PLACE_COUNT });
+  if (getPublicView(track).line.length < 2) throw new AppError('tracks/NOTHING_VISIBLE');
+}
