@@ -1,0 +1,202 @@
+import { waitUntil } from '@/dev/simulated/waitUntil';
+import { setPlaces } from '@/domain/tracks/trackEdits';
+import { decodePointChunks } from '@/domain/tracks/trackPoints';
+import { hideWork } from '@/functions/src/tracks/hideWork';
+import { fetchWork } from '@/lib/api/works';
+import { createMediaRef, importSampleMedia } from '@/tests/support/media';
+import { restartPhone, startPhone } from '@/tests/support/phones';
+import {
+  createManualDraft,
+  createPhoneTrack,
+  createPlaces,
+  createRecordedDraft,
+  createServerTrack,
+  waitForSyncedTrack,
+} from '@/tests/support/tracks';
+import { adminContext, createUser } from '@/tests/support/users';
+
+import { publishWork } from '../publication';
+
+async function startPhonesWithTrack(phoneCount) {
+  const user = await createUser('Theo');
+  const trackId = await createServerTrack(adminContext, user.id);
+  const phones = await Promise.all(Array.from({ length: phoneCount }, () => startPhone(user)));
+  await Promise.all(
+    phones.map((phone) => waitUntil(() => phone.session.trackSync.store.getState().isUpToDate)),
+  );
+  return { user, trackId, phone: phones[0], otherPhone: phones[1] };
+}
+
+function editTrack(phone, trackId, changes) {
+  return phone.session.tracks.editTrack(trackId, (content) => ({ ...content, ...changes }));
+}
+
+function waitForTitles(phone, expectedTitles) {
+  const getTitles = () => phone.session.tracks.listTracks().map(({ title }) => title);
+  return waitUntil(() => expect(getTitles().sort()).toEqual(expectedTitles));
+}
+
+function publishFrom(phone, trackId) {
+  return publishWork(phone.services.backend, phone.session, trackId);
+}
+
+test('signing in on another phone brings a track with its places and points', async () => {
+  const user = await createUser('Theo');
+  const phone = await startPhone(user);
+  const draft = createRecordedDraft();
+  const track = await waitForSyncedTrack(phone, await createPhoneTrack(phone, draft));
+
+  const otherPhone = await startPhone(user);
+
+  expect(await waitForSyncedTrack(otherPhone, track.id)).toEqual(track);
+  expect(await otherPhone.session.trackSync.loadSegments(track)).toEqual(
+    decodePointChunks(draft.pointChunks),
+  );
+});
+
+test('a track at every limit is uploaded and updated', async () => {
+  const phone = await startPhone(await createUser('Theo'));
+  const media = [
+    ...Array.from({ length: 9 }, () => createMediaRef()),
+    createMediaRef({ kind: 'audio', waveform: '123' }),
+  ];
+  const text = '😀'.repeat(2000);
+  const places = createPlaces(50).map((place) => ({ ...place, text, media }));
+  const trackId = await createPhoneTrack(phone, createManualDraft({ places, media, intro: text }));
+  await phone.session.trackSync.syncTrack(trackId);
+
+  await editTrack(phone, trackId, { title: '😀'.repeat(60) });
+
+  expect(await waitForSyncedTrack(phone, trackId)).toMatchObject({ revision: 2 });
+});
+
+test('reordered and removed places reach the other phone', async () => {
+  const { phone, otherPhone, trackId } = await startPhonesWithTrack(2);
+
+  await phone.session.tracks.editTrack(trackId, (content) =>
+    setPlaces(content, [content.places[2], content.places[0]]),
+  );
+
+  await waitUntil(async () =>
+    expect(await otherPhone.session.tracks.readTrack(trackId)).toMatchObject({
+      places: [{ name: 'Stop 3' }, { name: 'Stop 1' }],
+    }),
+  );
+});
+
+test('an offline edit survives a restart and syncs on reconnection', async () => {
+  const { phone, trackId } = await startPhonesWithTrack(1);
+  await phone.setOnline(false);
+  await editTrack(phone, trackId, { title: 'Edited offline' });
+
+  const restartedPhone = await restartPhone(phone, { isOnline: false });
+  await restartedPhone.setOnline(true);
+
+  expect(await waitForSyncedTrack(restartedPhone, trackId)).toMatchObject({
+    title: 'Edited offline',
+    revision: 2,
+  });
+});
+
+test('a conflicting edit is kept as a copy on both phones', async () => {
+  const { phone, otherPhone, trackId } = await startPhonesWithTrack(2);
+  await otherPhone.setOnline(false);
+  await editTrack(otherPhone, trackId, { title: 'Second' });
+  await editTrack(phone, trackId, { title: 'First' });
+  await waitForSyncedTrack(phone, trackId);
+
+  await otherPhone.setOnline(true);
+
+  await waitForTitles(otherPhone, ['First', 'Second (copy)']);
+  await waitForTitles(phone, ['First', 'Second (copy)']);
+});
+
+test('a deleted track leaves a phone that was offline at the time', async () => {
+  const { phone, otherPhone, trackId } = await startPhonesWithTrack(2);
+  await otherPhone.setOnline(false);
+  await phone.session.tracks.deleteTrack(trackId);
+  await waitForTitles(phone, []);
+
+  await otherPhone.setOnline(true);
+
+  await waitForTitles(otherPhone, []);
+});
+
+test('a damaged track file is restored from the server', async () => {
+  const { user, phone, trackId } = await startPhonesWithTrack(1);
+  await waitForSyncedTrack(phone, await createServerTrack(adminContext, user.id));
+  await phone.services.fileStore.writeText(`users/${user.id}/tracks/${trackId}/track.json`, '{');
+
+  const restartedPhone = await restartPhone(phone);
+
+  expect(await waitForSyncedTrack(restartedPhone, trackId)).toMatchObject({ title: 'River loop' });
+});
+
+describe('publishing', () => {
+  async function attachPhoto(phone, trackId) {
+    const photo = await importSampleMedia(phone, 'image');
+    await editTrack(phone, trackId, { media: [photo] });
+    return photo;
+  }
+
+  test('waits for an upload', async () => {
+    const { phone, trackId } = await startPhonesWithTrack(1);
+    phone.uploadFaults.setState({ delayMs: 200 });
+    const photo = await attachPhoto(phone, trackId);
+
+    await publishFrom(phone, trackId);
+
+    expect((await fetchWork(phone.services.backend, trackId)).coverUrl).toContain(photo.id);
+  });
+
+  test('stops at a failed upload', async () => {
+    const { phone, trackId } = await startPhonesWithTrack(1);
+    phone.uploadFaults.setState({ shouldFail: true });
+    await attachPhoto(phone, trackId);
+
+    await expect(publishFrom(phone, trackId)).rejects.toThrow('tracks/UPLOADS_FAILED');
+
+    expect(await fetchWork(phone.services.backend, trackId)).toBeNull();
+  });
+
+  test('is refused at once while offline', async () => {
+    const { phone, trackId } = await startPhonesWithTrack(1);
+    await phone.setOnline(false);
+
+    await expect(publishFrom(phone, trackId)).rejects.toThrow('common/UNREACHABLE');
+  });
+
+  test('a moderator’s decision reaches the owner’s phone', async () => {
+    const { phone, trackId } = await startPhonesWithTrack(1);
+    await publishFrom(phone, trackId);
+
+    await hideWork(adminContext, trackId);
+
+    await waitUntil(async () =>
+      expect((await phone.session.tracks.readTrack(trackId)).status).toBe('hidden'),
+    );
+  });
+
+  test('the file of a removed photo is deleted only after the work is updated', async () => {
+    const { phone, trackId } = await startPhonesWithTrack(1);
+    const removeFile = jest.spyOn(phone.services.mediaStore, 'remove');
+    const photo = await attachPhoto(phone, trackId);
+    await publishFrom(phone, trackId);
+    await phone.session.trackUploads.removeAttachment(trackId, photo.id);
+    await waitForSyncedTrack(phone, trackId);
+    expect(removeFile).not.toHaveBeenCalled();
+
+    await publishFrom(phone, trackId);
+
+    await waitUntil(() => expect(removeFile).toHaveBeenCalledWith(expect.stringContaining(photo.id)));
+  });
+
+  test('an uploaded attachment leaves the upload queue', async () => {
+    const { phone, trackId } = await startPhonesWithTrack(1);
+    await attachPhoto(phone, trackId);
+
+    await waitForSyncedTrack(phone, trackId);
+
+    await waitUntil(() => expect(phone.session.uploads.store.getState()).toEqual({}));
+  });
+});
