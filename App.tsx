@@ -16,11 +16,14 @@ import type { AppRuntime } from '@/lib/services/AppRuntime';
 import { i18n } from '@/locales';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { CrashScreen } from '@/screens/CrashScreen';
+import type { MapProvider } from '@/lib/platform/map/mapProvider';
+import { MapProviderContext } from '@/contexts/MapProviderContext';
 
 const PLATFORM_DESIGN_LANGUAGE: DesignLanguage = Platform.OS === 'android' ? 'material' : 'glass';
 
 interface AppProps {
   runtime: AppRuntime;
+  mapProvider: MapProvider;
   designLanguage?: DesignLanguage;
   /** Replaces the insets that the system reports. */
   safeAreaInsets?: EdgeInsets;
@@ -28,6 +31,7 @@ interface AppProps {
 
 export function App({
   runtime,
+  mapProvider,
   designLanguage = PLATFORM_DESIGN_LANGUAGE,
   safeAreaInsets,
 }: AppProps): ReactElement {
@@ -46,7 +50,9 @@ export function App({
       {(status === 'signedIn' || status === 'signedOut') && (
         // The key discards the previous user's queries, screens and dialogs.
         <QueryProvider key={session?.context.userId}>
-          <RootNavigator isSignedIn={session !== null} />
+          <MapProviderContext value={mapProvider}>
+            <RootNavigator isSignedIn={session !== null} />
+          </MapProviderContext>
         </QueryProvider>
       )}
     </ErrorBoundary>

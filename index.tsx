@@ -12,12 +12,17 @@ import { createSentryErrorReporter } from '@/lib/platform/errors/sentryErrorRepo
 import { AppRuntime } from '@/lib/services/AppRuntime';
 
 import { App } from './App';
+import { createMapboxProvider } from '@/lib/platform/map/mapboxProvider';
+import { createPresignedMediaStore } from '@/lib/api/mediaStore';
+import { putExpoFile } from '@/lib/platform/media/expoMediaFiles';
 
 void preventAutoHideAsync();
 
 const environment = readEnvironment();
 const errorReporter = createSentryErrorReporter(environment.sentryDsn);
 const backend = createBackend(environment.firebase, secureCredentialStorage);
-const runtime = new AppRuntime({ ...createDeviceServices(), backend, errorReporter });
+const mediaStore = createPresignedMediaStore(backend, environment.mediaBaseUrl, putExpoFile);
+const runtime = new AppRuntime({ ...createDeviceServices(), backend, mediaStore, errorReporter });
+const mapProvider = createMapboxProvider(environment.mapboxToken);
 
-registerRootComponent(() => <App runtime={runtime} />);
+registerRootComponent(() => <App runtime={runtime} mapProvider={mapProvider} />);

@@ -13,14 +13,20 @@ const signedOutSettings = createStore(() => createDefaultSettings(null));
 
 interface ThemeProviderProps {
   designLanguage: DesignLanguage;
+  /** Treats the system's colour scheme as dark. */
+  prefersDark?: boolean;
   children: ReactNode;
 }
 
-export function ThemeProvider({ designLanguage, children }: ThemeProviderProps): ReactElement {
+export function ThemeProvider({
+  designLanguage,
+  prefersDark = false,
+  children,
+}: ThemeProviderProps): ReactElement {
   const settingsStore = use(UserSessionContext)?.services.settings.store ?? signedOutSettings;
   const appearance = useStore(settingsStore, (settings) => settings.appearance);
   const systemScheme = useColorScheme();
-  const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
+  const isDark = appearance === 'system' ? prefersDark || systemScheme === 'dark' : appearance === 'dark';
   const theme = useMemo(() => createTheme(designLanguage, isDark), [designLanguage, isDark]);
 
   return (

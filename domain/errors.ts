@@ -1,6 +1,16 @@
 import { z } from 'zod';
 
 import { AUTH_ERROR_CODES } from './auth/errorCodes';
+import { CHATS_ERROR_CODES } from './chats/errorCodes';
+import { COMMUNITY_ERROR_CODES } from './community/errorCodes';
+import { FRIENDS_ERROR_CODES } from './friends/errorCodes';
+import { MEDIA_ERROR_CODES } from './media/errorCodes';
+import { RADAR_ERROR_CODES } from './radar/errorCodes';
+import { ROUTING_ERROR_CODES } from './routing/errorCodes';
+import { SHARING_ERROR_CODES } from './sharing/errorCodes';
+import { TEAM_ERROR_CODES } from './team/errorCodes';
+import { TRACKS_ERROR_CODES } from './tracks/errorCodes';
+import { GUIDANCE_ERROR_CODES } from './guidance/errorCodes';
 
 const COMMON_ERROR_CODES = [
   'common/UNAUTHENTICATED',
@@ -14,7 +24,20 @@ const COMMON_ERROR_CODES = [
 ] as const;
 
 /** Each code is `<namespace>/<NAME>`; its message is `errors.<NAME>` in that locale namespace. */
-export const ERROR_CODES = [...COMMON_ERROR_CODES, ...AUTH_ERROR_CODES] as const;
+export const ERROR_CODES = [
+  ...COMMON_ERROR_CODES,
+  ...AUTH_ERROR_CODES,
+  ...CHATS_ERROR_CODES,
+  ...COMMUNITY_ERROR_CODES,
+  ...FRIENDS_ERROR_CODES,
+  ...GUIDANCE_ERROR_CODES,
+  ...MEDIA_ERROR_CODES,
+  ...RADAR_ERROR_CODES,
+  ...ROUTING_ERROR_CODES,
+  ...SHARING_ERROR_CODES,
+  ...TEAM_ERROR_CODES,
+  ...TRACKS_ERROR_CODES,
+] as const;
 
 export const errorDetailsSchema = z.object({
   code: z.enum(ERROR_CODES),

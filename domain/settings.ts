@@ -14,6 +14,7 @@ export const settingsSchema = z.object({
   avoidsMotorways: z.boolean().default(false),
   avoidsTolls: z.boolean().default(false),
   mapStyle: z.enum(['standard', 'outdoors', 'satellite']).default('standard'),
+  isNightMapEnabled: z.boolean().default(true),
   hasSeenBatteryNotice: z.boolean().default(false),
 });
 export type Settings = z.infer<typeof settingsSchema>;

@@ -10,19 +10,27 @@ import { sharingScreens } from './groups/sharing';
 import { tracksScreens } from './groups/tracks';
 import { MainTabs } from './MainTabs';
 import { Stack } from './stack';
+import { ReturnBarLayout } from '@/components/guidance/ReturnBarLayout';
+import { SessionEffects } from './SessionEffects';
 
 export function MainStack(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={MainTabs} />
-      {chatsScreens}
-      {communityScreens}
-      {friendsScreens}
-      {guidanceScreens}
-      {profileScreens}
-      {routingScreens}
-      {sharingScreens}
-      {tracksScreens}
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ReturnBarLayout>{children}</ReturnBarLayout>}
+      >
+        <Stack.Screen name="Tabs" component={MainTabs} />
+        {chatsScreens}
+        {communityScreens}
+        {friendsScreens}
+        {guidanceScreens}
+        {profileScreens}
+        {routingScreens}
+        {sharingScreens}
+        {tracksScreens}
+      </Stack.Navigator>
+      <SessionEffects />
+    </>
   );
 }

@@ -13,11 +13,14 @@ import { DockedTabBar } from './tabBar/DockedTabBar';
 import { FloatingTabBar } from './tabBar/FloatingTabBar';
 import { getTabItems } from './tabBar/tabItems';
 import type { TabParamList } from './types';
+import { useTotalUnreadCount } from '@/lib/hooks/chats/useTotalUnreadCount';
+import { useIncomingRequestCount } from '@/lib/hooks/friends/useIncomingRequestCount';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function MainTabs(): ReactElement {
   const TabBar = useTheme().isMaterial ? DockedTabBar : FloatingTabBar;
+  const chatsBadgeCount = useTotalUnreadCount() + useIncomingRequestCount();
 
   return (
     <TabBarProvider>
@@ -27,7 +30,7 @@ export function MainTabs(): ReactElement {
       >
         <Tabs.Screen name="Map" component={MapScreen} />
         <Tabs.Screen name="Tracks" component={TracksScreen} />
-        <Tabs.Screen name="Chats" component={ChatsScreen} />
+        <Tabs.Screen name="Chats" component={ChatsScreen} options={{ tabBarBadge: chatsBadgeCount }} />
         <Tabs.Screen name="Community" component={CommunityScreen} />
         <Tabs.Screen name="Me" component={MeScreen} />
       </Tabs.Navigator>

@@ -6,7 +6,8 @@ import { useTheme } from '@/contexts/ThemeContext';
 
 import { IconButton } from './IconButton';
 
-export function BackButton(): ReactElement {
+/** Returns to the previous screen, unless `onPress` is given. */
+export function BackButton({ onPress }: { onPress?: () => void }): ReactElement {
   const { t } = useTranslation();
   const { isMaterial } = useTheme();
   const navigation = useNavigation();
@@ -14,7 +15,7 @@ export function BackButton(): ReactElement {
     <IconButton
       icon={isMaterial ? 'arrow-left' : 'chevron-left'}
       label={t('actions.back')}
-      onPress={() => navigation.goBack()}
+      onPress={onPress ?? (() => navigation.goBack())}
     />
   );
 }

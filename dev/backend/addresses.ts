@@ -8,6 +8,7 @@ export const TEST_PORT_OFFSET = 100;
 
 const BASE_PORTS = {
   devServer: 8090,
+  teammates: 8091,
   auth: 9099,
   firestore: 8080,
   functions: 5001,

@@ -21,6 +21,11 @@ body :is([dir='auto'], input, textarea) {
   outline: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .status-bar,
 .home-indicator {
   position: fixed;
@@ -88,6 +93,8 @@ body :is([dir='auto'], input, textarea) {
   flex-direction: column;
   gap: 8px;
   width: 240px;
+  max-height: calc(100vh - 32px);
+  overflow-y: auto;
 }
 
 .panel section {

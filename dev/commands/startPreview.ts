@@ -21,6 +21,11 @@ runMain(async () => {
   applyOfflineEnvironment();
   await startBackend({ name: 'dev', shouldWatch: true });
   await seedBackend();
+  await startServer('tsx', ['dev/team/teammateServer.ts'], {
+    logPath: join(CACHE_DIRECTORY, 'dev/teammates.log'),
+    readyPattern: /^Teammate server is listening/,
+    echoPattern: /Error/,
+  });
 
   console.log('Bundling the preview…');
   await startServer('expo', ['start', 'dev/browser', '--web', '--port', String(METRO_PORT)], {

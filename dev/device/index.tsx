@@ -8,12 +8,21 @@ import { secureCredentialStorage } from '@/lib/platform/credentials/secureCreden
 import { createDeviceServices } from '@/lib/platform/deviceServices';
 import { AppRuntime } from '@/lib/services/AppRuntime';
 import { registerRootComponent } from 'expo';
+import { createMapboxProvider } from '@/lib/platform/map/mapboxProvider';
+import { requireSetting } from '@/config/environment';
+import { createPresignedMediaStore } from '@/lib/api/mediaStore';
+import { putExpoFile } from '@/lib/platform/media/expoMediaFiles';
+import { getDevMediaBaseUrl } from '@/dev/media/mediaAddresses';
 
 const backend = connectToEmulators(createBackend(EMULATOR_OPTIONS, secureCredentialStorage));
 const runtime = new AppRuntime({
   ...createDeviceServices(),
   backend,
+  mediaStore: createPresignedMediaStore(backend, getDevMediaBaseUrl(), putExpoFile),
   errorReporter: { reportError: console.error },
 });
+const mapProvider = createMapboxProvider(
+  requireSetting('EXPO_PUBLIC_MAPBOX_TOKEN', process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
+);
 
-registerRootComponent(() => <App runtime={runtime} />);
+registerRootComponent(() => <App runtime={runtime} mapProvider={mapProvider} />);

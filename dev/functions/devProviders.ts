@@ -1,6 +1,9 @@
 import { getDevServerUrl } from '@/dev/backend/addresses';
 import { createGatewaySmsSender } from '@/functions/src/auth/smsSender';
 import type { ServerProviders } from '@/functions/src/serverContext';
+import { createGorushGateway } from '@/functions/src/push/pushGateway';
+import { createRoutingProviders } from '@/functions/src/routing/routingProviders';
+import { createDevObjectStorage } from '@/dev/media/devObjectStorage';
 
 /** Points the server's adapters at the stand-ins on the dev server. */
 export function createDevProviders(): ServerProviders {
@@ -9,5 +12,17 @@ export function createDevProviders(): ServerProviders {
     signInCodeSecret: 'dev',
     smsSender: inbox,
     mailSender: { sendMail: ({ to, text }) => inbox.sendSms({ to, text }) },
+    pushGateway: createGorushGateway({
+      url: getDevServerUrl('/push'),
+      token: 'dev',
+      iosBundleId: 'app.flockway',
+    }),
+    objectStorage: createDevObjectStorage(),
+    ...createRoutingProviders({
+      mapboxUrl: getDevServerUrl('/region/mapbox'),
+      mapboxToken: 'dev',
+      valhallaUrl: getDevServerUrl('/region/valhalla'),
+      motisUrl: getDevServerUrl('/region/motis'),
+    }),
   };
 }

@@ -7,6 +7,10 @@ import { getBackendHost, getDevServerUrl, getPort } from '@/dev/backend/addresse
 import { PROJECT_DIRECTORY } from '@/dev/backend/paths';
 
 import { createInboxRouter } from './inboxRouter';
+import { createPushRouter } from '@/dev/push/pushRouter';
+import { createBaseMapRouter } from '@/dev/map/baseMap/baseMapRouter';
+import { createRegionRouter } from '@/dev/region/regionRouter';
+import { createMediaRouter } from '@/dev/media/mediaRouter';
 
 /** Serves the stand-ins for the outside services that production reaches over HTTP. */
 async function startDevServer(): Promise<void> {
@@ -14,6 +18,10 @@ async function startDevServer(): Promise<void> {
   app.use(cors());
   app.get('/health', (_request, response) => void response.sendStatus(200));
   app.use('/inbox', createInboxRouter());
+  app.use('/push', createPushRouter());
+  app.use('/media', createMediaRouter());
+  app.use('/region', await createRegionRouter());
+  app.use('/base-map', createBaseMapRouter());
   app.use('/fonts', express.static(join(PROJECT_DIRECTORY, 'node_modules/@fontsource-variable')));
   // A simulated phone that is offline sends its function calls here.
   app.use('/:projectId/us-central1', (request) => void request.socket.destroy());

@@ -8,24 +8,57 @@ import type { SessionServices } from '@/lib/services/sessionServices';
 import { closeBackend, createEmulatorBackend, setBackendReachable, signInAsUser } from './emulatorBackend';
 import { MemoryFileStore } from './MemoryFileStore';
 import { waitUntil } from './waitUntil';
+import { SimulatedLocationProvider } from './SimulatedLocationProvider';
+import { SimulatedAudioOutput } from './SimulatedAudioOutput';
+import { fetchRegionInfo } from '@/dev/region/regionClient';
+import { SimulatedPermissions } from './SimulatedPermissions';
+import { SimulatedPushService } from './SimulatedPushService';
+import { SimulatedMediaPicker } from '@/dev/media/SimulatedMediaPicker';
+import { SimulatedMicrophone } from '@/dev/media/SimulatedMicrophone';
+import type { UploadFaults } from '@/dev/media/uploadFaults';
+import { createSimulatedMediaServices } from '@/dev/media/simulatedMediaServices';
+import { MovementSimulator } from './MovementSimulator';
+import { SimulatedDocumentExchange } from '@/dev/simulated/SimulatedDocumentExchange';
 
 /** The app's runtime on stand-ins, with the controls of its hardware. It runs in Node and in a browser. */
 export class SimulatedPhone {
   readonly deviceStatus = createStore<DeviceStatus>(() => ({ isOnline: true, isForeground: true }));
+  readonly gps = new SimulatedLocationProvider(
+    this.deviceStatus,
+    async () => (await fetchRegionInfo()).start,
+  );
+  readonly movement = new MovementSimulator(this.gps, () =>
+    this.runtime.store.getState().session?.services.guidance.store.getState(),
+  );
+  readonly audioOutput = new SimulatedAudioOutput();
+  readonly permissions = new SimulatedPermissions();
+  readonly pushService = new SimulatedPushService(this.permissions);
+  readonly mediaPicker = new SimulatedMediaPicker();
+  readonly microphone = new SimulatedMicrophone();
+  readonly uploadFaults = createStore<UploadFaults>(() => ({ shouldFail: false, delayMs: 0 }));
+  readonly documents = new SimulatedDocumentExchange();
   readonly reportedErrors: unknown[] = [];
   readonly services: AppServices;
   readonly runtime: AppRuntime;
 
   constructor(overrides: Partial<AppServices> = {}) {
+    const fileStore = overrides.fileStore ?? new MemoryFileStore();
     this.services = {
       backend: overrides.backend ?? createEmulatorBackend(crypto.randomUUID()),
-      fileStore: new MemoryFileStore(),
+      fileStore,
       errorReporter: { reportError: (error) => this.reportedErrors.push(error) },
       deviceStatus: this.deviceStatus,
+      locationProvider: this.gps,
+      audioOutput: this.audioOutput,
+      pushService: this.pushService,
+      permissions: this.permissions,
+      pendingLink: createStore<{ url: string | null }>(() => ({ url: null })),
+      documentExchange: this.documents,
       regionCode: 'FR',
       createId: () => crypto.randomUUID(),
       restartApp: () => undefined,
       ...overrides,
+      ...createSimulatedMediaServices(this, fileStore, overrides),
     };
     this.runtime = new AppRuntime(this.services);
   }
@@ -55,7 +88,12 @@ export class SimulatedPhone {
     this.deviceStatus.setState({ isForeground });
   }
 
+  openLink(url: string): void {
+    this.services.pendingLink.setState({ url });
+  }
+
   async shutDown(): Promise<void> {
+    this.movement.stop();
     await this.runtime.stop();
     await closeBackend(this.services.backend);
   }

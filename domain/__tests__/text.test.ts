@@ -24,6 +24,7 @@ test.each([
   ['  Café  de PARIS ', 'cafe de paris'],
   ['ＭＡＲＡ', 'mara'],
   ['健二', '健二'],
+  ['Søren’s Straße', "soren's strasse"],
 ])('normalizeSearchText folds %j to %j', (text, expected) => {
   expect(normalizeSearchText(text)).toBe(expected);
 });

@@ -2,7 +2,20 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { createAccountFunctions } from './account';
 import { createAuthFunctions } from './auth';
+import { createChatsFunctions } from './chats';
+import { createCommunityFunctions } from './community';
+import { createFriendsFunctions } from './friends';
+import { createMaintenanceFunctions } from './maintenance';
+import { createMediaFunctions } from './media';
+import { createModerationFunctions } from './moderation';
+import { createPushFunctions } from './push';
+import { createRadarFunctions } from './radar';
+import { createRoutingFunctions } from './routing';
+import { createSharingFunctions } from './sharing';
+import { createTeamFunctions } from './team';
+import { createTracksFunctions } from './tracks';
 import type { FunctionGroup, ServerContext, ServerProviders } from './serverContext';
 
 /**
@@ -24,6 +37,19 @@ export function createFunctions(createProviders: () => ServerProviders): Functio
   }
 
   return {
+    ...createAccountFunctions(getContext),
     ...createAuthFunctions(getContext),
+    ...createChatsFunctions(getContext),
+    ...createCommunityFunctions(getContext),
+    ...createFriendsFunctions(getContext),
+    ...createMaintenanceFunctions(getContext),
+    ...createMediaFunctions(getContext),
+    ...createModerationFunctions(getContext),
+    ...createPushFunctions(getContext),
+    ...createRadarFunctions(getContext),
+    ...createRoutingFunctions(getContext),
+    ...createSharingFunctions(getContext),
+    ...createTeamFunctions(getContext),
+    ...createTracksFunctions(getContext),
   };
 }

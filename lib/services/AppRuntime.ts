@@ -6,6 +6,7 @@ import { SerialQueue } from '@/lib/utils/SerialQueue';
 import type { ReadableStore, Unsubscribe } from '@/lib/utils/store';
 
 import { UserSession } from './UserSession';
+import { forwardFixesToSession } from './location/forwardFixes';
 
 type RuntimeState =
   | { status: 'loading' | 'signedOut' | 'failed'; session: null }
@@ -22,6 +23,7 @@ export class AppRuntime {
   readonly store: ReadableStore<RuntimeState> = this.state;
 
   constructor(readonly services: AppServices) {
+    forwardFixesToSession(services.locationProvider, this.state);
     this.unsubscribeFromUserId = subscribeToUserId(
       services.backend,
       (userId) => void this.switchUser(userId),
@@ -49,8 +51,19 @@ export class AppRuntime {
     });
   }
 
+  private async removeDeletedAccount(session: UserSession): Promise<void> {
+    await this.signOut();
+    await session.context.storage.deleteAllFiles();
+  }
+
   private async startSession(userId: string): Promise<void> {
     const session = new UserSession(this.services, userId);
+    session.services.ownProfile.store.subscribe(({ profile }, previousState) => {
+      // Deleting an account, from this phone or another, removes its profile last.
+      if (previousState.profile && !profile)
+        this.removeDeletedAccount(session).catch(this.services.errorReporter.reportError);
+    });
+
     try {
       await session.start();
       this.state.setState({ status: 'signedIn', session });

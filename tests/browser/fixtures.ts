@@ -42,7 +42,11 @@ export const test = baseTest.extend<Fixtures>({
       page.on('pageerror', (error) => uncaughtErrors.push(error.stack));
       await page.setViewportSize(PHONE_VIEWPORT);
       await page.goto('/?phone=test');
-      if (user) await page.evaluate((userId) => window.phone.signIn(userId), user.id);
+      if (user) {
+        await page.evaluate((userId) => window.phone.signIn(userId), user.id);
+        // The result must not depend on the time of day.
+        await page.evaluate(() => window.phone.session.settings.updateSettings({ isNightMapEnabled: false }));
+      }
       return page;
     });
     baseTest.expect(uncaughtErrors).toEqual([]);

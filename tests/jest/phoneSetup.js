@@ -16,6 +16,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+jest.mock('expo-video', () => require('./mockExpoVideo'));
 jest.mock('expo-glass-effect', () => ({ isLiquidGlassAvailable: () => false }));
 
 // Sheets and lists wait for a native layout pass, which the test renderer does not run.

@@ -5,6 +5,7 @@ import { App } from '@/App';
 import type { SimulatedPhone } from '@/dev/simulated/SimulatedPhone';
 
 import { registerCleanup } from './cleanup';
+import { fakeMapProvider } from '@/dev/map/fakeMapProvider';
 
 function createAppDriver(container) {
   const queries = within(container);
@@ -30,7 +31,7 @@ export function renderApps(...phones: SimulatedPhone[]): AppDriver[] {
     <View>
       {phones.map((phone, index) => (
         <View key={index} testID="app">
-          <App runtime={phone.runtime} />
+          <App runtime={phone.runtime} mapProvider={fakeMapProvider} />
         </View>
       ))}
     </View>,

@@ -4,6 +4,10 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 
 import { AccountControls } from './AccountControls';
 import { DeviceControls } from './DeviceControls';
+import { PushControls } from './PushControls';
+import { MediaControls } from './MediaControls';
+import { GpsControls } from './GpsControls';
+import { TeammateControls } from './TeammateControls';
 
 interface PhoneStationProps {
   name: string;
@@ -27,11 +31,15 @@ export function PhoneStation({ name, initialDesignLanguage }: PhoneStationProps)
         {phone && (
           <>
             <AccountControls phone={phone} />
+            <GpsControls phone={phone} />
+            <TeammateControls phone={phone} />
             <DeviceControls
               phone={phone}
               designLanguage={designLanguage}
               onDesignLanguageChange={setDesignLanguage}
             />
+            <PushControls phone={phone} />
+            <MediaControls phone={phone} />
           </>
         )}
       </aside>

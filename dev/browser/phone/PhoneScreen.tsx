@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { displayStore } from './phoneWindow';
 import { SystemBars } from './SystemBars';
+import { mapLibreProvider } from '@/dev/map/mapLibre/mapLibreProvider';
 
 const SAFE_AREA_INSETS = {
   glass: { top: 48, bottom: 30, left: 0, right: 0 },
@@ -22,7 +23,12 @@ export function PhoneScreen({ phone }: { phone: SimulatedPhone }): ReactElement 
 
   return (
     <>
-      <App runtime={phone.runtime} designLanguage={designLanguage} safeAreaInsets={insets} />
+      <App
+        runtime={phone.runtime}
+        mapProvider={mapLibreProvider}
+        designLanguage={designLanguage}
+        safeAreaInsets={insets}
+      />
       <SystemBars statusBarHeight={insets.top} isOnline={isOnline} />
     </>
   );

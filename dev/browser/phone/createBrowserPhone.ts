@@ -4,6 +4,10 @@ import { SimulatedPhone } from '@/dev/simulated/SimulatedPhone';
 import { browserSessionPersistence } from 'firebase/auth';
 
 import { displayStore } from './phoneWindow';
+import { browserMediaFiles, createBrowserMediaStore } from '@/dev/media/browserMediaFiles';
+import { browserMediaPicker, browserMicrophone } from '@/dev/media/browserCapture';
+import { ExpoClipPlayer } from '@/lib/platform/media/ExpoClipPlayer';
+import { browserDocumentExchange } from '@/dev/tracks/browserDocumentExchange';
 
 function createSessionFileTable(prefix: string): FileTable {
   return {
@@ -17,12 +21,20 @@ function createSessionFileTable(prefix: string): FileTable {
 
 /** Its files and credentials survive a reload, which restarts the app. A new tab is a new phone. */
 export function createBrowserPhone(name: string): SimulatedPhone {
+  const backend = createEmulatorBackend(name, browserSessionPersistence);
   const phone = new SimulatedPhone({
-    backend: createEmulatorBackend(name, browserSessionPersistence),
+    backend,
+    mediaStore: createBrowserMediaStore(backend),
+    documentExchange: browserDocumentExchange,
+    mediaFiles: browserMediaFiles,
+    clipPlayer: new ExpoClipPlayer(),
     fileStore: new MemoryFileStore(createSessionFileTable(`${name}/`)),
     errorReporter: { reportError: console.warn },
     restartApp: () => location.reload(),
   });
+  phone.mediaPicker.delegate = browserMediaPicker;
+  phone.microphone.delegate = browserMicrophone;
+  phone.movement.start();
   Object.assign(window, { phone, displayStore });
   return phone;
 }

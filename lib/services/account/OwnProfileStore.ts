@@ -7,6 +7,7 @@ import type { SessionContext, SessionService } from '@/lib/services/sessionServi
 import { ownProfileFormat } from '@/lib/storage/formats/account';
 import type { JsonFile } from '@/lib/storage/JsonFile';
 import type { ReadableStore, Unsubscribe } from '@/lib/utils/store';
+import { assertOnline } from '@/lib/utils/assertOnline';
 
 interface OwnProfileState {
   /** Null until the first load on this phone. */
@@ -44,7 +45,7 @@ export class OwnProfileStore implements SessionService {
   }
 
   async updateProfile(changes: ProfileChanges): Promise<void> {
-    if (!this.context.deviceStatus.getState().isOnline) throw new AppError('common/UNREACHABLE');
+    assertOnline(this.context.deviceStatus);
     await updateUserProfile(this.context.backend, this.context.userId, changes);
   }
 

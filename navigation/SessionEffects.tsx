@@ -1,0 +1,17 @@
+import { useGuidanceEffects } from '@/lib/hooks/guidance/useGuidanceEffects';
+import { useOpenPendingLink } from '@/lib/hooks/links/useOpenPendingLink';
+import { useOpenTrackSave } from '@/lib/hooks/tracks/useOpenTrackSave';
+import { useRecordingWarnings } from '@/lib/hooks/tracks/useRecordingWarnings';
+import { useGuideRequestHandling } from '@/lib/hooks/sharing/useGuideRequestHandling';
+import { usePushNotifications } from '@/lib/hooks/push/usePushNotifications';
+
+/** Opens screens and dialogs for events that can occur on any screen, without re-rendering the navigator. */
+export function SessionEffects(): null {
+  useGuidanceEffects();
+  useOpenPendingLink();
+  useOpenTrackSave();
+  useRecordingWarnings();
+  useGuideRequestHandling();
+  usePushNotifications();
+  return null;
+}
