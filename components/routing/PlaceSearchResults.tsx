@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -32,15 +33,23 @@ export function PlaceSearchResults({ text, onSelect }: PlaceSearchResultsProps):
       return <ListSkeleton />;
     case 'error':
       return <ErrorState title={t('search.failed')} error={search.error} onRetry={search.retry} />;
-    case 'success':
-      return search.places.length > 0 ? (
-        <PlaceList places={search.places} onSelect={onSelect} />
-      ) : (
+    case 'empty':
+      return (
         <EmptyState
           icon="map-search-outline"
           title={t('search.emptyTitle')}
           message={t('search.emptyMessage')}
         />
       );
+    case 'success':
+      return (
+        <View aria-busy={search.isOutdated} style={search.isOutdated && styles.outdated}>
+          <PlaceList places={search.places} onSelect={onSelect} />
+        </View>
+      );
   }
 }
+
+const styles = StyleSheet.create({
+  outdated: { opacity: 0.6 },
+});

@@ -17,8 +17,6 @@ import { formatRouteDetail, getRides, getRouteStatus } from '@/lib/i18n/routeSum
 import { LineBadge } from './LineBadge';
 import { TransitItinerary } from './TransitItinerary';
 
-export const ROUTE_OPTION_HEIGHT = 64;
-
 interface RouteOptionProps extends Pick<ViewProps, 'onLayout'> {
   route: Route;
   /** The position in the list, from 1. */
@@ -80,7 +78,7 @@ export function RouteOption({
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: ROUTE_OPTION_HEIGHT, borderWidth: 2 },
+  card: { borderWidth: 2 },
   summary: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },

@@ -1,4 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { Camera } from '@/components/map/camera';
 import { MapView } from '@/components/map/MapView';
@@ -13,6 +14,9 @@ import { getLabelPositions } from '@/domain/routing/labelPositions';
 import { useUserLocation } from '@/lib/hooks/location/useUserLocation';
 import type { RouteChoices } from '@/lib/hooks/routing/useRouteChoices';
 import { formatDuration } from '@/lib/i18n/measurements';
+
+/** In a lower strip of map, the labels would cover the routes. */
+const MIN_LABELLED_MAP_HEIGHT = 200;
 
 interface RoutePreviewMapProps {
   destination: Coordinate;
@@ -45,6 +49,7 @@ export function RoutePreviewMap({
   padding,
   onSelect,
 }: RoutePreviewMapProps): ReactElement {
+  const uncoveredHeight = useWindowDimensions().height - padding.top - padding.bottom;
   const routes = useMemo(() => choices?.routes ?? [], [choices]);
   const lines = useMemo(() => routes.map((route) => decodePolyline(route.polyline)), [routes]);
   const markers = useMemo(() => createMarkers(destination, choices), [destination, choices]);
@@ -77,7 +82,7 @@ export function RoutePreviewMap({
           onPress={() => onSelect(route.id)}
         />
       ))}
-      <RouteLabels labels={labels} onPress={onSelect} />
+      {uncoveredHeight >= MIN_LABELLED_MAP_HEIGHT && <RouteLabels labels={labels} onPress={onSelect} />}
       <PlaceMarkers places={markers} />
       <UserLocationLayer />
     </MapView>

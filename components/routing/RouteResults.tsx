@@ -3,15 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
-import { radius, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { hasErrorCode } from '@/domain/errors';
 import type { RouteChoices } from '@/lib/hooks/routing/useRouteChoices';
 import { getErrorMessage } from '@/lib/i18n/errorMessage';
 
 import { RouteList } from './RouteList';
-import { ROUTE_OPTION_HEIGHT } from './RouteOption';
+
+const SKELETON_ROW_COUNT = 2;
 
 interface RouteResultsProps {
   query: UseQueryResult<RouteChoices>;
@@ -37,8 +39,12 @@ export function RouteResults({ query, ...listProps }: RouteResultsProps): ReactE
 
   return (
     <Skeleton style={styles.skeleton}>
-      <SkeletonBlock height={ROUTE_OPTION_HEIGHT} borderRadius={radius.card} />
-      <SkeletonBlock height={ROUTE_OPTION_HEIGHT} borderRadius={radius.card} />
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <Card key={index} color="surfaceVariant" style={styles.skeletonRow}>
+          <SkeletonBlock width="25%" height={18} />
+          <SkeletonBlock width="60%" height={14} />
+        </Card>
+      ))}
     </Skeleton>
   );
 }
@@ -46,4 +52,5 @@ export function RouteResults({ query, ...listProps }: RouteResultsProps): ReactE
 const styles = StyleSheet.create({
   error: { paddingVertical: spacing.md },
   skeleton: { flexShrink: 1, gap: spacing.sm, overflow: 'hidden' },
+  skeletonRow: { gap: spacing.sm, padding: spacing.md },
 });

@@ -58,10 +58,7 @@ export function extractPlaces(features: readonly OsmFeature[], regionName: strin
 
     const isLine = feature.geometry.type === 'LineString';
     const center = isLine ? getElementAt(vertices, Math.floor(vertices.length / 2)) : getCentroid(vertices);
-    const areas = [
-      { name: regionName, default: true },
-      { name: sortByDistance(districts, center)[0]?.name ?? regionName, unique: true },
-    ];
+    const areas = [{ name: sortByDistance(districts, center)[0]?.name ?? regionName, default: true }];
     return [{ ...center, ...classification, name, street, houseNumber, areas, vertices }];
   });
 }

@@ -11,7 +11,7 @@ const CELL_SIZE_DEG = 0.002;
 
 const FREE_FLOW = { congestion: 10, slowdownFactor: 1 };
 
-/** A grid cell has the first state whose `maxHashByte` is not below the first byte of the cell's hash. */
+/** A grid cell has the first state whose `maxHashByte` is not below one byte of the cell's hash. */
 const CONGESTED_STATES = [
   { maxHashByte: 4, congestion: 90, slowdownFactor: 4 },
   { maxHashByte: 17, congestion: 70, slowdownFactor: 2.5 },
@@ -33,7 +33,7 @@ type SingleLegRoute = z.infer<typeof singleLegRouteSchema>;
 /** Depends on the coordinate alone, so that every phone and every test run sees the same traffic. */
 function getTrafficState({ lat, lon }: Coordinate): typeof FREE_FLOW {
   const cellId = [lat, lon].map((degrees) => Math.floor(degrees / CELL_SIZE_DEG)).join();
-  const hashByte = createHash('sha256').update(cellId).digest().readUInt8();
+  const hashByte = createHash('sha256').update(cellId).digest().readUInt8(2);
   return CONGESTED_STATES.find(({ maxHashByte }) => hashByte <= maxHashByte) ?? FREE_FLOW;
 }
 

@@ -10,9 +10,9 @@ import { useDebouncedValue } from '@/lib/hooks/useDebouncedValue';
 const SEARCH_DEBOUNCE_MS = 300;
 
 type PlaceSearch =
-  | { status: 'idle' | 'loading' }
+  | { status: 'idle' | 'loading' | 'empty' }
   | { status: 'error'; error: Error; retry: () => void }
-  | { status: 'success'; places: Place[] };
+  | { status: 'success'; places: Place[]; isOutdated: boolean };
 
 function isSearchable(text: string): boolean {
   return placeQuerySchema.safeParse(text).success;
@@ -24,7 +24,7 @@ export function usePlaceSearch(text: string): PlaceSearch {
   const { location } = useSessionServices();
   const query = useDebouncedValue(text, SEARCH_DEBOUNCE_MS);
 
-  const { data, error, isFetching, refetch } = useQuery({
+  const { data, error, isFetching, isPlaceholderData, refetch } = useQuery({
     queryKey: ['places', normalizeSearchText(query)],
     queryFn() {
       const fix = location.store.getState().lastFix;
@@ -35,7 +35,7 @@ export function usePlaceSearch(text: string): PlaceSearch {
   });
 
   if (!isSearchable(text)) return { status: 'idle' };
-  if (data?.length) return { status: 'success', places: data };
+  if (data?.length) return { status: 'success', places: data, isOutdated: isPlaceholderData };
   if (isFetching || query !== text) return { status: 'loading' };
-  return error ? { status: 'error', error, retry: () => void refetch() } : { status: 'success', places: [] };
+  return error ? { status: 'error', error, retry: () => void refetch() } : { status: 'empty' };
 }
