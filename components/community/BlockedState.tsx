@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+
+export function BlockedState(): ReactElement {
+  const { t } = useTranslation('community');
+  return <EmptyState icon="cancel" title={t('blocked.title')} message={t('blocked.message')} />;
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
+
+import type { Work } from '@/domain/tracks/work';
+
+import { WorkCover } from './WorkCover';
+
+const PARALLAX_RATIO = 0.4;
+
+interface ParallaxCoverProps {
+  work: Work;
+  height: number;
+  scrollOffset: SharedValue<number>;
+}
+
+/** A work's cover behind its scrolling story. It scrolls more slowly, and grows when the story is pulled down. */
+export function ParallaxCover({ work, height, scrollOffset }: ParallaxCoverProps): ReactElement {
+  const { width } = useWindowDimensions();
+  const scrollRatio = useReducedMotion() ? 1 : PARALLAX_RATIO;
+  const motionStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: -Math.max(0, scrollOffset.get()) * scrollRatio },
+      { scale: 1 + Math.max(0, -scrollOffset.get()) / height },
+    ],
+  }));
+
+  return (
+    <Animated.View style={[styles.cover, motionStyle]}>
+      <WorkCover work={work} width={width} height={height} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { position: 'absolute', transformOrigin: 'top' },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { TextField } from '@/components/ui/TextField';
+import { MAX_POST_BODY_LENGTH, MAX_POST_TITLE_LENGTH, type PostFields } from '@/domain/community/post';
+import { countCharacters } from '@/domain/text';
+
+const MAX_LENGTHS = { title: MAX_POST_TITLE_LENGTH, body: MAX_POST_BODY_LENGTH };
+/** The counter appears once this share of the limit is used. */
+const COUNTER_THRESHOLD_RATIO = 0.7;
+
+interface PostTextFieldProps {
+  control: Control<PostFields>;
+  name: keyof typeof MAX_LENGTHS;
+}
+
+/** It reports text that is too long instead of cutting it off, which would lose part of a paste. */
+export function PostTextField({ control, name }: PostTextFieldProps): ReactElement {
+  const { t } = useTranslation('community');
+  const { field, fieldState } = useController({ control, name });
+  const lengths = { length: countCharacters(field.value.trim()), max: MAX_LENGTHS[name] };
+  const missingTitleError = fieldState.invalid && lengths.length === 0 ? t('composer.titleMissing') : null;
+
+  return (
+    <TextField
+      label={t(`composer.${name}`)}
+      placeholder={t(`composer.${name}Placeholder`)}
+      multiline={name === 'body'}
+      value={field.value}
+      onChangeText={field.onChange}
+      hint={
+        lengths.length >= lengths.max * COUNTER_THRESHOLD_RATIO ? t('composer.length', lengths) : undefined
+      }
+      error={lengths.length > lengths.max ? t('tooLong', lengths) : missingTitleError}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MediaGallery } from '@/components/media/MediaGallery';
+import { IconButton } from '@/components/ui/IconButton';
+import { PressTarget } from '@/components/ui/PressTarget';
+import { StatusChip } from '@/components/ui/StatusChip';
+import { Text } from '@/components/ui/Text';
+import { TRAVEL_MODE_ICONS } from '@/constants/icons';
+import { radius, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { WorkItem } from '@/domain/community/feedItem';
+import { useMainNavigation } from '@/navigation/useMainNavigation';
+
+import { Byline } from './Byline';
+import { HiddenNotice } from './HiddenNotice';
+import { WorkFigures } from './WorkFigures';
+import { WorkThumbnail } from './WorkThumbnail';
+
+const THUMBNAIL_SIZE = 96;
+
+interface WorkIntroductionProps {
+  work: WorkItem;
+  /** The height of the clear area above the panel, through which the cover shows. */
+  panelTop: number;
+}
+
+/** The top of a work's story: its title, author, figures and introduction. */
+export function WorkIntroduction({ work, panelTop }: WorkIntroductionProps): ReactElement {
+  const { t } = useTranslation(['community', 'common']);
+  const { colors } = useTheme();
+  const navigation = useMainNavigation();
+  const hasPhotoCover = work.coverUrl !== null;
+  const mapButtonProps = {
+    label: t('work.showMap'),
+    onPress: () => navigation.navigate('WorkMap', { trackId: work.id }),
+  };
+
+  return (
+    <View style={{ paddingTop: panelTop }}>
+      <View style={[styles.panel, { backgroundColor: colors.surface }]}>
+        <Text role="heading" variant="detailTitle" style={hasPhotoCover && styles.titleBesideMap}>
+          {work.title}
+        </Text>
+        <View style={styles.authorRow}>
+          <Byline userId={work.ownerId} date={work.publishedAt} isCompact />
+          <StatusChip
+            tone="primary"
+            icon={TRAVEL_MODE_ICONS[work.mode]}
+            label={t(`common:modes.${work.mode}`)}
+          />
+        </View>
+        <HiddenNotice item={work} />
+        <WorkFigures work={work} />
+        {work.intro !== '' && <Text selectable>{work.intro}</Text>}
+        <MediaGallery media={work.media} />
+      </View>
+      <View style={[styles.mapButton, { top: panelTop - THUMBNAIL_SIZE / 2 - spacing.sm }]}>
+        {hasPhotoCover ? (
+          <PressTarget {...mapButtonProps} style={styles.thumbnailButton}>
+            <WorkThumbnail work={work} size={THUMBNAIL_SIZE} />
+          </PressTarget>
+        ) : (
+          <IconButton {...mapButtonProps} icon="arrow-expand" />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: spacing.lg + spacing.xs,
+    borderTopLeftRadius: radius.banner,
+    borderTopRightRadius: radius.banner,
+  },
+  titleBesideMap: { marginRight: THUMBNAIL_SIZE + spacing.sm },
+  authorRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginVertical: -spacing.sm },
+  mapButton: { position: 'absolute', right: spacing.lg },
+  thumbnailButton: { borderRadius: radius.field },
+});

@@ -1,0 +1,109 @@
+import { waitUntil } from '@/dev/simulated/waitUntil';
+import { createEditDraft, createEmptyDraft } from '@/domain/community/post';
+import { readFields } from '@/tests/support/community';
+import { importSampleMedia } from '@/tests/support/media';
+import { restartPhone, startPhone } from '@/tests/support/phones';
+import { adminContext, createUser } from '@/tests/support/users';
+
+const FIELDS = { category: 'tips', title: 'The quiet way up', body: 'Leave before eight.', trackId: null };
+
+let phone;
+let drafts;
+let draft;
+let image;
+
+function readPost() {
+  return readFields(adminContext, `posts/${draft.id}`);
+}
+
+async function publishAndEdit() {
+  await drafts.publishDraft(draft, FIELDS);
+  return createEditDraft({ ...(await readPost()), id: draft.id });
+}
+
+function listStoredImages() {
+  return phone.services.fileStore.listDirectory('media-store/image');
+}
+
+beforeEach(async () => {
+  phone = await startPhone(await createUser('Jonas'));
+  drafts = phone.session.postDrafts;
+  draft = createEmptyDraft(crypto.randomUUID(), 'cars');
+  image = await importSampleMedia(phone, 'image');
+  await drafts.saveFields(draft, FIELDS);
+});
+
+test('a draft survives a failed upload and a restart', async () => {
+  phone.uploadFaults.setState({ shouldFail: true });
+  await drafts.addAttachments(draft, [image]);
+  await expect(drafts.publishDraft(draft, FIELDS)).rejects.toThrow('community/UPLOADS_FAILED');
+
+  const restartedPhone = await restartPhone(phone);
+
+  expect(restartedPhone.session.postDrafts.store.getState()).toEqual([
+    { ...draft, fields: FIELDS, attachments: [image] },
+  ]);
+});
+
+describe('a draft with an image', () => {
+  beforeEach(() => drafts.addAttachments(draft, [image]));
+
+  test('is published with the URL of the image', async () => {
+    await drafts.publishDraft(draft, FIELDS);
+
+    expect(await readPost()).toMatchObject({ ...FIELDS, media: [{ id: image.id, url: expect.any(String) }] });
+  });
+
+  test('is gone once it is published', async () => {
+    await drafts.publishDraft(draft, FIELDS);
+
+    expect(drafts.countUnsentItems()).toBe(0);
+  });
+
+  test('is refused at once while offline', async () => {
+    await phone.setOnline(false);
+
+    await expect(drafts.publishDraft(draft, FIELDS)).rejects.toThrow('common/UNREACHABLE');
+  });
+
+  test('updates the same post when it is published again after a lost acknowledgement', async () => {
+    await drafts.publishDraft(draft, FIELDS);
+
+    await drafts.publishDraft(draft, { ...FIELDS, title: 'Second attempt' });
+
+    expect(await readPost()).toHaveProperty('title', 'Second attempt');
+  });
+
+  test('takes its upload with it when it is discarded', async () => {
+    await phone.session.uploads.waitForUpload(image);
+
+    await drafts.discardDraft(draft);
+
+    await waitUntil(async () => expect(await listStoredImages()).toEqual([]));
+  });
+
+  test('keeps its published image when an edit that removed it is discarded', async () => {
+    const editDraft = await publishAndEdit();
+    await drafts.removeAttachment(editDraft, editDraft.attachments[0]);
+
+    await drafts.discardDraft(editDraft);
+
+    expect(await listStoredImages()).toHaveLength(1);
+  });
+
+  test('loses its published image when an edit that removed it is saved', async () => {
+    const editDraft = await publishAndEdit();
+    await drafts.removeAttachment(editDraft, editDraft.attachments[0]);
+
+    await drafts.publishDraft(editDraft, FIELDS);
+
+    await waitUntil(async () => expect(await listStoredImages()).toEqual([]));
+  });
+
+  test('cannot change its post after a moderator hid it', async () => {
+    const editDraft = await publishAndEdit();
+    await adminContext.firestore.doc(`posts/${draft.id}`).update({ status: 'hidden' });
+
+    await expect(drafts.publishDraft(editDraft, FIELDS)).rejects.toThrow('community/POST_HIDDEN');
+  });
+});

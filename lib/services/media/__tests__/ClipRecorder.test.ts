@@ -1,0 +1,69 @@
+import { waitUntil } from '@/dev/simulated/waitUntil';
+import { registerCleanup } from '@/tests/support/cleanup';
+import { createMediaContext } from '@/tests/support/mediaContext';
+
+import { ClipRecorder } from '../ClipRecorder';
+
+function createRecorder() {
+  const context = createMediaContext();
+  const resumePlayback = jest.fn();
+  const recorder = new ClipRecorder(context, { audioQueue: { pausePlayback: () => resumePlayback } });
+  registerCleanup(() => recorder.cancelRecording());
+  return { recorder, microphone: context.microphone, resumePlayback };
+}
+
+test('a recording has its duration and a waveform', async () => {
+  const { recorder, microphone } = createRecorder();
+  microphone.durationS = 30;
+  await recorder.startRecording();
+
+  const media = await recorder.stopRecording();
+
+  expect(media).toMatchObject({ kind: 'audio', durationS: 30, waveform: expect.stringMatching(/^\d{32}$/) });
+});
+
+test('spoken prompts resume only after the recording', async () => {
+  const { recorder, resumePlayback } = createRecorder();
+  await recorder.startRecording();
+  expect(resumePlayback).not.toHaveBeenCalled();
+
+  await recorder.stopRecording();
+
+  expect(resumePlayback).toHaveBeenCalledTimes(1);
+});
+
+test('spoken prompts resume when the microphone is denied', async () => {
+  const { recorder, microphone, resumePlayback } = createRecorder();
+  microphone.isDenied = true;
+
+  await expect(recorder.startRecording()).rejects.toThrow('media/MICROPHONE_DENIED');
+
+  expect(resumePlayback).toHaveBeenCalledTimes(1);
+});
+
+test('cancelling while the start is pending releases the microphone', async () => {
+  const { recorder, microphone } = createRecorder();
+
+  await Promise.all([recorder.startRecording(), recorder.cancelRecording()]);
+
+  expect(microphone.isRecording).toBe(false);
+});
+
+test('a second stop yields no second clip', async () => {
+  const { recorder } = createRecorder();
+  await recorder.startRecording();
+
+  const [, secondClip] = await Promise.all([recorder.stopRecording(), recorder.stopRecording()]);
+
+  expect(secondClip).toBeNull();
+});
+
+test('a recording that ends at the limit is kept', async () => {
+  const { recorder, microphone } = createRecorder();
+  microphone.durationS = 400;
+  await recorder.startRecording();
+
+  await waitUntil(() => recorder.store.getState().hasEnded);
+
+  await expect(recorder.stopRecording()).resolves.toHaveProperty('durationS', 300);
+});
