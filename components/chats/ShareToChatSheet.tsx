@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/theme';
 import { useToast } from '@/contexts/ToastContext';
 import type { OutgoingContent } from '@/domain/chats/outgoingMessage';
-import { getCardLink } from '@/domain/links/appLink';
+import { type AppLink, getCardLink } from '@/domain/links/appLink';
 import { useSendToChat } from '@/lib/hooks/chats/useSendMessage';
 import { useShareLink } from '@/lib/hooks/links/useShareLink';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
@@ -23,11 +23,17 @@ const LINK_ACTIONS = [
 interface ShareToChatSheetProps {
   /** Null closes the sheet. */
   content: OutgoingContent | null;
+  /** The link to offer for content that is not a card. */
+  link?: AppLink;
   onClose: () => void;
 }
 
 /** Sends `content` to a chat that the user picks. A card can also leave the app as a link. */
-export function ShareToChatSheet({ content, onClose }: ShareToChatSheetProps): ReactElement {
+export function ShareToChatSheet({
+  content,
+  link: contentLink,
+  onClose,
+}: ShareToChatSheetProps): ReactElement {
   const { t } = useTranslation('chats');
   const navigation = useMainNavigation();
   const { showToast } = useToast();
@@ -35,7 +41,7 @@ export function ShareToChatSheet({ content, onClose }: ShareToChatSheetProps): R
   const sendToChat = useSendToChat();
   const linkActions = useShareLink();
   const displayedContent = useLastPresentValue(content);
-  const link = displayedContent && getCardLink(displayedContent);
+  const link = contentLink ?? (displayedContent && getCardLink(displayedContent));
 
   async function sendContent(chatId: string, title: string): Promise<void> {
     if (!content || !(await sendToChat(chatId, content))) return;

@@ -1,14 +1,13 @@
+import { formatNameList, MAX_LISTED_NAME_COUNT } from '@/domain/users/nameList';
 import { i18n } from '@/locales';
 
 import type { MessageContent, SystemBody } from './message';
 import type { OutgoingContent } from './outgoingMessage';
 
-const MAX_NAMED_MEMBER_COUNT = 3;
-
 type GetNickname = (userId: string) => string;
 
 function getNamedMemberIds(body: SystemBody): string[] {
-  return 'userIds' in body ? body.userIds.slice(0, MAX_NAMED_MEMBER_COUNT) : [];
+  return 'userIds' in body ? body.userIds.slice(0, MAX_LISTED_NAME_COUNT) : [];
 }
 
 /** Returns the users whose nicknames `getMessagePreview` requests for `content`. */
@@ -17,12 +16,7 @@ export function getNamedUserIds(content: MessageContent | OutgoingContent): stri
 }
 
 function formatMembers(body: SystemBody, getName: GetNickname): string {
-  const names = getNamedMemberIds(body).map(getName);
-  const otherCount = 'userIds' in body ? body.userIds.length - names.length : 0;
-  const lastName =
-    otherCount > 0 ? i18n.t('chats:system.others', { count: otherCount }) : (names.pop() ?? '');
-  if (names.length === 0) return lastName;
-  return i18n.t('chats:system.lastOfList', { names: names.join(', '), lastName });
+  return 'userIds' in body ? formatNameList(getNamedMemberIds(body).map(getName), body.userIds.length) : '';
 }
 
 function formatSystemLine(body: SystemBody, getNickname: GetNickname, viewerId?: string): string {

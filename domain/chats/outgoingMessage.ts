@@ -32,3 +32,9 @@ export type DisplayedMessage = Pick<Message, 'id' | 'chatId' | 'senderId' | 'sen
 export function getLocalMedia({ content }: OutboxEntry): LocalMedia | null {
   return 'media' in content.body ? content.body.media : null;
 }
+
+/** Returns null for media, which belongs to its sender. A forwarded location card guides nobody. */
+export function getForwardableContent(message: DisplayedMessage): OutgoingContent | null {
+  if (message.kind === 'location') return { kind: 'location', body: { ...message.body, isGuide: false } };
+  return inlineContentSchema.safeParse(message).data ?? null;
+}

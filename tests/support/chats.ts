@@ -1,7 +1,11 @@
-import type { Message, MessageContent } from '@/domain/chats/message';
+import { chatSchema, getDirectChatId } from '@/domain/chats/chat';
+import { type Message, messageSchema } from '@/domain/chats/message';
 import { createGroupChat } from '@/functions/src/chats/membership';
+import { parseDocument, parseDocuments } from '@/functions/src/core/documents';
 
-import { adminContext } from './users';
+import { createFriendship } from './friends';
+import { getTexts } from './messages';
+import { adminContext, createUser } from './users';
 
 /** Creates a group that the first of `users` owns, and returns its id. They need not be friends. */
 export async function createGroup(users: { id: string }[], name = 'Coast weekend', context = adminContext) {
@@ -13,17 +17,33 @@ export async function createGroup(users: { id: string }[], name = 'Coast weekend
   return chatId;
 }
 
-export function createTextContent(text: string) {
-  return { kind: 'text', body: { text } } satisfies MessageContent;
+/** Creates the friends Theo and Mara. */
+export async function createDirectChat() {
+  const [theo, mara] = await Promise.all([createUser('Theo'), createUser('Mara')]);
+  await createFriendship(theo, mara);
+  return { theo, mara, chatId: getDirectChatId(theo.id, mara.id) };
+}
+
+/** Writes the documents that the senders' phones would write. */
+export async function storeMessages(messages: Message[], { firestore } = adminContext) {
+  const batch = firestore.batch();
+  for (const { id, ...fields } of messages)
+    batch.create(firestore.doc(`chats/${fields.chatId}/messages/${id}`), { ...fields, clientId: id });
+  await batch.commit();
+}
+
+export async function readStoredChat(chatId: string, { firestore } = adminContext) {
+  return parseDocument(await firestore.doc(`chats/${chatId}`).get(), chatSchema);
 }
 
 /** Returns every message that the server holds for the chat, oldest first. */
-export async function readStoredMessages(chatId: string, context = adminContext): Promise<Message[]> {
-  const snapshot = await context.firestore.collection(`chats/${chatId}/messages`).orderBy('sentAt').get();
-  return snapshot.docs.map((document) => ({ ...document.data(), id: document.id }));
+export async function readStoredMessages(chatId: string, { firestore } = adminContext) {
+  return parseDocuments(
+    await firestore.collection(`chats/${chatId}/messages`).orderBy('sentAt').get(),
+    messageSchema,
+  );
 }
 
 export async function readStoredTexts(chatId: string, context = adminContext) {
-  const messages = await readStoredMessages(chatId, context);
-  return messages.flatMap((message) => (message.kind === 'text' ? message.body.text : []));
+  return getTexts(await readStoredMessages(chatId, context));
 }

@@ -1,6 +1,6 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import { chatSchema } from '@/domain/chats/chat';
+import { chatSchema, getPeerId } from '@/domain/chats/chat';
 import { messageSchema } from '@/domain/chats/message';
 import { parseDocuments } from '@/functions/src/core/documents';
 import type { ServerContext } from '@/functions/src/serverContext';
@@ -15,6 +15,8 @@ async function removeMemberships(context: ServerContext, userId: string): Promis
   const { firestore } = context;
   const snapshot = await firestore.collection('chats').where('memberIds', 'array-contains', userId).get();
   for (const { id } of parseDocuments(snapshot, chatSchema)) {
+    const peerId = getPeerId(id, userId);
+    if (peerId !== null) await firestore.doc(`users/${peerId}/chatStates/${id}`).delete();
     const shouldDelete = await firestore.runTransaction(async (transaction) => {
       const chat = await readChat(context, transaction, id);
       return chat?.kind !== 'group' || removeChatMember(context, transaction, chat, userId);

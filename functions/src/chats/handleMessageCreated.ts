@@ -36,5 +36,7 @@ function recordMessage(context: ServerContext, message: Message): Promise<Chat |
 export async function handleMessageCreated(context: ServerContext, message: Message): Promise<void> {
   if (message.kind === 'system') return;
   const chat = await recordMessage(context, message);
-  if (chat) await pushMessage(context, chat, message);
+  // A guide card is announced by the push of its guide request.
+  const isGuideCard = message.kind === 'location' && message.body.isGuide;
+  if (chat && !isGuideCard) await pushMessage(context, chat, message);
 }

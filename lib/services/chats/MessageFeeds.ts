@@ -1,5 +1,6 @@
 import { getJoinedAt } from '@/domain/chats/chat';
 import { isSentBefore, type Message, type MessageCursor } from '@/domain/chats/message';
+import { hasErrorCode } from '@/domain/errors';
 import type { MessageRange } from '@/lib/api/messages';
 import type { SessionContext, SessionService } from '@/lib/services/sessionService';
 import { recentMessagesFormat } from '@/lib/storage/formats/chats';
@@ -40,6 +41,11 @@ export class MessageFeeds implements SessionService {
     const path = `${getChatDirectoryPath(chatId)}/${recentMessagesFormat.name}.json`;
     const feed = new MessageFeed(this.context, this.context.storage.openFile(recentMessagesFormat, path));
     feed.setRange(this.getReadableRange(chatId));
+    // The refusal of a removed member's listener can arrive before the change to their chats does.
+    feed.store.subscribe(({ error }, previousState) => {
+      if (error !== previousState.error && hasErrorCode(error, 'common/FORBIDDEN'))
+        this.dependencies.chats.reloadChats();
+    });
     this.feeds.set(chatId, feed);
     return feed;
   }

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { TextField } from '@/components/ui/TextField';
+import { spacing } from '@/constants/theme';
+import type { GroupForm } from '@/domain/chats/chat';
+import { MAX_GROUP_NAME_LENGTH } from '@/domain/chats/limits';
+
+import { GroupIconPicker } from './GroupIconPicker';
+
+export function GroupFields({ control }: { control: Control<GroupForm> }): ReactElement {
+  const { t } = useTranslation('chats');
+  const name = useController({ control, name: 'name' });
+  const mode = useController({ control, name: 'mode' });
+  return (
+    <View style={styles.fields}>
+      <TextField
+        ref={name.field.ref}
+        label={t('group.name')}
+        value={name.field.value}
+        onChangeText={name.field.onChange}
+        error={name.fieldState.invalid ? t('group.nameInvalid', { max: MAX_GROUP_NAME_LENGTH }) : null}
+        enterKeyHint="done"
+      />
+      <GroupIconPicker mode={mode.field.value} onChange={mode.field.onChange} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md },
+});

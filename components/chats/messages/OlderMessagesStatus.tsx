@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import type { ChatMessages } from '@/lib/hooks/chats/useChatMessages';
+
+/** Scrolling loads older messages by itself; the button serves screen readers and a list that does not scroll. */
+export function OlderMessagesStatus({ olderPage }: Pick<ChatMessages, 'olderPage'>): ReactElement {
+  const { t } = useTranslation(['chats', 'common']);
+  return (
+    <View style={styles.status}>
+      {olderPage.isError ? (
+        <Notice
+          icon="cloud-off-outline"
+          message={t('chat.olderFailed')}
+          action={{ label: t('common:actions.retry'), onPress: olderPage.mutate }}
+        />
+      ) : (
+        <Button
+          variant="plain"
+          size="small"
+          label={t('chat.loadOlder')}
+          isBusy={olderPage.isPending}
+          onPress={olderPage.mutate}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { minHeight: 64, justifyContent: 'center' },
+});

@@ -1,0 +1,200 @@
+import { seedFriendships } from '@/dev/seed/seedFriends';
+import { getDirectChatId } from '@/domain/chats/chat';
+import { createGroupContract } from '@/domain/chats/contracts';
+import { MAX_GROUP_MEMBER_COUNT } from '@/domain/chats/limits';
+import { joinTeam } from '@/functions/src/team/joinTeam';
+import { startTeam } from '@/functions/src/team/startTeam';
+import { readStoredChat, readStoredMessages, createGroup as seedGroup } from '@/tests/support/chats';
+import { createRoutePlan } from '@/tests/support/routes';
+import { createCaller, createIsolatedContext } from '@/tests/support/serverContext';
+
+import { addGroupMembers, createGroup, leaveGroup, removeGroupMember, updateGroup } from '../groups';
+import { postSystemMessage } from '../systemMessages';
+
+const OWNER = createCaller('owner');
+const MEMBER = createCaller('member');
+const NEW_GROUP = { chatId: 'new-group', name: 'Sunday riders', mode: 'moto', friendIds: ['friend'] };
+
+let context;
+
+function createUserIds(prefix: string, count: number) {
+  return Array.from({ length: count }, (_, index) => `${prefix}${index}`);
+}
+
+function seedFriends(userId: string, friendIds: string[]) {
+  return seedFriendships(
+    context,
+    friendIds.map((id) => [{ id: userId }, { id }]),
+  );
+}
+
+function seedGroupOf(memberIds = ['owner', 'member', 'third']) {
+  return seedGroup(
+    memberIds.map((id) => ({ id })),
+    'Coast weekend',
+    context,
+  );
+}
+
+async function readEvents(chatId: string) {
+  return (await readStoredMessages(chatId, context)).map(({ body }) => body.event);
+}
+
+beforeEach(async () => {
+  context = createIsolatedContext();
+  await seedFriends('friend', ['owner', 'member', 'stranger']);
+});
+
+describe('createGroup', () => {
+  test('makes the caller the owner and their friends members', async () => {
+    await createGroup(context, OWNER, NEW_GROUP);
+
+    expect(await readStoredChat('new-group', context)).toMatchObject({
+      name: 'Sunday riders',
+      ownerId: 'owner',
+      memberIds: ['owner', 'friend'],
+    });
+  });
+
+  test('creates nothing twice when it is retried', async () => {
+    await createGroup(context, OWNER, NEW_GROUP);
+
+    await createGroup(context, OWNER, NEW_GROUP);
+
+    expect(await readEvents('new-group')).toEqual(['groupCreated']);
+  });
+
+  test('refuses a user who is not a friend of the caller', () =>
+    expect(createGroup(context, OWNER, { ...NEW_GROUP, friendIds: ['friend', 'stranger'] })).rejects.toThrow(
+      'chats/NOT_FRIENDS',
+    ));
+
+  test.each([
+    ['the id of a direct chat', { chatId: getDirectChatId('friend', 'member') }],
+    ['no friend', { friendIds: [] }],
+    ['200 friends', { friendIds: createUserIds('friend', MAX_GROUP_MEMBER_COUNT) }],
+    ['a blank name', { name: '  ' }],
+  ])('has a contract that refuses %s', (_description, changes) => {
+    expect(createGroupContract.requestSchema.safeParse({ ...NEW_GROUP, ...changes }).success).toBe(false);
+  });
+});
+
+test.each([createGroup, updateGroup, addGroupMembers, removeGroupMember, leaveGroup])(
+  '$name refuses a caller who is not a member',
+  async (handler) => {
+    const request = { ...NEW_GROUP, chatId: await seedGroupOf(), memberId: 'member' };
+
+    await expect(handler(context, createCaller('stranger'), request)).rejects.toThrow('chats/NOT_MEMBER');
+  },
+);
+
+test('a repeated rename by a member posts one system line', async () => {
+  const chatId = await seedGroupOf();
+  await updateGroup(context, MEMBER, { chatId, name: 'Renamed', mode: null });
+
+  await updateGroup(context, MEMBER, { chatId, name: 'Renamed', mode: null });
+
+  expect(await readEvents(chatId)).toEqual(['groupCreated', 'groupRenamed']);
+});
+
+test('a system line is posted once for each event id', async () => {
+  const chatId = await seedGroupOf();
+  await postSystemMessage(context, chatId, { event: 'teamEnded', actorId: 'owner' }, 'trip');
+
+  await postSystemMessage(context, chatId, { event: 'teamEnded', actorId: 'owner' }, 'trip');
+
+  expect(await readEvents(chatId)).toEqual(['groupCreated', 'teamEnded']);
+});
+
+describe('addGroupMembers', () => {
+  test('leaves no earlier message in the document that the new member reads', async () => {
+    const chatId = await seedGroupOf();
+
+    await addGroupMembers(context, MEMBER, { chatId, friendIds: ['friend'] });
+
+    const { lastMessage, joinedAt } = await readStoredChat(chatId, context);
+    expect(lastMessage).toMatchObject({ sentAt: joinedAt.friend, body: { event: 'membersAdded' } });
+  });
+
+  test('adds nobody twice when it is retried', async () => {
+    const chatId = await seedGroupOf(['owner']);
+    await addGroupMembers(context, OWNER, { chatId, friendIds: ['friend'] });
+
+    await addGroupMembers(context, OWNER, { chatId, friendIds: ['friend'] });
+
+    expect((await readStoredChat(chatId, context)).memberIds).toEqual(['owner', 'friend']);
+  });
+
+  test('refuses a user who is not a friend of the caller', async () => {
+    const request = { chatId: await seedGroupOf(), friendIds: ['stranger'] };
+
+    await expect(addGroupMembers(context, OWNER, request)).rejects.toThrow('chats/NOT_FRIENDS');
+  });
+
+  test('cannot exceed 200 members under parallel calls', async () => {
+    const chatId = await seedGroupOf(['owner', ...createUserIds('member', MAX_GROUP_MEMBER_COUNT - 3)]);
+    const friendIds = createUserIds('friend', 4);
+    await seedFriends('owner', friendIds);
+
+    const results = await Promise.allSettled(
+      friendIds.map((friendId) => addGroupMembers(context, OWNER, { chatId, friendIds: [friendId] })),
+    );
+
+    expect((await readStoredChat(chatId, context)).memberIds).toHaveLength(MAX_GROUP_MEMBER_COUNT);
+    expect(results.flatMap(({ reason }) => reason?.code ?? [])).toEqual([
+      'chats/GROUP_FULL',
+      'chats/GROUP_FULL',
+    ]);
+  });
+});
+
+describe('removeGroupMember', () => {
+  test('removes the entry that lets the member read messages', async () => {
+    const chatId = await seedGroupOf();
+
+    await removeGroupMember(context, OWNER, { chatId, memberId: 'member' });
+
+    expect(Object.keys((await readStoredChat(chatId, context)).joinedAt).sort()).toEqual(['owner', 'third']);
+  });
+
+  test('refuses a caller who is not the owner', async () => {
+    const request = { chatId: await seedGroupOf(), memberId: 'third' };
+
+    await expect(removeGroupMember(context, MEMBER, request)).rejects.toThrow('chats/NOT_OWNER');
+  });
+});
+
+describe('leaveGroup', () => {
+  test('passes ownership to the member who joined first', async () => {
+    const chatId = await seedGroupOf();
+
+    await leaveGroup(context, OWNER, { chatId });
+
+    expect(await readStoredChat(chatId, context)).toMatchObject({
+      ownerId: 'member',
+      memberIds: ['member', 'third'],
+    });
+  });
+
+  test('deletes the group and its messages with the last member', async () => {
+    const chatId = await seedGroupOf(['owner']);
+
+    await leaveGroup(context, OWNER, { chatId });
+
+    expect(await readStoredChat(chatId, context)).toBeNull();
+    expect(await readEvents(chatId)).toEqual([]);
+  });
+});
+
+test.each([
+  ['leaves', (chatId) => leaveGroup(context, MEMBER, { chatId })],
+  ['is removed from', (chatId) => removeGroupMember(context, OWNER, { chatId, memberId: 'member' })],
+])('a member who %s a group also leaves its team trip', async (_description, removeMember) => {
+  const chatId = await seedGroupOf();
+  await startTeam(context, OWNER, { teamSessionId: 'trip', chatId, plan: createRoutePlan() });
+  await joinTeam(context, MEMBER, { teamSessionId: 'trip' });
+
+  await removeMember(chatId);
+
+  expect((await context.firestore.doc('teamSessions/trip').get()).get('memberIds')).toEqual(['owner']);
+});

@@ -1,0 +1,17 @@
+import type { Page } from '@playwright/test';
+
+export function openChatList(page: Page) {
+  return page.getByRole('tab', { name: /^Chats/ }).click();
+}
+
+/** Opens a chat from any tab. */
+export async function openChat(page: Page, title: string) {
+  await openChatList(page);
+  await page.getByRole('button', { name: new RegExp(`^${title}, `) }).click();
+}
+
+export async function sendTextMessage(page: Page, text: string) {
+  await page.getByLabel('Message', { exact: true }).fill(text);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await page.getByRole('button', { name: `You: ${text}`, exact: true }).waitFor();
+}
