@@ -2,6 +2,7 @@ import { getElementAt } from '@/domain/array';
 import { AppError } from '@/domain/errors';
 import type { Coordinate } from '@/domain/geo/coordinate';
 import { decodePolyline } from '@/domain/geo/polyline';
+import { simplifyLine } from '@/domain/geo/simplify';
 import { getBearingDeg, getDistanceM, getLineLengthM, offsetCoordinate } from '@/domain/geo/spherical';
 
 import { createEndPlaces } from './endPlaces';
@@ -55,10 +56,11 @@ export function getPublicView(track: ViewedTrack): PublicView {
     Math.min(getDistanceM(start, coordinate), getDistanceM(finish, coordinate)) - radiusM;
   const isVisible = (coordinate: Coordinate): boolean => getClearanceM(coordinate) > 0;
 
-  const line = fullLine
+  const visibleVertices = fullLine
     .slice(1)
     .flatMap((vertex, index) => subdivideSegment(getElementAt(fullLine, index), vertex, getClearanceM))
     .filter(isVisible);
+  const line = simplifyLine(visibleVertices, CUT_PRECISION_M);
   if (line.length < 2) return { line: [], places: [], distanceM: 0 };
 
   const [startPlace, finishPlace] = createEndPlaces(line, 'public-');

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { replayImport } from '@/dev/tracks/replayTrack';
 
-const { CORPUS_DIRECTORY } = process.env;
+const CORPUS_DIRECTORY = process.env.CORPUS_DIRECTORY;
 const testWithCorpus = CORPUS_DIRECTORY ? test : test.skip;
 
 testWithCorpus('every GPX recording imports whole, within 1% of its known length', async () => {

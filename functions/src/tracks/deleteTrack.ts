@@ -1,9 +1,9 @@
-import { FieldValue, type Firestore } from 'firebase-admin/firestore';
-import { z } from 'zod';
-
 import type { RequestOf } from '@/domain/callable';
 import { AppError } from '@/domain/errors';
 import type { deleteTrackContract } from '@/domain/tracks/contracts';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
 import type { Caller } from '@/functions/src/core/callable';
 import { parseDocuments } from '@/functions/src/core/documents';
 import { deleteMediaObjects } from '@/functions/src/media/mediaObjects';

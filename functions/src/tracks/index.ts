@@ -1,4 +1,5 @@
 import { deleteTrackContract, publishTrackContract, unpublishTrackContract } from '@/domain/tracks/contracts';
+
 import { createCallable } from '@/functions/src/core/callable';
 import type { FunctionGroup, GetServerContext } from '@/functions/src/serverContext';
 

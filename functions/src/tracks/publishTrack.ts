@@ -1,8 +1,7 @@
-import { FieldValue } from 'firebase-admin/firestore';
-
 import type { RequestOf } from '@/domain/callable';
 import { AppError } from '@/domain/errors';
-import { encodePolyline } from '@/domain/geo/polyline';
+import { coordinateSchema } from '@/domain/geo/coordinate';
+import { decodePolyline, encodePolyline } from '@/domain/geo/polyline';
 import { isMediaRef } from '@/domain/media/media';
 import { listAttachments } from '@/domain/tracks/attachments';
 import type { publishTrackContract } from '@/domain/tracks/contracts';
@@ -11,6 +10,8 @@ import { hasRecordedLine } from '@/domain/tracks/track';
 import type { LiveTrackDocument } from '@/domain/tracks/trackDocument';
 import { assertPlaceCapacity } from '@/domain/tracks/trackEdits';
 import { placeDocumentSchema, type Work } from '@/domain/tracks/work';
+import { FieldValue } from 'firebase-admin/firestore';
+
 import type { Caller } from '@/functions/src/core/callable';
 import { parseDocuments } from '@/functions/src/core/documents';
 import type { ServerContext } from '@/functions/src/serverContext';
@@ -37,6 +38,12 @@ function createWorkContent(track: LiveTrackDocument, view: PublicView): Omit<Wor
   };
 }
 
+/** The rules cannot decode a polyline, and a vertex out of range would break every reader's map. */
+function assertValidLine(polyline: string): void {
+  if (!coordinateSchema.array().safeParse(decodePolyline(polyline)).success)
+    throw new AppError('common/INVALID_REQUEST');
+}
+
 /** Creates or updates the public copy of a track. */
 export async function publishTrack(
   { firestore, getNowMs }: ServerContext,
@@ -54,6 +61,7 @@ export async function publishTrack(
       transaction.get(workReference),
       transaction.get(workReference.collection('places').select()),
     ]);
+    assertValidLine(track.polyline);
     assertPlaceCapacity(trackPlaces.size);
     const trackWithPlaces = { ...track, places: parseDocuments(trackPlaces, placeDocumentSchema) };
     assertPublishable(trackWithPlaces);

@@ -1,11 +1,11 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
-
 import { AppError } from '@/domain/errors';
 import {
   type LiveTrackDocument,
   type TrackDocument,
   trackDocumentSchema,
 } from '@/domain/tracks/trackDocument';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
 import { parseDocument } from '@/functions/src/core/documents';
 
 interface TrackKey {

@@ -1,8 +1,8 @@
-import { FieldValue } from 'firebase-admin/firestore';
-
 import type { RequestOf } from '@/domain/callable';
 import { AppError } from '@/domain/errors';
 import type { unpublishTrackContract } from '@/domain/tracks/contracts';
+import { FieldValue } from 'firebase-admin/firestore';
+
 import type { Caller } from '@/functions/src/core/callable';
 import type { ServerContext } from '@/functions/src/serverContext';
 

@@ -1,4 +1,4 @@
-import { decodePolyline } from '@/domain/geo/polyline';
+import { decodePolyline, encodePolyline } from '@/domain/geo/polyline';
 import { getDistanceM } from '@/domain/geo/spherical';
 import { createMediaRef } from '@/tests/support/media';
 import { createCaller, createIsolatedContext } from '@/tests/support/serverContext';
@@ -105,6 +105,13 @@ describe('publishTrack', () => {
     const request = await createRequest(createManualDraft({ places: createPlaces(1) }));
 
     await expect(publishTrack(context, OWNER, request)).rejects.toThrow('tracks/TOO_FEW_PLACES');
+  });
+
+  test('refuses a line that leaves the globe', async () => {
+    const polyline = encodePolyline([TRACK_ORIGIN, { lat: 95, lon: 0 }]);
+    const request = await createRequest(createManualDraft({ polyline }));
+
+    await expect(publishTrack(context, OWNER, request)).rejects.toThrow('common/INVALID_REQUEST');
   });
 
   test('an update keeps the counters and the date', async () => {
