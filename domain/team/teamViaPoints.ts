@@ -1,9 +1,9 @@
 import { getElementAt } from '@/domain/array';
-import type { Coordinate } from '@/domain/geo/coordinate';
+import { type Coordinate, wrapDegrees } from '@/domain/geo/coordinate';
 import { getDistanceM } from '@/domain/geo/spherical';
 import { OFF_ROUTE_DISTANCE_M } from '@/domain/guidance/limits';
 import { type LineIndex, projectWithinRadius } from '@/domain/guidance/lineIndex';
-import { getHeadingErrorDeg, projectOnLine } from '@/domain/guidance/lineMatching';
+import { projectOnLine } from '@/domain/guidance/lineMatching';
 import type { RouteIndex } from '@/domain/guidance/routeIndex';
 import { excludeViaPoints, getViaPointsAhead } from '@/domain/guidance/viaPointsAhead';
 import { MAX_VIA_POINT_COUNT } from '@/domain/routing/limits';
@@ -26,7 +26,10 @@ interface Reroute {
 /** Returns the distance along `line` at which it first passes `point` in its direction, or null. */
 function findPassM(line: LineIndex, point: ViaPoint, radiusM: number): number | null {
   const passesM = projectWithinRadius(line, point, radiusM)
-    .filter((projection) => getHeadingErrorDeg(projection, point.headingDeg) <= SAME_DIRECTION_DEG)
+    .filter(
+      ({ headingDeg }) =>
+        Math.abs(wrapDegrees(headingDeg - (point.headingDeg ?? headingDeg))) <= SAME_DIRECTION_DEG,
+    )
     .map(({ progressM }) => progressM);
   return passesM.length === 0 ? null : Math.min(...passesM);
 }

@@ -1,0 +1,77 @@
+import { waitUntil } from '@/dev/simulated/waitUntil';
+import { getObjectUrl } from '@/domain/media/mediaUrl';
+import { createMessage } from '@/lib/api/messages';
+import { createTextContent } from '@/tests/support/messages';
+import { createMediaRef } from '@/tests/support/media';
+import { createRoute, createRoutePlan } from '@/tests/support/routes';
+import { createGroupPhones } from '@/tests/support/team';
+
+/** Theo navigates with the group attached and the screen locked; `sendAsMara` writes to that group. */
+async function startListening() {
+  const {
+    users,
+    chatId,
+    phones: [theo, mara],
+  } = await createGroupPhones();
+  const route = createRoute();
+  await theo.gps.setPosition(route.origin);
+  theo.session.guidance.startTrip({ route, plan: createRoutePlan(route), isRecording: false, chatId });
+  const feed = theo.session.messages.getFeed(chatId);
+  await waitUntil(() => feed.store.getState().isLive);
+  theo.setForeground(false);
+
+  const sendAsMara = (content) =>
+    createMessage(mara.services.backend, { id: crypto.randomUUID(), chatId, senderId: users[1].id, content });
+  return { theo, chatId, sendAsMara };
+}
+
+function getReadTexts(phone) {
+  return phone.audioOutput.spokenTexts.filter((text) => /Mara|Theo/.test(text));
+}
+
+function createVoiceContent(url) {
+  return { kind: 'voice', body: { media: createMediaRef({ kind: 'audio', url }) } };
+}
+
+test('other people’s texts are read aloud in order, and the user’s own are not', async () => {
+  const { theo, chatId, sendAsMara } = await startListening();
+
+  await theo.session.outbox.enqueueMessage(chatId, createTextContent('Go ahead'));
+  await sendAsMara(createTextContent('Need fuel'));
+  await sendAsMara(createTextContent('Wait for me'));
+
+  await waitUntil(() =>
+    expect(getReadTexts(theo)).toEqual(['Mara says: Need fuel', 'Mara says: Wait for me']),
+  );
+});
+
+test('a long text is cut short', async () => {
+  const { theo, sendAsMara } = await startListening();
+
+  await sendAsMara(createTextContent('a'.repeat(2000)));
+
+  await waitUntil(() =>
+    expect(getReadTexts(theo)).toEqual([`Mara says: ${'a'.repeat(240)}… The rest is in the chat.`]),
+  );
+});
+
+test('only a voice note from the media store is played', async () => {
+  const { theo, sendAsMara } = await startListening();
+  const storeUrl = getObjectUrl('mara/note.m4a', theo.services.mediaStore.baseUrl);
+
+  await sendAsMara(createVoiceContent('https://tracker.example/mara/note.m4a'));
+  await sendAsMara(createVoiceContent(storeUrl));
+
+  await waitUntil(() => expect(theo.audioOutput.playedUrls).toEqual([storeUrl]));
+});
+
+test('a message that arrives while reading is turned off is never read', async () => {
+  const { theo, sendAsMara } = await startListening();
+  await theo.session.settings.updateSettings({ isReadAloudEnabled: false });
+  await sendAsMara(createTextContent('Need fuel'));
+
+  await theo.session.settings.updateSettings({ isReadAloudEnabled: true });
+  await sendAsMara(createTextContent('Wait for me'));
+
+  await waitUntil(() => expect(getReadTexts(theo)).toEqual(['Mara says: Wait for me']));
+});

@@ -1,0 +1,180 @@
+import { waitUntil } from '@/dev/simulated/waitUntil';
+import { removeFromChatTeam } from '@/functions/src/team/removeTeamMember';
+import { restartPhone } from '@/tests/support/phones';
+import {
+  createGroupPhones,
+  findTeamMember,
+  getTeamState,
+  joinTeamTrip,
+  planDrive,
+  readStoredDocument,
+  startTeamTrip,
+  waitForInvitation,
+} from '@/tests/support/team';
+import { adminContext } from '@/tests/support/users';
+
+function waitForMemberIds(phone, users) {
+  return waitUntil(() => expect(getTeamState(phone).session.memberIds).toEqual(users.map(({ id }) => id)));
+}
+
+test('an invited user publishes no position before joining', async () => {
+  const {
+    users,
+    chatId,
+    phones: [theo, mara],
+  } = await createGroupPhones();
+  await theo.session.team.startTeam(chatId, await planDrive(theo));
+  await waitForInvitation(mara);
+
+  mara.session.guidance.startTrip(await planDrive(mara));
+  await mara.movement.skipAhead(100);
+
+  expect(await readStoredDocument(`livePositions/${users[1].id}`)).toBeNull();
+});
+
+test('a team gets no live route', async () => {
+  const { users } = await startTeamTrip();
+
+  expect(await readStoredDocument(`liveRoutes/${users[0].id}`)).toBeNull();
+});
+
+test('a start that cannot reach the server starts no guidance', async () => {
+  const {
+    chatId,
+    phones: [theo],
+  } = await createGroupPhones();
+  const trip = await planDrive(theo);
+  await theo.setOnline(false);
+
+  await expect(theo.session.team.startTeam(chatId, trip)).rejects.toMatchObject({
+    code: 'common/UNREACHABLE',
+  });
+
+  expect(theo.session.guidance.store.getState().trip).toBeNull();
+});
+
+describe('when the leader ends navigation', () => {
+  test('a member is told, and keeps their guidance', async () => {
+    const {
+      phones: [theo, mara],
+    } = await startTeamTrip();
+
+    theo.session.guidance.endTrip();
+
+    await waitUntil(() => getTeamState(mara).session === null);
+    expect(mara.audioOutput.spokenTexts).toContain('The team trip has ended.');
+    expect(mara.session.guidance.store.getState().trip).not.toBeNull();
+  });
+
+  test('every position is deleted', async () => {
+    const {
+      users,
+      phones: [theo],
+    } = await startTeamTrip();
+
+    theo.session.guidance.endTrip();
+
+    for (const { id } of users)
+      await waitUntil(async () => expect(await readStoredDocument(`livePositions/${id}`)).toBeNull());
+  });
+});
+
+test.each([
+  ['starts another trip', async (phone) => phone.session.guidance.startTrip(await planDrive(phone))],
+  ['signs out', (phone) => phone.runtime.signOut()],
+])('a member who %s leaves the team', async (_description, leave) => {
+  const {
+    users,
+    phones: [theo, mara],
+  } = await startTeamTrip();
+
+  await leave(mara);
+
+  await waitForMemberIds(theo, [users[0]]);
+});
+
+test('leaving offline survives a restart', async () => {
+  const {
+    users,
+    phones: [theo, mara],
+  } = await startTeamTrip();
+  await mara.setOnline(false);
+
+  mara.session.team.leaveTeam();
+  await restartPhone(mara);
+
+  await waitForMemberIds(theo, [users[0]]);
+});
+
+test('a member who leaves and joins again at once stays in the team', async () => {
+  const {
+    users,
+    teamSessionId,
+    phones: [, mara],
+  } = await startTeamTrip();
+
+  mara.session.team.leaveTeam();
+  await joinTeamTrip(mara);
+
+  expect((await readStoredDocument(`teamSessions/${teamSessionId}`)).memberIds).toContain(users[1].id);
+  await waitUntil(() => expect(findTeamMember(mara, users[0]).position).not.toBeNull());
+});
+
+test('a member whom the server removes stops travelling with the team', async () => {
+  const {
+    users,
+    chatId,
+    phones: [, mara],
+  } = await startTeamTrip();
+
+  await removeFromChatTeam(adminContext, chatId, users[1].id);
+
+  await waitUntil(() => expect(getTeamState(mara)).toEqual({ session: null, roster: [] }));
+});
+
+describe('after a restart', () => {
+  test('resuming the trip offline rejoins the team once the connection returns', async () => {
+    const {
+      users,
+      phones: [theo, mara],
+    } = await startTeamTrip();
+    const restartedPhone = await restartPhone(mara, { isOnline: false });
+
+    restartedPhone.session.guidance.resumeTrip();
+    await restartedPhone.setOnline(true);
+    await restartedPhone.movement.skipAhead(300);
+
+    await waitUntil(() => expect(findTeamMember(theo, users[1]).gap.distanceM).toBeGreaterThan(200));
+  });
+
+  test('a leader who discarded the trip can still rejoin', async () => {
+    const {
+      users,
+      phones: [theo],
+    } = await startTeamTrip();
+    const restartedPhone = await restartPhone(theo);
+    restartedPhone.session.guidance.endTrip();
+
+    await joinTeamTrip(restartedPhone);
+
+    await waitForMemberIds(restartedPhone, users);
+  });
+
+  test('resuming a trip whose team has ended continues alone', async () => {
+    const {
+      teamSessionId,
+      phones: [theo, mara],
+    } = await startTeamTrip();
+    const restartedPhone = await restartPhone(mara);
+    theo.session.team.leaveTeam();
+    await waitUntil(
+      async () => (await readStoredDocument(`teamSessions/${teamSessionId}`)).state === 'ended',
+    );
+
+    restartedPhone.session.guidance.resumeTrip();
+
+    await waitUntil(() =>
+      expect(restartedPhone.audioOutput.spokenTexts).toContain('The team trip has ended.'),
+    );
+  });
+});
