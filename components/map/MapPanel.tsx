@@ -14,7 +14,7 @@ interface MapPanelProps {
 
 /** A card that floats over the bottom of a map and leaves the map usable. */
 export function MapPanel({ onHeightChange, style, children }: MapPanelProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const bottom = useFloatingBottomOffset();
   const [height, setHeight] = useState(0);
 
@@ -25,7 +25,15 @@ export function MapPanel({ onHeightChange, style, children }: MapPanelProps): Re
   return (
     <View
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-      style={[styles.panel, { bottom, backgroundColor: colors.surface }, style]}
+      style={[
+        styles.panel,
+        {
+          bottom,
+          backgroundColor: colors.surface,
+          borderColor: isDark ? colors.outlineVariant : colors.surface,
+        },
+        style,
+      ]}
     >
       {children}
     </View>
@@ -39,6 +47,7 @@ const styles = StyleSheet.create({
     right: PANEL_MARGIN,
     gap: spacing.sm,
     padding: spacing.lg,
+    borderWidth: 1,
     borderRadius: radius.sheet,
     boxShadow: FLOATING_SHADOW,
   },

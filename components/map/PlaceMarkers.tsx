@@ -22,6 +22,8 @@ export interface PlaceMarker {
   number?: number;
   /** Drawn in a capsule below the marker. */
   label?: string;
+  /** Replaces the colour of `kind`. */
+  color?: string;
 }
 
 interface PlaceMarkersProps {
@@ -31,7 +33,7 @@ interface PlaceMarkersProps {
 }
 
 function createPlaceFeature(
-  { id, coordinate, kind, number, label }: PlaceMarker,
+  { id, coordinate, kind, number, label, color }: PlaceMarker,
   { colors }: Theme,
 ): MapFeature {
   const discs = {
@@ -43,7 +45,8 @@ function createPlaceFeature(
   return createPointFeature(coordinate, {
     id,
     kind,
-    ...discs[kind],
+    radius: discs[kind].radius,
+    color: color ?? discs[kind].color,
     ...(number !== undefined && { number: String(number) }),
     ...(label !== undefined && { label }),
   });

@@ -1,14 +1,10 @@
 import { type ReactElement, useMemo } from 'react';
 
+import { createLineFeatures } from './features';
 import { MapSource } from './MapSource';
 import { createRouteGeometry, getLineProgress, type LinePosition } from './routeGeometry';
-import {
-  ALTERNATIVE_ROUTE_LAYERS,
-  createRouteFeatures,
-  createRouteLayers,
-  type DrawnRoute,
-  getRouteColors,
-} from './routeStyle';
+import { ALTERNATIVE_ROUTE_LAYERS, createRouteLayers, type DrawnRoute, getRouteColors } from './routeStyle';
+import { TransitLegDetails } from './TransitLegDetails';
 
 interface RouteLineProps {
   route: DrawnRoute;
@@ -22,7 +18,7 @@ interface RouteLineProps {
 export function RouteLine({ route, isAlternative = false, progress, onPress }: RouteLineProps): ReactElement {
   const { polyline, congestionSpans, legs } = route;
   const geometry = useMemo(() => createRouteGeometry(polyline), [polyline]);
-  const features = useMemo(() => createRouteFeatures(geometry, legs), [geometry, legs]);
+  const features = useMemo(() => createLineFeatures(geometry.vertices, { id: 'line' }), [geometry]);
   const colors = useMemo(
     () => getRouteColors(geometry, { congestionSpans, legs }),
     [geometry, congestionSpans, legs],
@@ -35,12 +31,16 @@ export function RouteLine({ route, isAlternative = false, progress, onPress }: R
   );
 
   return (
-    <MapSource
-      name="routeLine"
-      level={isAlternative ? 'secondaryLines' : 'lines'}
-      features={features}
-      layers={layers}
-      onPress={onPress}
-    />
+    <>
+      <MapSource
+        name="routeLine"
+        level={isAlternative ? 'secondaryLines' : 'lines'}
+        features={features}
+        hasLineMetrics
+        layers={layers}
+        onPress={onPress}
+      />
+      {!isAlternative && legs.length > 0 && <TransitLegDetails line={geometry.vertices} legs={legs} />}
+    </>
   );
 }

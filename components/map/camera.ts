@@ -1,7 +1,6 @@
 import { fitBounds, getBounds, type Size } from '@/domain/geo/bounds';
 import type { Coordinate } from '@/domain/geo/coordinate';
-import { INTERPOLATION_DURATION_MS } from '@/lib/hooks/map/useInterpolatedMarkers';
-import type { CameraMove, MapPadding } from '@/lib/platform/map/mapProvider';
+import { type CameraMove, INTERPOLATION_DURATION_MS, type MapPadding } from '@/lib/platform/map/mapProvider';
 
 const CENTER_ZOOM = 14.5;
 const FOLLOW_ZOOM = 16.5;

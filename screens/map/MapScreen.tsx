@@ -1,3 +1,103 @@
-export function MapScreen(): null {
-  return null;
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { HomeCamera } from '@/components/home/HomeCamera';
+import { HomeCard } from '@/components/home/HomeCard';
+import { HomeLayers } from '@/components/home/HomeLayers';
+import { HomeSearchBar } from '@/components/home/HomeSearchBar';
+import { LocationPermissionNotice } from '@/components/location/LocationPermissionNotice';
+import { MapControls } from '@/components/map/MapControls';
+import { MapView } from '@/components/map/MapView';
+import { ModeSwitch } from '@/components/routing/ModeSwitch';
+import { JoinTeamBanners } from '@/components/team/JoinTeamBanners';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { Screen } from '@/components/ui/Screen';
+import { FLOATING_SHADOW, spacing } from '@/constants/theme';
+import { useTabBarClearance } from '@/contexts/TabBarContext';
+import type { TravelMode } from '@/domain/travelMode';
+import { useSetting } from '@/lib/hooks/account/useSettings';
+import { useEnsureLocationPermission } from '@/lib/hooks/location/useEnsureLocationPermission';
+import { useHomeMapState } from '@/lib/hooks/map/useHomeMapState';
+import { useFriendLocationUpdates } from '@/lib/hooks/sharing/useFriendLocations';
+import type { TabScreenProps } from '@/navigation/types';
+
+export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactElement {
+  const { t } = useTranslation('map');
+  const { top } = useSafeAreaInsets();
+  const tabBarClearance = useTabBarClearance();
+  const ensureLocationPermission = useEnsureLocationPermission();
+  const defaultMode = useSetting('defaultMode');
+  const [mode = defaultMode, setMode] = useState<TravelMode>();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const { selection, cameraTarget, setCameraTarget, selectFriend, selectCoordinate, clearSelection } =
+    useHomeMapState(route.params);
+  useFriendLocationUpdates(useIsFocused());
+
+  async function centerOnUser(): Promise<void> {
+    if (await ensureLocationPermission({ allowsApproximate: true })) setCameraTarget('user');
+  }
+
+  return (
+    <Screen>
+      <MapView
+        padding={{ top: headerHeight, bottom: footerHeight }}
+        onPress={clearSelection}
+        onLongPress={selectCoordinate}
+        onUserGesture={() => setCameraTarget('none')}
+      >
+        <HomeCamera target={cameraTarget} selection={selection} />
+        <HomeLayers selection={selection} onSelectFriend={selectFriend} />
+      </MapView>
+      <View
+        onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+        style={[styles.overlay, styles.header, { paddingTop: top + spacing.sm }]}
+      >
+        <HomeSearchBar
+          onSearchPress={() => navigation.navigate('PlaceSearch', { mode })}
+          onProfilePress={() => navigation.navigate('Me')}
+        />
+        <ModeSwitch mode={mode} onChange={setMode} />
+      </View>
+      <MapControls
+        top={headerHeight + spacing.md}
+        isCentered={cameraTarget === 'user'}
+        onRecenter={() => void centerOnUser()}
+      />
+      <View
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        style={[styles.overlay, styles.footer, { paddingBottom: tabBarClearance }]}
+      >
+        {selection === null && (
+          <>
+            <OfflineNotice message={t('offline')} style={styles.notice} />
+            <LocationPermissionNotice style={styles.notice} />
+            <JoinTeamBanners />
+          </>
+        )}
+        <HomeCard
+          selection={selection}
+          onSelectFriend={selectFriend}
+          onRoute={(destination) => navigation.navigate('RoutePreview', { destination, mode })}
+          onClose={clearSelection}
+        />
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  header: { top: 0 },
+  footer: { bottom: 0 },
+  notice: { boxShadow: FLOATING_SHADOW },
+});

@@ -5,7 +5,14 @@ import type { Coordinate } from '@/domain/geo/coordinate';
 import type { AppDriver } from './renderApps';
 
 type Queries = Pick<AppDriver, 'findAllByTestId' | 'queryAllByTestId'>;
-type SourceName = 'routeLine' | 'trackLine' | 'peopleMarkers' | 'placeMarkers' | 'routeLabels' | 'userPuck';
+type SourceName =
+  | 'transitLegDetails'
+  | 'routeLine'
+  | 'trackLine'
+  | 'peopleMarkers'
+  | 'placeMarkers'
+  | 'routeLabels'
+  | 'userPuck';
 
 /** An overlay's map is rendered after that of the screen below it. */
 async function findTopMap(app: Queries) {

@@ -49,14 +49,21 @@ function removeOtherLayers(map: MapLibreMap, sourceId: string, keptLayers: reado
   }
 }
 
-export function MapLibreSource({ id, level, data, layers, onPress }: MapSourceProps): null {
+export function MapLibreSource({
+  id,
+  level,
+  data,
+  hasLineMetrics = false,
+  layers,
+  onPress,
+}: MapSourceProps): null {
   const { map, pressHandlers } = useMapLibre();
 
   useEffect(() => {
     const source = map.getSource<GeoJSONSource>(id);
     if (source) void source.setData(data);
-    else map.addSource(id, { type: 'geojson', data, lineMetrics: true });
-  }, [map, id, data]);
+    else map.addSource(id, { type: 'geojson', data, lineMetrics: hasLineMetrics });
+  }, [map, id, data, hasLineMetrics]);
 
   useEffect(() => {
     removeOtherLayers(map, id, layers);

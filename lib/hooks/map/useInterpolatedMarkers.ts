@@ -3,10 +3,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { type Coordinate, wrapDegrees } from '@/domain/geo/coordinate';
 import { getDistanceM } from '@/domain/geo/spherical';
-import { SECOND_MS } from '@/domain/time';
+import { INTERPOLATION_DURATION_MS } from '@/lib/platform/map/mapProvider';
 
-/** The interval between fixes while navigating, so that the puck and the camera never rest. */
-export const INTERPOLATION_DURATION_MS = SECOND_MS;
 const FRAME_INTERVAL_MS = 33;
 /** Each frame updates the map source, so a larger set of markers moves in one step. */
 const MAX_INTERPOLATED_MARKER_COUNT = 8;

@@ -30,7 +30,14 @@ function renderLayer(layer: MapLayer, sourceId: string, level: MapLevel): ReactE
   }
 }
 
-export function MapboxSource({ id, level, data, layers, onPress }: MapSourceProps): ReactElement {
+export function MapboxSource({
+  id,
+  level,
+  data,
+  hasLineMetrics,
+  layers,
+  onPress,
+}: MapSourceProps): ReactElement {
   const layerElements = useMemo(
     () => layers.map((layer) => renderLayer(layer, id, level)),
     [layers, id, level],
@@ -46,7 +53,7 @@ export function MapboxSource({ id, level, data, layers, onPress }: MapSourceProp
 
   return (
     <LayerElementsContext value={layerElements}>
-      <ShapeSource id={id} shape={data} lineMetrics onPress={onPress && handlePress}>
+      <ShapeSource id={id} shape={data} lineMetrics={hasLineMetrics} onPress={onPress && handlePress}>
         {layerElementsOutlet}
       </ShapeSource>
     </LayerElementsContext>

@@ -21,6 +21,6 @@ interface ImageStretch {
 export function getLabelStretch(scale: number): ImageStretch {
   return {
     stretchX: [[19 * scale, 21 * scale]],
-    content: [15 * scale, 10 * scale, 25 * scale, 26 * scale],
+    content: [15 * scale, 0, 25 * scale, 36 * scale],
   };
 }

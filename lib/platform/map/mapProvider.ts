@@ -10,6 +10,9 @@ import type { Settings } from '@/domain/settings';
 export const MAP_LEVELS = ['secondaryLines', 'lines', 'places', 'labels', 'people', 'puck'] as const;
 export type MapLevel = (typeof MAP_LEVELS)[number];
 
+/** How long markers and a following camera take to reach a new fix: the interval between fixes. */
+export const INTERPOLATION_DURATION_MS = 1000;
+
 export interface MapPadding {
   top: number;
   right: number;
@@ -68,6 +71,8 @@ export interface MapSourceProps {
   level: MapLevel;
   /** Sent to the map only when its identity changes, however often `layers` does. */
   data: FeatureCollection<Point | LineString, MapFeatureProperties>;
+  /** Needed by `lineGradient`. It distorts dashes, so a source has one or the other. */
+  hasLineMetrics?: boolean;
   /** Lowest first. */
   layers: readonly MapLayer[];
   onPress?: (featureId: string) => void;

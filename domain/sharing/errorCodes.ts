@@ -1,0 +1,1 @@
+export const SHARING_ERROR_CODES = ['sharing/GUIDE_REQUEST_EXPIRED'] as const;

@@ -1,0 +1,23 @@
+import { onDocumentCreated } from 'firebase-functions/firestore';
+
+import { markGuideRequestStartedContract } from '@/domain/sharing/contracts';
+import { guideRequestSchema } from '@/domain/sharing/guideRequest';
+import { createCallable } from '@/functions/src/core/callable';
+import { parseDocument } from '@/functions/src/core/documents';
+import type { FunctionGroup, GetServerContext } from '@/functions/src/serverContext';
+
+import { markGuideRequestStarted, notifyGuideRecipient } from './guideRequests';
+
+export function createSharingFunctions(getContext: GetServerContext): FunctionGroup {
+  return {
+    markGuideRequestStarted: createCallable(
+      getContext,
+      markGuideRequestStartedContract,
+      markGuideRequestStarted,
+    ),
+    notifyGuideRecipient: onDocumentCreated('guideRequests/{requestId}', async ({ data }) => {
+      const request = data && parseDocument(data, guideRequestSchema);
+      if (request) await notifyGuideRecipient(getContext(), request);
+    }),
+  };
+}

@@ -1,0 +1,136 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { LivePosition, LiveRoute } from '@/domain/positions/livePosition';
+import type { FriendLocation } from '@/domain/sharing/friendLocation';
+import { isShareActive, type LocationShare } from '@/domain/sharing/locationShare';
+import { subscribeToLivePosition, subscribeToLiveRoute } from '@/lib/api/livePositions';
+import { subscribeToShares } from '@/lib/api/locationShares';
+import type { SessionContext, SessionService } from '@/lib/services/sessionService';
+import type { ReadableStore, Unsubscribe } from '@/lib/utils/store';
+
+import { ShareExpiryTimer } from './ShareExpiryTimer';
+
+interface FriendLocationsState {
+  /** The friends who have an active share with the user. */
+  sharerIds: string[];
+  /** Those of them who have published a position, in a stable order. */
+  locations: FriendLocation[];
+}
+
+interface Sharer {
+  share: LocationShare;
+  position: LivePosition | null;
+  route: LiveRoute | null;
+  subscriptions: Unsubscribe[];
+}
+
+/** The friends who share with the user, and their positions and routes while something shows them. */
+export class FriendLocations implements SessionService {
+  private readonly state = createStore<FriendLocationsState>(() => ({ sharerIds: [], locations: [] }));
+  private readonly expiryTimer = new ShareExpiryTimer(() => this.updateSharers());
+  private readonly sharersById = new Map<string, Sharer>();
+  private shares: LocationShare[] = [];
+  private subscriptions: Unsubscribe[] = [];
+  private consumerCount = 0;
+  readonly store: ReadableStore<FriendLocationsState> = this.state;
+
+  constructor(private readonly context: SessionContext) {}
+
+  start(): void {
+    const { backend, userId, deviceStatus, errorReporter } = this.context;
+    this.subscriptions = [
+      deviceStatus.subscribe(() => this.updateSharers()),
+      subscribeToShares(backend, 'viewerId', userId, {
+        onData: (shares) => this.setShares(shares),
+        onError: (error) => {
+          this.setShares([]);
+          errorReporter.reportError(error);
+        },
+      }),
+    ];
+  }
+
+  stop(): void {
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    this.setShares([]);
+  }
+
+  /** Keeps `locations` current. Each position is a billed read, so nothing listens without a consumer. */
+  addConsumer(): Unsubscribe {
+    this.consumerCount += 1;
+    this.updateSharers();
+    return () => {
+      this.consumerCount -= 1;
+      this.updateSharers();
+    };
+  }
+
+  private setShares(shares: LocationShare[]): void {
+    this.shares = shares;
+    this.updateSharers();
+  }
+
+  private updateSharers(): void {
+    const nowMs = Date.now();
+    const shares = this.shares.filter((share) => isShareActive(share, nowMs));
+    const shouldListen = this.consumerCount > 0 && this.context.deviceStatus.getState().isForeground;
+
+    for (const [sharerId, sharer] of this.sharersById) {
+      if (shares.some(({ ownerId }) => ownerId === sharerId)) continue;
+      this.detachListeners(sharer);
+      this.sharersById.delete(sharerId);
+    }
+    for (const share of shares) {
+      const sharer = this.sharersById.get(share.ownerId) ?? {
+        share,
+        position: null,
+        route: null,
+        subscriptions: [],
+      };
+      // A listener that was denied between two shares has ended, so a new share gets new listeners.
+      if (!shouldListen || sharer.share !== share) this.detachListeners(sharer);
+      sharer.share = share;
+      if (shouldListen && sharer.subscriptions.length === 0) this.attachListeners(sharer);
+      this.sharersById.set(share.ownerId, sharer);
+    }
+
+    this.expiryTimer.scheduleExpiry(shares, nowMs);
+    this.publishState();
+  }
+
+  private attachListeners(sharer: Sharer): void {
+    const { backend } = this.context;
+    const updateSharer = (changes: Partial<Sharer>): void => {
+      Object.assign(sharer, changes);
+      this.publishState();
+    };
+    const onError = (): void => {
+      this.detachListeners(sharer);
+      updateSharer({ position: null, route: null });
+    };
+    sharer.subscriptions = [
+      subscribeToLivePosition(backend, sharer.share.ownerId, {
+        onData: (position) => updateSharer({ position }),
+        onError,
+      }),
+      subscribeToLiveRoute(backend, sharer.share.ownerId, {
+        onData: (route) => updateSharer({ route }),
+        onError,
+      }),
+    ];
+  }
+
+  private detachListeners(sharer: Sharer): void {
+    sharer.subscriptions.forEach((unsubscribe) => unsubscribe());
+    sharer.subscriptions = [];
+  }
+
+  private publishState(): void {
+    this.state.setState({
+      sharerIds: Array.from(this.sharersById.keys()),
+      locations: Array.from(this.sharersById.values()).flatMap(({ position, route }) =>
+        position ? { position, route } : [],
+      ),
+    });
+  }
+}

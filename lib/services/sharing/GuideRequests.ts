@@ -1,0 +1,183 @@
+import { createStore } from 'zustand/vanilla';
+
+import { AppError } from '@/domain/errors';
+import { createDirectPlan, type RoutePlan } from '@/domain/routing/routePlan';
+import { getGuideRequestState, type GuideRequest } from '@/domain/sharing/guideRequest';
+import { isSharingWith } from '@/domain/sharing/viewers';
+import { fetchGuideRequest } from '@/lib/api/guideRequests';
+import type { ProfileCache } from '@/lib/services/account/ProfileCache';
+import type { SettingsStore } from '@/lib/services/account/SettingsStore';
+import type { AudioQueue } from '@/lib/services/audio/AudioQueue';
+import type { GuidanceSession } from '@/lib/services/guidance/GuidanceSession';
+import type { SessionContext, SessionService } from '@/lib/services/sessionService';
+import type { TeamService } from '@/lib/services/team/TeamService';
+import type { ReadableStore, Unsubscribe } from '@/lib/utils/store';
+import { i18n } from '@/locales';
+
+import { GuideInbox } from './GuideInbox';
+import type { LocationSharing } from './LocationSharing';
+
+/** A request that waits for the user to accept or decline it. */
+export type GuidePrompt = { request: GuideRequest; senderName: string } & (
+  { reason: 'teamLeader' | 'teamMember' } | { reason: 'failure'; error: unknown }
+);
+
+export interface GuidedTrip {
+  request: GuideRequest;
+  /** Where the user was going before, if anywhere. */
+  previousPlan: RoutePlan | null;
+}
+
+interface GuideState {
+  prompt: GuidePrompt | null;
+  guidedTrip: GuidedTrip | null;
+}
+
+interface Dependencies {
+  settings: Pick<SettingsStore, 'store'>;
+  profiles: Pick<ProfileCache, 'getProfile'>;
+  audioQueue: Pick<AudioQueue, 'speakText'>;
+  guidance: Pick<GuidanceSession, 'store' | 'planRoute' | 'startTrip' | 'changePlan' | 'endTrip'>;
+  team: Pick<TeamService, 'store' | 'leaveTeam'>;
+  sharing: Pick<LocationSharing, 'store'>;
+}
+
+/** Starts navigation to the places that friends send as guides, while the app is in the foreground. */
+export class GuideRequests implements SessionService {
+  private readonly state = createStore<GuideState>(() => ({ prompt: null, guidedTrip: null }));
+  private readonly inbox: GuideInbox;
+  /** The request that is being started or waits for the user's answer. */
+  private currentRequest: GuideRequest | null = null;
+  private subscriptions: Unsubscribe[] = [];
+  private isStopped = false;
+  readonly store: ReadableStore<GuideState> = this.state;
+
+  constructor(
+    private readonly context: SessionContext,
+    private readonly dependencies: Dependencies,
+  ) {
+    this.inbox = new GuideInbox(context);
+  }
+
+  async start(): Promise<void> {
+    const { sharing, guidance } = this.dependencies;
+    await this.inbox.loadAnswers();
+    this.subscriptions = [
+      this.inbox.subscribeToRequests(() => this.handleNextRequest()),
+      sharing.store.subscribe(() => this.handleNextRequest()),
+      this.context.deviceStatus.subscribe(() => {
+        this.inbox.reportStarts();
+        this.handleNextRequest();
+      }),
+      guidance.store.subscribe(({ trip }, previousState) => {
+        if (trip?.id !== previousState.trip?.id) this.state.setState({ guidedTrip: null });
+      }),
+    ];
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  /** Handles the request of a tapped push, even a declined one. Rejects if it has expired or was used. */
+  async openRequest(requestId: string): Promise<void> {
+    const request = await fetchGuideRequest(this.context.backend, requestId);
+    if (this.currentRequest || this.state.getState().guidedTrip?.request.id === requestId) return;
+    if (!request || !this.isStartable(request)) throw new AppError('sharing/GUIDE_REQUEST_EXPIRED');
+    await this.handleRequest(request);
+  }
+
+  /** Rejects if an accepted request has expired while the prompt was shown. */
+  async answerPrompt(isAccepted: boolean): Promise<void> {
+    const request = this.state.getState().prompt?.request;
+    if (!request) return;
+    this.state.setState({ prompt: null });
+    if (isAccepted && this.isStartable(request)) return this.startRequest(request);
+
+    this.finishRequest(request, { isStarted: false });
+    if (isAccepted) throw new AppError('sharing/GUIDE_REQUEST_EXPIRED');
+  }
+
+  /** Returns to the previous destination, or ends navigation if there was none. */
+  async cancelGuidedTrip(): Promise<void> {
+    const { guidance } = this.dependencies;
+    const { guidedTrip } = this.state.getState();
+    if (!guidedTrip) return;
+    if (guidedTrip.previousPlan) await guidance.changePlan(guidedTrip.previousPlan);
+    else guidance.endTrip();
+    this.state.setState({ guidedTrip: null });
+  }
+
+  private isStartable(request: GuideRequest): boolean {
+    return getGuideRequestState(request, Date.now()) === 'sent' && !this.inbox.hasStarted(request);
+  }
+
+  private handleNextRequest(): void {
+    if (this.currentRequest || !this.context.deviceStatus.getState().isForeground) return;
+    const { viewers } = this.dependencies.sharing.store.getState();
+    const request = this.inbox
+      .getOpenRequests()
+      .find(({ fromFriendId }) => isSharingWith(viewers, fromFriendId));
+    if (request) this.handleRequest(request).catch(this.context.errorReporter.reportError);
+  }
+
+  private async handleRequest(request: GuideRequest): Promise<void> {
+    this.currentRequest = request;
+    const teamSession = this.dependencies.team.store.getState().session;
+    if (!teamSession) return this.startRequest(request);
+
+    const reason = teamSession.leaderId === this.context.userId ? 'teamLeader' : 'teamMember';
+    this.state.setState({ prompt: { request, reason, senderName: await this.getSenderName(request) } });
+  }
+
+  private async startRequest(request: GuideRequest): Promise<void> {
+    const { team, settings, audioQueue } = this.dependencies;
+    try {
+      if (team.store.getState().session) team.leaveTeam();
+      await this.navigateToDestination(request);
+    } catch (error) {
+      this.state.setState({
+        prompt: { request, reason: 'failure', error, senderName: await this.getSenderName(request) },
+      });
+      return;
+    }
+    if (this.isStopped) return;
+    this.finishRequest(request, { isStarted: true });
+
+    if (!settings.store.getState().isVoiceEnabled) return;
+    const name = await this.getSenderName(request);
+    await audioQueue.speakText(
+      i18n.t('sharing:guide.announcement', { name, place: request.destination.name }),
+      'message',
+    );
+  }
+
+  private async navigateToDestination(request: GuideRequest): Promise<void> {
+    const { guidance, settings } = this.dependencies;
+    const { defaultMode, avoidsMotorways, avoidsTolls } = settings.store.getState();
+    const plan = { ...createDirectPlan(request.destination, defaultMode), avoidsMotorways, avoidsTolls };
+    const { trip, progress } = guidance.store.getState();
+    const previousPlan = trip && !progress?.hasArrived ? trip.plan : null;
+
+    if (trip) {
+      // The trip continues, and its recording and attached chat with it.
+      await guidance.changePlan(plan);
+    } else {
+      const plannedTrip = await guidance.planRoute(plan);
+      if (!this.isStopped) guidance.startTrip({ ...plannedTrip, isRecording: false });
+    }
+
+    if (guidance.store.getState().trip) this.state.setState({ guidedTrip: { request, previousPlan } });
+  }
+
+  private finishRequest(request: GuideRequest, answer: { isStarted: boolean }): void {
+    this.inbox.answerRequest(request, answer);
+    this.currentRequest = null;
+    this.handleNextRequest();
+  }
+
+  private async getSenderName({ fromFriendId }: GuideRequest): Promise<string> {
+    return (await this.dependencies.profiles.getProfile(fromFriendId))?.nickname ?? i18n.t('unknownUser');
+  }
+}
