@@ -1,0 +1,130 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { MapPanel } from '@/components/map/MapPanel';
+import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Divider';
+import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useUserId } from '@/contexts/RuntimeContext';
+import type { TeamSession } from '@/domain/team/teamSession';
+import { SECOND_MS } from '@/domain/time';
+import { useSetting } from '@/lib/hooks/account/useSettings';
+import { useChatTitle } from '@/lib/hooks/chats/useChatTitle';
+import { useLeaveTeam } from '@/lib/hooks/team/useLeaveTeam';
+import { useTeam, useTeamRoster } from '@/lib/hooks/team/useTeam';
+import { useAndroidBackHandler } from '@/lib/hooks/useAndroidBackHandler';
+import { useIsOnline } from '@/lib/hooks/useIsOnline';
+import { useNowMs } from '@/lib/hooks/useNowMs';
+import { formatTeamSummary } from '@/lib/i18n/teamMembers';
+
+import { ChangeDestinationButton } from './ChangeDestinationButton';
+import { RegroupButton } from './RegroupButton';
+import { TeamMemberRow } from './TeamMemberRow';
+
+const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
+
+interface TeamPanelProps {
+  session: TeamSession;
+  onHeightChange: (height: number) => void;
+  onClose: () => void;
+}
+
+/** The member list with the team's actions. Unlike a sheet it leaves the map, which shows the team, usable. */
+export function TeamPanel({ session, onHeightChange, onClose }: TeamPanelProps): ReactElement {
+  const { t } = useTranslation('team');
+  const isLeader = session.leaderId === useUserId();
+  const title = useChatTitle(session.chatId);
+  const units = useSetting('units');
+  const summary = useTeam(({ roster }) => formatTeamSummary(roster, units));
+  const leaveTeam = useLeaveTeam();
+  useAndroidBackHandler(onClose);
+
+  return (
+    <MapPanel onHeightChange={onHeightChange} style={styles.panel}>
+      <View style={styles.row}>
+        <View style={styles.titles}>
+          <Text
+            role="heading"
+            variant="sheetTitle"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {title}
+          </Text>
+          <Text
+            variant="secondary"
+            color="onSurfaceVariant"
+            isTabular
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {summary}
+          </Text>
+        </View>
+        <IconButton icon="chevron-down" variant="tonal" label={t('list.close')} onPress={onClose} />
+      </View>
+      <MemberList />
+      <View style={[styles.row, styles.actions]}>
+        {isLeader && <RegroupButton hasStop={session.regroupStop !== null} style={styles.action} />}
+        {isLeader && <ChangeDestinationButton />}
+        <Button
+          variant="danger"
+          label={t(isLeader ? 'endForAll' : 'leave')}
+          onPress={() => leaveTeam(session)}
+          style={styles.action}
+        />
+      </View>
+    </MapPanel>
+  );
+}
+
+function RowDivider(): ReactElement {
+  return <Divider inset={0} />;
+}
+
+function MemberList(): ReactElement {
+  const { t } = useTranslation('team');
+  const roster = useTeamRoster();
+  const isOnline = useIsOnline();
+  const nowMs = useNowMs(CLOCK_INTERVAL_MS);
+
+  // FlashList needs a fixed height, and the panel is only as tall as its rows.
+  return (
+    <FlatList
+      role="list"
+      data={roster}
+      keyExtractor={(member) => member.userId}
+      renderItem={({ item }) => <TeamMemberRow member={item} nowMs={nowMs} />}
+      ItemSeparatorComponent={RowDivider}
+      ListHeaderComponent={
+        isOnline ? null : (
+          <Notice icon="cloud-off-outline" color="surfaceVariant" message={t('list.offline')} />
+        )
+      }
+      ListFooterComponent={
+        roster.length > 1 ? null : (
+          <Notice
+            icon="account-clock-outline"
+            iconColor="primaryForeground"
+            color="surfaceVariant"
+            message={t('list.alone')}
+          />
+        )
+      }
+      windowSize={3}
+      style={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { maxHeight: '56%' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titles: { flex: 1 },
+  list: { flexGrow: 0 },
+  actions: { flexWrap: 'wrap' },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import { Card } from '@/components/ui/Card';
+import { FloatingSurface } from '@/components/ui/FloatingSurface';
+import { Icon } from '@/components/ui/Icon';
+import { PressTarget } from '@/components/ui/PressTarget';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Avatar } from '@/components/users/Avatar';
+import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/theme';
+import type { TeamAlert } from '@/domain/team/alerts';
+import { countRegroupedMembers } from '@/domain/team/regroup';
+import { useSetting } from '@/lib/hooks/account/useSettings';
+import { useUserProfiles } from '@/lib/hooks/account/useUserProfiles';
+import { useTeam, useTeamAlert } from '@/lib/hooks/team/useTeam';
+import { formatAlertLabel } from '@/lib/i18n/teamAlerts';
+
+const DISC_SIZE = 32;
+const PILL_RADIUS = MIN_TOUCH_TARGET / 2;
+
+/** The progress of a regroup and the latest team alert. Pressing either calls `onPress`. */
+export function TeamPills({ onPress }: { onPress: () => void }): ReactElement {
+  const alert = useTeamAlert();
+  const stopName = useTeam((state) => state.session?.regroupStop?.name);
+  return (
+    <>
+      {stopName !== undefined && <RegroupPill stopName={stopName} onPress={onPress} />}
+      {alert && alert.kind !== 'regroupSet' && <AlertPill alert={alert} onPress={onPress} />}
+    </>
+  );
+}
+
+function RegroupPill({ stopName, onPress }: { stopName: string; onPress: () => void }): ReactElement {
+  const { t } = useTranslation('team');
+  const title = t('alerts.regroupSet', { place: stopName });
+  const count = t('regroup.count', useTeam(useShallow(({ roster }) => countRegroupedMembers(roster))));
+
+  return (
+    <FloatingSurface borderRadius={PILL_RADIUS} style={styles.surface}>
+      <PressTarget label={`${title}, ${count}`} onPress={onPress} style={styles.pill}>
+        <Card color="accent" style={styles.disc}>
+          <Icon name="flag" size={18} color="onAccent" />
+        </Card>
+        <View style={styles.texts}>
+          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {title}
+          </Text>
+          <Text
+            variant="caption"
+            color="onSurfaceVariant"
+            isTabular
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {count}
+          </Text>
+        </View>
+      </PressTarget>
+    </FloatingSurface>
+  );
+}
+
+function AlertPill({ alert, onPress }: { alert: TeamAlert; onPress: () => void }): ReactElement {
+  const profiles = useUserProfiles('userIds' in alert ? alert.userIds : []);
+  const label = formatAlertLabel(
+    alert,
+    profiles.map(({ nickname }) => nickname),
+    useSetting('units'),
+  );
+  const soleProfile = profiles.length === 1 ? profiles[0] : undefined;
+
+  return (
+    <FloatingSurface aria-live="polite" borderRadius={PILL_RADIUS} style={styles.surface}>
+      <PressTarget label={label} disabled={alert.kind === 'ended'} onPress={onPress} style={styles.pill}>
+        {soleProfile ? (
+          <Avatar user={soleProfile} size={DISC_SIZE} />
+        ) : (
+          <Card color="primaryContainer" style={styles.disc}>
+            <Icon name="account-group" size={18} color="primaryForeground" />
+          </Card>
+        )}
+        <Text
+          variant="label"
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.texts}
+        >
+          {label}
+        </Text>
+      </PressTarget>
+    </FloatingSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { maxWidth: '100%' },
+  pill: {
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+    paddingLeft: (MIN_TOUCH_TARGET - DISC_SIZE) / 2,
+    paddingRight: spacing.lg,
+    borderRadius: PILL_RADIUS,
+  },
+  disc: {
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+  },
+  texts: { flexShrink: 1 },
+});

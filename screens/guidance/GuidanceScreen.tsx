@@ -1,0 +1,89 @@
+import { type ReactElement, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChatPickerSheet } from '@/components/chats/ChatPickerSheet';
+import { SIDE_BUTTON_SIZE } from '@/components/guidance/GuidanceButtons';
+import { GuidanceView } from '@/components/guidance/GuidanceView';
+import { GuideNotice } from '@/components/sharing/GuideNotice';
+import { ChatStrip } from '@/components/team/talk/ChatStrip';
+import { TeamCamera, TeamLayers } from '@/components/team/TeamLayers';
+import { TeamListButton } from '@/components/team/TeamListButton';
+import { TeamPanel } from '@/components/team/TeamPanel';
+import { TeamPills } from '@/components/team/TeamPills';
+import { RecordingIndicator } from '@/components/tracks/RecordingIndicator';
+import type { SheetAction } from '@/components/ui/ActionSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { useEndTrip } from '@/lib/hooks/guidance/useGuidance';
+import { useAttachedChat } from '@/lib/hooks/team/useAttachedChat';
+import { useConfirmTeamExit } from '@/lib/hooks/team/useConfirmTeamExit';
+import { useTeamSession } from '@/lib/hooks/team/useTeam';
+
+/** Navigation, with the team and the chat if the trip has them. */
+export function GuidanceScreen(): ReactElement {
+  const { t } = useTranslation('team');
+  const session = useTeamSession();
+  const { chatId, attachChat } = useAttachedChat();
+  const confirmTeamExit = useConfirmTeamExit();
+  const endTrip = useEndTrip();
+  const [teamView, setTeamView] = useState<'map' | 'list' | null>(null);
+  const [teamPanelHeight, setTeamPanelHeight] = useState<number>();
+  const [isChatPickerOpen, setIsChatPickerOpen] = useState(false);
+  const closeTeamView = useCallback(() => setTeamView(null), []);
+  if (!session && teamView) closeTeamView();
+
+  async function handleEnd(): Promise<void> {
+    if (await confirmTeamExit()) endTrip();
+  }
+
+  const chatAction: SheetAction =
+    chatId === null
+      ? {
+          icon: 'message-plus-outline',
+          title: t('talk.attach'),
+          subtitle: t('talk.attachHint'),
+          onPress: () => setIsChatPickerOpen(true),
+        }
+      : { icon: 'message-off-outline', title: t('talk.detach'), onPress: () => attachChat(null) };
+  const bottomPadding = teamView === 'list' ? teamPanelHeight : undefined;
+
+  return (
+    <>
+      <GuidanceView
+        mapLayers={session && <TeamLayers />}
+        pill={
+          <>
+            <GuideNotice />
+            <TeamPills onPress={() => setTeamView('list')} />
+          </>
+        }
+        sideButtons={
+          session && (
+            <IconButton
+              icon="account-group"
+              size={SIDE_BUTTON_SIZE}
+              label={t('showTeam')}
+              onPress={() => setTeamView('map')}
+            />
+          )
+        }
+        strip={chatId !== null && <ChatStrip key={chatId} chatId={chatId} />}
+        panelTrailing={
+          session && <TeamListButton memberIds={session.memberIds} onPress={() => setTeamView('list')} />
+        }
+        statusSuffix={<RecordingIndicator />}
+        optionActions={session ? [] : [chatAction]}
+        cameraOverride={teamView && { camera: <TeamCamera />, bottomPadding, onCancel: closeTeamView }}
+        onEnd={() => void handleEnd()}
+      />
+      {session && teamView === 'list' && (
+        <TeamPanel session={session} onHeightChange={setTeamPanelHeight} onClose={closeTeamView} />
+      )}
+      <ChatPickerSheet
+        isOpen={isChatPickerOpen}
+        title={t('talk.attach')}
+        onSelect={(chat) => attachChat(chat.id)}
+        onClose={() => setIsChatPickerOpen(false)}
+      />
+    </>
+  );
+}
