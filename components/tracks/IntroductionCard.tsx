@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type PressableProps, StyleSheet, View } from 'react-native';
 
 import { AttachmentEditor } from '@/components/media/AttachmentEditor';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { StatusChip } from '@/components/ui/StatusChip';
@@ -25,8 +26,9 @@ interface IntroductionCardProps extends Pick<
   isExpanded: boolean;
   leading: ReactNode;
   trailing?: ReactNode;
-  /** The buttons of the expanded card. */
-  children: ReactNode;
+  editAction: { label: string; onPress: () => void };
+  /** Further buttons of the expanded card. */
+  children?: ReactNode;
   onToggle: () => void;
   onAddMedia: (media: LocalMedia[]) => void;
   onRemoveMedia: (mediaId: string) => void;
@@ -42,6 +44,7 @@ export function IntroductionCard({
   isExpanded,
   leading,
   trailing,
+  editAction,
   children,
   onToggle,
   onAddMedia,
@@ -93,7 +96,10 @@ export function IntroductionCard({
             onAdd={onAddMedia}
             onRemove={({ id }) => onRemoveMedia(id)}
           />
-          <View style={styles.actions}>{children}</View>
+          <View style={styles.actions}>
+            <Button variant="tonal" size="small" icon="pencil-outline" {...editAction} />
+            {children}
+          </View>
         </View>
       )}
     </Card>

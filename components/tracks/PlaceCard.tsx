@@ -71,14 +71,11 @@ export function PlaceCard({ trackId, place, index, placeCount, ...cardProps }: P
       onLongPress={startDrag}
       onAddMedia={(media) => editor.addMedia(placeId, media)}
       onRemoveMedia={editor.removeMedia}
+      editAction={{
+        label: t('places.edit'),
+        onPress: () => navigation.navigate('TrackTexts', { trackId, placeId }),
+      }}
     >
-      <Button
-        variant="tonal"
-        size="small"
-        icon="pencil-outline"
-        label={t('places.edit')}
-        onPress={() => navigation.navigate('TrackTexts', { trackId, placeId })}
-      />
       <Button
         variant="danger"
         size="small"

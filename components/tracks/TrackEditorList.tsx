@@ -5,7 +5,6 @@ import { Gesture } from 'react-native-gesture-handler';
 import { type SharedValue, useAnimatedScrollHandler } from 'react-native-reanimated';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 
-import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { spacing } from '@/constants/theme';
 import { getElementAt } from '@/domain/array';
@@ -73,15 +72,11 @@ export function TrackEditorList({ track, scrollOffset }: TrackEditorListProps): 
               onToggle={() => toggleCard(track.id)}
               onAddMedia={(media) => editor.addMedia(null, media)}
               onRemoveMedia={editor.removeMedia}
-            >
-              <Button
-                variant="tonal"
-                size="small"
-                icon="pencil-outline"
-                label={t('editor.editDetails')}
-                onPress={() => navigation.navigate('TrackTexts', { trackId: track.id })}
-              />
-            </IntroductionCard>
+              editAction={{
+                label: t('editor.editDetails'),
+                onPress: () => navigation.navigate('TrackTexts', { trackId: track.id }),
+              }}
+            />
           </View>
         </>
       }

@@ -20,7 +20,7 @@ import { type GpxDocument, type GpxWaypoint, parseGpx } from './parseGpx';
 
 const MAX_GPX_SIZE_BYTES = MAX_GPX_SIZE_MB * 1024 * 1024;
 
-export interface GpxFile {
+interface GpxFile {
   name: string;
   sizeBytes: number;
   readText(): Promise<string>;

@@ -82,6 +82,10 @@ export class TrackRecorder implements SessionService {
     return this.queue.runTask(async () => this.state.setState({ isRecording: false }));
   }
 
+  countUnsentItems(): number {
+    return this.state.getState().unsavedRecordings.length + (this.active ? 1 : 0);
+  }
+
   /** Stores `recording` as the track with the same id. */
   async saveRecording(recording: Recording, fields: Pick<TrackContent, 'title' | 'places'>): Promise<void> {
     const { id, mode, startedAt, segments } = recording;
