@@ -7,7 +7,7 @@ import { SECOND_MS } from '@/domain/time';
 import type { GuidanceState } from './guidanceState';
 import { OFF_ROUTE_DISTANCE_M, RIDE_OFF_ROUTE_DISTANCE_M } from './limits';
 import { type LineIndex, type LineProjection, projectOnRange, projectWithinRadius } from './lineIndex';
-import { getHeadingErrorDeg, selectProjection } from './lineMatching';
+import { isAligned, selectProjection } from './lineMatching';
 import type { RouteIndex } from './routeIndex';
 import { findRide } from './transitRide';
 
@@ -17,10 +17,11 @@ const MAX_SPEED_MPS = 100;
 
 /** How far the search window extends behind the furthest progress, and beyond the distance travelled. */
 const WINDOW_MARGIN_M = 50;
-/** The length of a winding road relative to the straight line between two fixes. */
-const MAX_WINDING_RATIO = 2;
+/** How far a winding road or a change of speed can take the user, relative to the estimate. */
+const MAX_TRAVEL_RATIO = 2;
 
-const MAX_REJOIN_HEADING_ERROR_DEG = 60;
+const LOOP_SKIPPED_RATIO = 0.8;
+const LOOP_DISPLACEMENT_RATIO = 0.1;
 
 export function isMoving({ speedMps }: LocationFix): boolean {
   return speedMps === null || speedMps >= MIN_MOVING_SPEED_MPS;
@@ -34,37 +35,24 @@ function getToleranceM({ route }: RouteIndex, { segmentIndex }: GuidanceState): 
   return findRide(route, segmentIndex) ? RIDE_OFF_ROUTE_DISTANCE_M : OFF_ROUTE_DISTANCE_M;
 }
 
-function estimateTravelledM(
+/** Returns the likely and the greatest distance along the route since the last fix. */
+function estimateTravel(
   line: LineIndex,
   { lastFix, progressM }: GuidanceState,
   fix: LocationFix,
-): number {
-  if (!lastFix) return getDistanceM(getPointAlongLine(line, progressM), fix);
+): { likelyM: number; maxM: number } {
+  if (!lastFix) {
+    const distanceM = getDistanceM(getPointAlongLine(line, progressM), fix);
+    return { likelyM: distanceM, maxM: MAX_TRAVEL_RATIO * distanceM };
+  }
   const elapsedS = (fix.timestampMs - lastFix.timestampMs) / SECOND_MS;
   const displacementM = Math.min(getDistanceM(lastFix, fix), MAX_SPEED_MPS * elapsedS);
-  // Around a hairpin, the displacement understates the distance. The speed describes only the last second.
-  return Math.max(displacementM, (fix.speedMps ?? 0) * Math.min(elapsedS, 1));
-}
-
-/** Matches `fix` to the part of the route that the user can have reached since the last fix. */
-export function matchNearProgress(
-  index: RouteIndex,
-  state: GuidanceState,
-  fix: LocationFix,
-): LineProjection | null {
-  const { line } = index;
-  const travelledM = estimateTravelledM(line, state, fix);
-  const windowStartM = state.furthestProgressM - WINDOW_MARGIN_M;
-  const windowEndM = state.progressM + MAX_WINDING_RATIO * travelledM + WINDOW_MARGIN_M;
-  let startIndex = state.segmentIndex;
-  while (startIndex > 0 && getElementAt(line.offsetsM, startIndex) > windowStartM) startIndex -= 1;
-
-  const projections = projectOnRange(line, fix, startIndex, windowEndM);
-  const match = selectProjection(projections, state.progressM + travelledM, getTravelHeadingDeg(fix));
-  // A match behind the window means that the user has turned back, and needs a new route.
-  return match && match.distanceM <= getToleranceM(index, state) && match.progressM >= windowStartM
-    ? match
-    : null;
+  // Around a hairpin, the displacement understates the distance. The speed is certain only for the last second.
+  const speedMps = fix.speedMps ?? 0;
+  return {
+    likelyM: Math.max(displacementM, speedMps * Math.min(elapsedS, 1)),
+    maxM: MAX_TRAVEL_RATIO * Math.max(displacementM, speedMps * elapsedS),
+  };
 }
 
 /** A match that skips most of the route, for a user who has hardly moved, is the end of a loop. */
@@ -75,9 +63,28 @@ function isLoopShortcut(
   fix: LocationFix,
 ): boolean {
   const skippedM = match.progressM - progressM;
-  return (
-    skippedM > 0.8 * line.lengthM && getDistanceM(getPointAlongLine(line, progressM), fix) < 0.1 * skippedM
-  );
+  if (skippedM <= LOOP_SKIPPED_RATIO * line.lengthM) return false;
+  return getDistanceM(getPointAlongLine(line, progressM), fix) < LOOP_DISPLACEMENT_RATIO * skippedM;
+}
+
+/** Matches `fix` to the part of the route that the user can have reached since the last fix. */
+export function matchNearProgress(
+  index: RouteIndex,
+  state: GuidanceState,
+  fix: LocationFix,
+): LineProjection | null {
+  const { line } = index;
+  const { likelyM, maxM } = estimateTravel(line, state, fix);
+  const windowStartM = state.furthestProgressM - WINDOW_MARGIN_M;
+  const windowEndM = state.progressM + maxM + WINDOW_MARGIN_M;
+  let startIndex = state.segmentIndex;
+  while (startIndex > 0 && getElementAt(line.offsetsM, startIndex) > windowStartM) startIndex -= 1;
+
+  const projections = projectOnRange(line, fix, startIndex, windowEndM);
+  const match = selectProjection(projections, state.progressM + likelyM, getTravelHeadingDeg(fix));
+  if (!match || match.distanceM > getToleranceM(index, state)) return null;
+  // A match behind the window means that the user has turned back, and needs a new route.
+  return match.progressM < windowStartM || isLoopShortcut(line, state.progressM, match, fix) ? null : match;
 }
 
 /** Matches `fix` to any part of the route that runs in the user's direction. */
@@ -87,8 +94,8 @@ export function matchAnywhere(
   fix: LocationFix,
 ): LineProjection | null {
   const headingDeg = getTravelHeadingDeg(fix);
-  const projections = projectWithinRadius(index.line, fix, getToleranceM(index, state)).filter(
-    (projection) => getHeadingErrorDeg(projection, headingDeg) <= MAX_REJOIN_HEADING_ERROR_DEG,
+  const projections = projectWithinRadius(index.line, fix, getToleranceM(index, state)).filter((projection) =>
+    isAligned(projection, headingDeg),
   );
   const match = selectProjection(projections, state.progressM, headingDeg);
   return match && !isLoopShortcut(index.line, state.progressM, match, fix) ? match : null;

@@ -6,11 +6,18 @@ import { type LineIndex, type LineProjection, projectWithinRadius } from './line
 const OPPOSITE_HEADING_PENALTY_M = 40;
 const JUMP_PENALTY_SCALE_M = 10;
 
+const MAX_ALIGNED_ERROR_DEG = 60;
+
 /** The largest is how far a routing provider moves a point to reach a road. */
 const SEARCH_RADII_M = [50, 500, 5000];
 
-export function getHeadingErrorDeg(projection: LineProjection, headingDeg: number | null): number {
+function getHeadingErrorDeg(projection: LineProjection, headingDeg: number | null): number {
   return headingDeg === null ? 0 : Math.abs(wrapDegrees(projection.headingDeg - headingDeg));
+}
+
+/** Whether someone with `headingDeg` can be travelling along the projection's segment. */
+export function isAligned(projection: LineProjection, headingDeg: number | null): boolean {
+  return getHeadingErrorDeg(projection, headingDeg) <= MAX_ALIGNED_ERROR_DEG;
 }
 
 /**
@@ -63,7 +70,9 @@ export function projectOnLine(
     const projections = projectWithinRadius(line, coordinate, radiusM).filter(
       ({ progressM }) => progressM >= minProgressM && progressM <= maxProgressM,
     );
-    if (projections.length > 0) return selectProjection(projections, expectedProgressM, headingDeg);
+    const alignedProjections = projections.filter((projection) => isAligned(projection, headingDeg));
+    const candidates = alignedProjections.length > 0 ? alignedProjections : projections;
+    if (candidates.length > 0) return selectProjection(candidates, expectedProgressM, headingDeg);
   }
   return null;
 }

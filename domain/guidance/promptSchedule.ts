@@ -7,7 +7,7 @@ import type { Announcement } from './announcement';
 import { FINAL_APPROACH_LENGTH_M, STOP_RADIUS_M } from './limits';
 
 /** "In 500 metres" is no longer true once this share of the distance has been travelled. */
-const ADVANCE_PROMPT_TOLERANCE = 0.4;
+const ADVANCE_PROMPT_TOLERANCE = 0.25;
 
 const ALIGHT_PROMPT_DISTANCE_M = 150;
 

@@ -15,10 +15,8 @@ export const tripSchema = z.object({
   isRecording: z.boolean(),
   /** The chat that is shown on the navigation screen. */
   chatId: z.string().nullable(),
-  /** The friend who sent the destination. */
-  guideUserId: z.string().nullable(),
 });
 export type Trip = z.infer<typeof tripSchema>;
 
 export type TripOptions = Pick<Trip, 'route' | 'plan' | 'isRecording'> &
-  Partial<Pick<Trip, 'passedViaPoints' | 'chatId' | 'guideUserId'>>;
+  Partial<Pick<Trip, 'passedViaPoints' | 'chatId'>>;

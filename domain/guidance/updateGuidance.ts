@@ -1,6 +1,7 @@
 import { getElementAt } from '@/domain/array';
 import type { LocationFix } from '@/domain/geo/fix';
 import { getDistanceM } from '@/domain/geo/spherical';
+import { SECOND_MS } from '@/domain/time';
 
 import type { Announcement } from './announcement';
 import { hasReachedDestination } from './arrival';
@@ -13,6 +14,9 @@ import type { RouteIndex } from './routeIndex';
 
 /** One outlier that lands on another part of the route must not move progress there. */
 const REJOIN_FIX_COUNT = 3;
+
+/** A fix that precedes the last one by more than this is not late: the clock has been set back. */
+const MAX_FIX_LATENESS_MS = 30 * SECOND_MS;
 
 interface GuidanceUpdate {
   state: GuidanceState;
@@ -117,7 +121,12 @@ export function updateGuidance(
   fix: LocationFix,
   canReroute: boolean,
 ): GuidanceUpdate {
-  if (state.lastFix && fix.timestampMs <= state.lastFix.timestampMs) return createSilentUpdate(state);
+  const latenessMs = state.lastFix ? state.lastFix.timestampMs - fix.timestampMs : -Infinity;
+  if (latenessMs > MAX_FIX_LATENESS_MS) {
+    const untimedState = { ...state, lastFix: null, deviationStartMs: null, lastRerouteFix: null };
+    return updateGuidance(index, untimedState, fix, canReroute);
+  }
+  if (latenessMs >= 0) return createSilentUpdate(state);
   // Such a fix cannot tell whether the user is on the route.
   if (fix.accuracyM > OFF_ROUTE_DISTANCE_M) return createSilentUpdate({ ...state, isGpsWeak: true });
 

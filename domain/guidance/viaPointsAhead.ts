@@ -48,8 +48,11 @@ export function getRemainingViaPoints(
   coordinate: Coordinate,
 ): ViaPoint[] {
   const detourM = getDistanceM(getPointAlongLine(line, progressM), coordinate);
-  const range = { minProgressM: progressM, maxProgressM: progressM + MAX_BYPASS_RATIO * detourM };
-  const reachedM = projectOnLine(line, coordinate, range)?.progressM ?? progressM;
+  const nearestPoint = projectOnLine(line, coordinate, {
+    expectedProgressM: progressM,
+    maxProgressM: progressM + MAX_BYPASS_RATIO * detourM,
+  });
+  const reachedM = Math.max(progressM, nearestPoint?.progressM ?? 0);
 
   let previousOffsetM = 0;
   return viaPoints.filter((point) => {

@@ -6,6 +6,7 @@ import type { Trip, TripOptions } from '@/domain/guidance/trip';
 import type { TripProgress } from '@/domain/guidance/tripProgress';
 import { getViaPointsAhead } from '@/domain/guidance/viaPointsAhead';
 import type { RoutePlan } from '@/domain/routing/routePlan';
+import { MINUTE_MS } from '@/domain/time';
 import { formatAnnouncements } from '@/lib/i18n/announcements';
 import type { SettingsStore } from '@/lib/services/account/SettingsStore';
 import type { AudioQueue } from '@/lib/services/audio/AudioQueue';
@@ -16,6 +17,8 @@ import type { ReadableStore, Unsubscribe } from '@/lib/utils/store';
 import { ActiveTrip, type TripSnapshot, type ViaPointEditor } from './ActiveTrip';
 import { type PlannedTrip, TripPlanner } from './TripPlanner';
 import { type StoredTrip, TripStorage } from './TripStorage';
+
+const UNATTENDED_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** `trip`, `routeIndex` and `progress` are null together. A fix changes only `progress`. */
 export interface GuidanceSessionState {
@@ -52,6 +55,7 @@ export class GuidanceSession implements SessionService {
   private readonly planner: TripPlanner;
   private readonly storage: TripStorage;
   private activeTrip: ActiveTrip | null = null;
+  private unattendedSinceMs: number | null = null;
   private removeConsumer: Unsubscribe | null = null;
   private unsubscribeFromSettings: Unsubscribe | null = null;
   readonly store: ReadableStore<GuidanceSessionState> = this.state;
@@ -90,14 +94,7 @@ export class GuidanceSession implements SessionService {
   }
 
   /** Replaces the active or interrupted trip, if there is one. */
-  startTrip({
-    route,
-    plan,
-    isRecording,
-    passedViaPoints = [],
-    chatId = null,
-    guideUserId = null,
-  }: TripOptions): void {
+  startTrip({ route, plan, isRecording, passedViaPoints = [], chatId = null }: TripOptions): void {
     const trip = {
       id: this.context.createId(),
       route,
@@ -105,14 +102,12 @@ export class GuidanceSession implements SessionService {
       passedViaPoints,
       isRecording,
       chatId,
-      guideUserId,
     };
     this.activateTrip({ trip, progressM: 0 });
   }
 
-  resumeTrip(): void {
-    const { interruptedTrip } = this.state.getState();
-    if (interruptedTrip) this.activateTrip(interruptedTrip);
+  resumeTrip(storedTrip = this.state.getState().interruptedTrip): void {
+    if (storedTrip) this.activateTrip(storedTrip);
   }
 
   /** Continues the trip on a route through the via points of `plan` that are still ahead. Rejects on failure. */
@@ -146,9 +141,21 @@ export class GuidanceSession implements SessionService {
     // Registered before the store changes, so that consumers added in response read this fix's progress.
     this.removeConsumer = this.dependencies.location.addConsumer({
       level: 'navigation',
-      onFix: (fix) => activeTrip.handleFix(fix),
+      onFix: async (fix) => {
+        await activeTrip.handleFix(fix);
+        this.endTripIfUnattended(fix.timestampMs);
+      },
     });
     void activeTrip.publishUpdate();
+  }
+
+  /** Stops the GPS and the recording of a phone that stays locked after arrival, unless a chat is attached. */
+  private endTripIfUnattended(nowMs: number): void {
+    const { trip, progress } = this.state.getState();
+    const isUnattended =
+      progress?.hasArrived && trip?.chatId === null && !this.context.deviceStatus.getState().isForeground;
+    this.unattendedSinceMs = isUnattended ? (this.unattendedSinceMs ?? nowMs) : null;
+    if (nowMs - (this.unattendedSinceMs ?? nowMs) >= UNATTENDED_TIMEOUT_MS) this.endTrip();
   }
 
   private deactivateTrip(): void {
