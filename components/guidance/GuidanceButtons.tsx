@@ -27,12 +27,7 @@ export function MuteButton(): ReactElement {
 export function OverviewButton({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation('guidance');
   return (
-    <IconButton
-      icon="map-marker-path"
-      size={SIDE_BUTTON_SIZE}
-      label={t('controls.overview')}
-      onPress={onPress}
-    />
+    <IconButton icon="map-outline" size={SIDE_BUTTON_SIZE} label={t('controls.overview')} onPress={onPress} />
   );
 }
 

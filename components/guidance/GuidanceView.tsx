@@ -12,7 +12,7 @@ import { useEndTrip, useGuidance } from '@/lib/hooks/guidance/useGuidance';
 
 import { ArrivalCard } from './ArrivalCard';
 import { BatteryNotice } from './BatteryNotice';
-import { MuteButton, OverviewButton, RecenterButton } from './GuidanceButtons';
+import { MuteButton, OverviewButton, RecenterButton, SIDE_BUTTON_SIZE } from './GuidanceButtons';
 import { FollowCamera, OverviewCamera } from './GuidanceCameras';
 import { GuidanceLayers } from './GuidanceLayers';
 import { GuidanceStatus } from './GuidanceStatus';
@@ -26,8 +26,6 @@ type CameraMode = 'follow' | 'overview' | 'free';
 interface CameraOverride {
   /** Renders the MapCamera that replaces the view's own. */
   camera: ReactNode;
-  /** The height that a sheet covers, if one is open. */
-  bottomPadding?: number;
   /** Called when the user moves the map or chooses another view. It must remove the override. */
   onCancel: () => void;
 }
@@ -41,6 +39,8 @@ interface GuidanceViewProps {
   /** Directly above the bottom panel. */
   strip?: ReactNode;
   panelTrailing?: ReactNode;
+  /** Replaces the bottom panel's content, and hides the controls that a tall panel would cover. */
+  panelContent?: ReactNode;
   /** After the distance and arrival time. */
   statusSuffix?: ReactNode;
   /** The first rows of the options sheet. */
@@ -57,6 +57,7 @@ export function GuidanceView({
   sideButtons,
   strip,
   panelTrailing,
+  panelContent,
   statusSuffix,
   optionActions = [],
   cameraOverride,
@@ -73,7 +74,9 @@ export function GuidanceView({
   const closeOptionsSheet = useCallback(() => setIsOptionsSheetOpen(false), []);
 
   const cameraMode = cameraOverride ? 'free' : selectedCameraMode;
-  const coveredHeight = panelHeight + stripHeight;
+  const hasControls = !panelContent;
+  const isFitting = Boolean(cameraOverride) || cameraMode === 'overview';
+  const coveredHeight = panelHeight + (hasControls ? stripHeight : 0);
 
   function selectCameraMode(mode: CameraMode): void {
     cameraOverride?.onCancel();
@@ -83,7 +86,11 @@ export function GuidanceView({
   return (
     <Screen>
       <MapView
-        padding={{ top: top + bannerHeight, bottom: cameraOverride?.bottomPadding ?? coveredHeight }}
+        padding={{
+          top: top + bannerHeight,
+          right: hasControls && isFitting ? SIDE_BUTTON_SIZE : 0,
+          bottom: coveredHeight,
+        }}
         attributionSide="right"
         onUserGesture={() => selectCameraMode('free')}
       >
@@ -103,7 +110,7 @@ export function GuidanceView({
             <GuidanceStatus />
             {pill}
           </View>
-          <View style={styles.sideButtons}>
+          <View style={[styles.sideButtons, !hasControls && styles.hidden]}>
             <MuteButton />
             {sideButtons}
             {cameraMode !== 'overview' && !hasArrived && (
@@ -113,7 +120,14 @@ export function GuidanceView({
         </View>
       </View>
 
-      <View style={[styles.overlay, styles.row, { bottom: coveredHeight + PANEL_MARGIN }]}>
+      <View
+        style={[
+          styles.overlay,
+          styles.row,
+          { bottom: coveredHeight + PANEL_MARGIN },
+          !hasControls && styles.hidden,
+        ]}
+      >
         {cameraMode === 'follow' ? (
           <SpeedLimitSign />
         ) : (
@@ -123,7 +137,7 @@ export function GuidanceView({
 
       <View
         onLayout={(event) => setStripHeight(event.nativeEvent.layout.height)}
-        style={[styles.overlay, styles.strip, { bottom: panelHeight }]}
+        style={[styles.overlay, styles.strip, { bottom: panelHeight }, !hasControls && styles.hidden]}
       >
         <LocationPermissionNotice style={styles.notice} />
         <BatteryNotice style={styles.notice} />
@@ -131,9 +145,9 @@ export function GuidanceView({
       </View>
 
       <MapPanel onHeightChange={setPanelHeight}>
-        {hasArrived ? (
-          <ArrivalCard trailing={panelTrailing} onDone={onEnd ?? endTrip} />
-        ) : (
+        {panelContent}
+        {hasControls && hasArrived && <ArrivalCard trailing={panelTrailing} onDone={onEnd ?? endTrip} />}
+        {hasControls && !hasArrived && (
           <TripPanel
             statusSuffix={statusSuffix}
             trailing={panelTrailing}
@@ -164,5 +178,7 @@ const styles = StyleSheet.create({
   pills: { flex: 1, alignItems: 'flex-start', gap: spacing.sm, pointerEvents: 'box-none' },
   sideButtons: { gap: spacing.sm },
   strip: { gap: spacing.sm, paddingBottom: spacing.sm },
+  // Hidden controls stay mounted, because the strip can be recording a voice note.
+  hidden: { display: 'none' },
   notice: { boxShadow: FLOATING_SHADOW },
 });

@@ -13,7 +13,7 @@ export function SpeedLimitSign(): ReactElement | null {
   const { t } = useTranslation('guidance');
   const { colors } = useTheme();
   const limit = useGuidance(({ trip, progress }) =>
-    trip && isMotorizedMode(trip.plan.mode) ? progress?.speedLimit : null,
+    trip && isMotorizedMode(trip.plan.mode) && !progress?.hasArrived ? progress?.speedLimit : null,
   );
   if (!limit) return null;
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { PressTarget } from '@/components/ui/PressTarget';
@@ -8,6 +9,8 @@ import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import type { ColorName } from '@/constants/colors';
 import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import type { Route } from '@/domain/routing/route';
+import { isMotorizedMode } from '@/domain/routing/routePlan';
 import { MIN_NOTABLE_DELAY_S } from '@/domain/routing/traffic';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { useSetting } from '@/lib/hooks/account/useSettings';
@@ -30,18 +33,22 @@ interface TripPanelProps {
 export function TripPanel({ statusSuffix, trailing, onEnd, onOpenOptions }: TripPanelProps): ReactElement {
   const { t } = useTranslation('guidance');
   const { colors } = useTheme();
+  const swipeUp = Gesture.Fling().direction(Directions.UP).runOnJS(true).onStart(onOpenOptions);
   return (
-    <View style={styles.row}>
-      <View style={[styles.grabber, { backgroundColor: colors.outline }]} />
-      <IconButton icon="close" variant="danger" size={56} label={t('controls.end')} onPress={onEnd} />
-      <TripFigures statusSuffix={statusSuffix} onOpenOptions={onOpenOptions} />
-      {trailing}
-    </View>
+    <GestureDetector gesture={swipeUp}>
+      <View style={styles.row}>
+        <View style={[styles.grabber, { backgroundColor: colors.outline }]} />
+        <IconButton icon="close" variant="danger" size={56} label={t('controls.end')} onPress={onEnd} />
+        <TripFigures statusSuffix={statusSuffix} onOpenOptions={onOpenOptions} />
+        {trailing}
+      </View>
+    </GestureDetector>
   );
 }
 
-function getDurationColor(trafficDelayS: number | null): ColorName {
-  if (trafficDelayS === null) return 'onSurface';
+/** Unknown or outdated traffic is never shown as clear. */
+function getDurationColor({ mode, trafficDelayS }: Route, isOnline: boolean): ColorName {
+  if (!isOnline || !isMotorizedMode(mode) || trafficDelayS === null) return 'onSurface';
   return trafficDelayS >= MIN_NOTABLE_DELAY_S ? 'warning' : 'success';
 }
 
@@ -68,7 +75,7 @@ function TripFigures({
     >
       <Text
         variant="figure"
-        color={getDurationColor(isOnline ? trip.route.trafficDelayS : null)}
+        color={getDurationColor(trip.route, isOnline)}
         isTabular
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >

@@ -30,10 +30,8 @@ export function getManeuverIcon({ maneuver, drivingSide }: RouteStep): ManeuverI
       return 'straight';
     case 'arrive':
       return 'place';
-    case 'board':
-      return 'directions-transit';
     case 'alight':
-      return 'transfer-within-a-station';
+      return 'directions-walk';
     case 'merge':
       return 'merge';
     case 'fork':

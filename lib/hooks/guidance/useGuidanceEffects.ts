@@ -6,15 +6,24 @@ import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useSessionServices } from '@/contexts/RuntimeContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useEnsureLocationPermission } from '@/lib/hooks/location/useEnsureLocationPermission';
+import type { StoredTrip } from '@/lib/services/guidance/TripStorage';
 
 import { useCloseGuidanceAfterTrip, useOpenGuidance } from './useOpenGuidance';
 
 function useResumeOffer(): void {
-  const { t } = useTranslation('guidance');
+  const { t } = useTranslation(['guidance', 'common']);
   const { guidance } = useSessionServices();
   const requestConfirmation = useConfirmation();
   const ensureLocationPermission = useEnsureLocationPermission();
   const openGuidance = useOpenGuidance();
+  const { showToast } = useToast();
+
+  async function resumeTrip(storedTrip: StoredTrip): Promise<void> {
+    // A friend can start another trip while a dialog is open.
+    if (!(await ensureLocationPermission()) || guidance.store.getState().trip) return;
+    guidance.resumeTrip(storedTrip);
+    openGuidance();
+  }
 
   const offerResume = useEffectEvent(async () => {
     const { interruptedTrip } = guidance.store.getState();
@@ -26,15 +35,14 @@ function useResumeOffer(): void {
       confirmLabel: t('resume.confirm'),
       cancelLabel: t('resume.cancel'),
     });
-    const canResume = isConfirmed && (await ensureLocationPermission());
-    // A friend can start another trip while the dialog is open.
-    if (guidance.store.getState().interruptedTrip !== interruptedTrip) return;
-    if (canResume) {
-      guidance.resumeTrip();
-      openGuidance();
-    } else {
-      guidance.endTrip();
-    }
+    if (isConfirmed) await resumeTrip(interruptedTrip);
+    if (guidance.store.getState().trip) return;
+
+    guidance.endTrip();
+    showToast(t('resume.ended'), {
+      label: t('common:actions.undo'),
+      onPress: () => void resumeTrip(interruptedTrip),
+    });
   });
 
   useEffect(() => void offerResume(), []);
