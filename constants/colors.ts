@@ -51,6 +51,7 @@ export const materialLightColors: Colors = {
   background: '#ECF2F1',
   surface: '#FBFDFC',
   surfaceVariant: '#E2EBE9',
+  onSurfaceVariant: '#566266',
   primaryContainer: '#C4E7E0',
 };
 

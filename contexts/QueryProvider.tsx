@@ -47,5 +47,8 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactEleme
     [deviceStatus, queryClient],
   );
 
+  // Deferred until the children have unmounted, because each of their queries then starts an eviction timer.
+  useEffect(() => () => queueMicrotask(() => queryClient.clear()), [queryClient]);
+
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

@@ -9,6 +9,7 @@ import { registerRootComponent } from 'expo';
 import { PreviewPage } from './panel/PreviewPage';
 import { createBrowserPhone } from './phone/createBrowserPhone';
 import { PhoneScreen } from './phone/PhoneScreen';
+import { TextInput } from 'react-native';
 
 // Stand-ins for the system fonts of iOS and Android.
 for (const family of ['inter', 'roboto']) {
@@ -19,6 +20,9 @@ for (const family of ['inter', 'roboto']) {
     }),
   );
 }
+
+// A sheet's text input calls this React Native method, which react-native-web lacks.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
 const phoneName = new URLSearchParams(location.search).get('phone');
 if (phoneName === null) {

@@ -29,7 +29,6 @@ textarea {
 .status-bar,
 .home-indicator {
   position: fixed;
-  mix-blend-mode: difference;
   pointer-events: none;
 }
 

@@ -7,6 +7,7 @@ import { seedFriends } from './seedFriends';
 import { seedChats } from './seedChats';
 import { seedSharing } from './seedSharing';
 import { seedTracks, seedWorks } from './seedTracks';
+import { seedCommunity } from './seedCommunity';
 
 /** Seeds `users` and the data that only they can see. */
 export async function seedPrivateData(context: ServerContext, users: SeedUsers): Promise<void> {
@@ -22,5 +23,6 @@ export async function seedBackend(): Promise<void> {
   const context = createAdminContext();
   await seedPrivateData(context, SEED_USERS);
   await seedWorks(context, SEED_USERS);
+  await seedCommunity(context, SEED_USERS);
   await closeAdminContext(context);
 }

@@ -1,4 +1,4 @@
-import { deleteApp, type FirebaseOptions, initializeApp } from 'firebase/app';
+import { deleteApp, type FirebaseOptions, initializeApp, onLog } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, inMemoryPersistence, type Persistence } from 'firebase/auth';
 import {
   connectFirestoreEmulator,
@@ -15,7 +15,23 @@ import type { Backend } from '@/lib/api/backend';
 
 export const EMULATOR_OPTIONS: FirebaseOptions = { projectId: PROJECT_ID, apiKey: 'dev' };
 
+const reachableBackends = new Set<Backend>();
+
+// The Firestore emulator occasionally interleaves two messages on one gRPC stream. The SDK reads the
+// corrupt length as an exhausted quota and waits a minute before it reconnects; this reconnects at once.
+onLog(
+  ({ message }) => {
+    if (!message.includes('Received message larger than max')) return;
+    for (const { firestore } of reachableBackends) {
+      void disableNetwork(firestore);
+      void enableNetwork(firestore);
+    }
+  },
+  { level: 'error' },
+);
+
 export function connectToEmulators(backend: Backend): Backend {
+  reachableBackends.add(backend);
   connectAuthEmulator(backend.auth, `http://${getBackendHost()}:${getPort('auth')}`, {
     disableWarnings: true,
   });
@@ -44,6 +60,8 @@ export function setBackendReachable(backend: Backend, isReachable: boolean): Pro
     getBackendHost(),
     getPort(isReachable ? 'functions' : 'devServer'),
   );
+  if (isReachable) reachableBackends.add(backend);
+  else reachableBackends.delete(backend);
   return isReachable ? enableNetwork(backend.firestore) : disableNetwork(backend.firestore);
 }
 
@@ -53,6 +71,7 @@ export function signInAsUser(backend: Backend, userId: string): Promise<void> {
 }
 
 export async function closeBackend(backend: Backend): Promise<void> {
+  reachableBackends.delete(backend);
   await terminate(backend.firestore);
   await deleteApp(backend.auth.app);
 }

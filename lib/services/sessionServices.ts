@@ -83,7 +83,7 @@ export function createSessionServices(context: SessionContext): SessionServices 
   const unreadCounts = new UnreadCounter(context, { chats, chatStates });
   const messages = new MessageFeeds(context, { chats });
   const messageDrafts = new MessageDrafts(context);
-  const outbox = new MessageOutbox(context, { uploads });
+  const outbox = new MessageOutbox(context, { uploads, messages });
   const guidance = new GuidanceSession(context, { settings, location, audioQueue });
   const positionPublisher = new PositionPublisher(context, { location, guidance });
   const sharing = new LocationSharing(context, { positionPublisher });
