@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { ListRow, type ListRowProps } from './ListRow';
 import { ListSection } from './ListSection';
@@ -16,11 +16,14 @@ interface ActionSheetProps {
   onClose: () => void;
   title?: string;
   subtitle?: string;
+  maxHeightRatio?: number;
   actions: readonly SheetAction[];
+  /** Shown below the actions. */
+  children?: ReactNode;
 }
 
 /** A menu of actions or choices. It closes before it runs the chosen one. */
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
+export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetProps): ReactElement {
   return (
     <Sheet {...sheetProps}>
       <ListSection color="surfaceVariant">
@@ -35,6 +38,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
           />
         ))}
       </ListSection>
+      {children}
     </Sheet>
   );
 }

@@ -3,7 +3,6 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
 import { NavigationContext } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, use, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +14,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { useAndroidBackHandler } from '@/lib/hooks/useAndroidBackHandler';
 import { useFloatingBottomOffset } from '@/lib/hooks/useFloatingBottomOffset';
 
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 const CLOSE_DURATION_MS = 220;
@@ -58,9 +58,9 @@ export function Sheet(props: SheetProps): ReactElement | null {
 
   if (!isMounted) return null;
   return (
-    <Portal>
+    <Overlay>
       <SheetPanel {...props} />
-    </Portal>
+    </Overlay>
   );
 }
 
