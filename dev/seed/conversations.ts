@@ -1,14 +1,19 @@
-import type { RegionInfo } from '@/dev/region/regionClient';
+import { fetchRegionInfo, type RegionInfo } from '@/dev/region/regionClient';
+import { SAMPLE_TRACKS } from '@/dev/tracks/sampleTracks';
+import { getElementAt } from '@/domain/array';
 import { getDirectChatId } from '@/domain/chats/chat';
 import type { MessageContent } from '@/domain/chats/message';
 import type { NamedCoordinate } from '@/domain/geo/coordinate';
 import { createDirectPlan } from '@/domain/routing/routePlan';
-import { getPlaceViaPoints } from '@/domain/routing/viaPoints';
+import { createSharedPlan } from '@/domain/routing/viaPoints';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import type { TravelMode } from '@/domain/travelMode';
+import { findRoutes } from '@/functions/src/routing/findRoutes';
+import type { ServerContext } from '@/functions/src/serverContext';
 
 import { getSeedAudio, getSeedImage, type SeedImageName } from './seedMedia';
-import type { SeedUser, SeedUsers } from './testLogins';
+import { getSeedTrackId } from './seedTracks';
+import { SEED_USERS, type SeedUser, type SeedUsers } from './testLogins';
 
 export interface Conversation {
   chatId: string;
@@ -36,17 +41,38 @@ function createLocationCard(place: NamedCoordinate): MessageContent {
   return { kind: 'location', body: { place, isGuide: false } };
 }
 
+/** Works are public, so every copy of the users shares those of SEED_USERS. */
+function createTrackCard(owner: keyof SeedUsers): MessageContent {
+  const works = SAMPLE_TRACKS.filter((sample) => sample.owner === owner && sample.isPublished);
+  const { key, title } = getElementAt(works, 0);
+  return { kind: 'track', body: { trackId: getSeedTrackId(SEED_USERS[owner].id, key), title } };
+}
+
 /** A region other than Port Alder supplies one of its own places instead. */
 function findPlace({ places, start }: RegionInfo, name: string): NamedCoordinate {
   return places.find((place) => place.name === name) ?? places[name.length % places.length] ?? start;
 }
 
-export function createConversations(users: SeedUsers, region: RegionInfo): Conversation[] {
+async function createRouteCard(
+  context: ServerContext,
+  region: RegionInfo,
+  placeName: string,
+): Promise<MessageContent> {
+  const plan = createDirectPlan(findPlace(region, placeName), 'moto');
+  const { routes } = await findRoutes(context, {
+    origin: region.start,
+    headingDeg: null,
+    plan,
+    units: 'metric',
+    includesAlternatives: false,
+  });
+  return { kind: 'route', body: { plan: createSharedPlan(plan, getElementAt(routes, 0)) } };
+}
+
+export async function createConversations(context: ServerContext, users: SeedUsers): Promise<Conversation[]> {
+  const region = await fetchRegionInfo();
   const { theo, mara, jonas, ines, kenji, lena } = users;
   const lighthouse = findPlace(region, 'Alder Lighthouse');
-  const summit = findPlace(region, 'Summit Viewpoint');
-  const rideStops = [region.start, findPlace(region, 'Town Hall'), findPlace(region, 'Old Mill')];
-  const ridePlan = { ...createDirectPlan(summit, 'moto'), viaPoints: getPlaceViaPoints(rideStops) };
 
   return [
     {
@@ -91,7 +117,7 @@ export function createConversations(users: SeedUsers, region: RegionInfo): Conve
       messages: [
         [lena, createImage('pass-road')],
         [jonas, createText('Those hairpins again, please')],
-        [theo, { kind: 'route', body: { plan: ridePlan } }],
+        [theo, await createRouteCard(context, region, 'Summit Viewpoint')],
         [theo, createText('Same roads next week?')],
       ],
     },
@@ -102,6 +128,17 @@ export function createConversations(users: SeedUsers, region: RegionInfo): Conve
       messages: [
         [kenji, createText('All four of us in one shot, for once')],
         [kenji, createImage('convoy-dusk')],
+      ],
+    },
+    {
+      chatId: getDirectChatId(theo.id, jonas.id),
+      lastMessageAgeMs: 3 * DAY_MS,
+      unreadCount: 0,
+      messages: [
+        [jonas, createText('I wrote up the ride. Follow it if you go without me.')],
+        [jonas, createTrackCard('jonas')],
+        [theo, createText('Not without you. Leaving in ten.')],
+        [jonas, { kind: 'request', body: { topic: 'shareBack' } }],
       ],
     },
     {

@@ -1,4 +1,3 @@
-import { fetchRegionInfo } from '@/dev/region/regionClient';
 import { MINUTE_MS } from '@/domain/time';
 import { getChatReference, readChat } from '@/functions/src/chats/chatDocuments';
 import { createGroupChat } from '@/functions/src/chats/membership';
@@ -48,6 +47,6 @@ function seedConversation(
 
 /** Needs the direct chats that `seedFriends` creates. */
 export async function seedChats(context: ServerContext, users: SeedUsers): Promise<void> {
-  for (const conversation of createConversations(users, await fetchRegionInfo()))
+  for (const conversation of await createConversations(context, users))
     await seedConversation(context, conversation, users.theo.id);
 }

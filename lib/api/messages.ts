@@ -10,7 +10,6 @@ import {
   orderBy,
   query,
   type Query,
-  type QueryDocumentSnapshot,
   type QuerySnapshot,
   serverTimestamp,
   startAfter,
@@ -50,13 +49,6 @@ export interface NewMessage {
 
 export type NewGuideRequest = Parameters<typeof addGuideRequestToBatch>[2];
 
-export interface LatestMessages {
-  /** Null while the listener has no answer from the server. */
-  page: MessageHistory | null;
-  /** This phone's writes that the listener has not received back yet. */
-  unconfirmedMessages: Message[];
-}
-
 function getMessagesReference(backend: Backend, chatId: string): CollectionReference {
   return collection(backend.firestore, 'chats', chatId, 'messages');
 }
@@ -71,31 +63,35 @@ function queryLatestPage(backend: Backend, { chatId, since }: MessageRange): Que
   );
 }
 
-function parseMessages(newestFirst: QueryDocumentSnapshot[]): Message[] {
-  return newestFirst.flatMap((document) => parseDocument(document, messageSchema) ?? []).reverse();
-}
-
-function parsePage({ docs }: QuerySnapshot): MessageHistory {
+/** A message never changes, so those of `previousPage` are not parsed again. */
+function parsePage({ docs }: QuerySnapshot, previousPage: MessageHistory | null = null): MessageHistory {
+  const knownMessages = new Map(previousPage?.messages.map((message) => [message.id, message]));
   const lastDocumentOfFullPage = docs[MESSAGE_PAGE_SIZE - 1];
   return {
-    messages: parseMessages(docs.filter(({ metadata }) => !metadata.hasPendingWrites)),
+    messages: docs
+      .flatMap((document) => knownMessages.get(document.id) ?? parseDocument(document, messageSchema) ?? [])
+      .reverse(),
     olderCursor: lastDocumentOfFullPage ? parseDocument(lastDocumentOfFullPage, messageCursorSchema) : null,
   };
 }
 
+/**
+ * Emits the latest page, or null while the listener is not up to date with the server. A page holds none
+ * of this phone's pending writes, because a pending server timestamp matches no range.
+ */
 export function subscribeToLatestMessages(
   backend: Backend,
   range: MessageRange,
-  observer: Observer<LatestMessages>,
+  observer: Observer<MessageHistory | null>,
 ): Unsubscribe {
+  let page: MessageHistory | null = null;
   return onSnapshot(
     queryLatestPage(backend, range),
     { includeMetadataChanges: true },
-    (snapshot) =>
-      observer.onData({
-        page: snapshot.metadata.fromCache ? null : parsePage(snapshot),
-        unconfirmedMessages: parseMessages(snapshot.docs.filter(({ metadata }) => metadata.hasPendingWrites)),
-      }),
+    (snapshot) => {
+      page = snapshot.metadata.fromCache ? null : parsePage(snapshot, page);
+      observer.onData(page);
+    },
     (error) => observer.onError(toAppError(error)),
   );
 }
@@ -136,11 +132,11 @@ export async function countIncomingMessages(
  * Stays pending for as long as the server is unreachable, while the SDK retries. Rejects with
  * `common/FORBIDDEN` if the rules refuse the message, which they also do if it already exists.
  */
-export function createMessage(
+export async function createMessage(
   backend: Backend,
   { id, chatId, senderId, content }: NewMessage,
   guideRequest?: NewGuideRequest,
-): Promise<void> {
+): Promise<Message> {
   const batch = writeBatch(backend.firestore);
   batch.set(doc(getMessagesReference(backend, chatId), id), {
     ...content,
@@ -150,5 +146,7 @@ export function createMessage(
     sentAt: serverTimestamp(),
   });
   if (guideRequest) addGuideRequestToBatch(backend, batch, guideRequest);
-  return batch.commit().catch(throwAppError);
+  await batch.commit().catch(throwAppError);
+  // The SDK does not report the server's time with the acknowledgement.
+  return { ...content, id, chatId, senderId, sentAt: new Date() };
 }

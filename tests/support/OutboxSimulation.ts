@@ -43,7 +43,10 @@ export class OutboxSimulation {
       },
     };
     this.uploads = new UploadQueue(context);
-    this.outbox = new MessageOutbox(context, { uploads: this.uploads });
+    this.outbox = new MessageOutbox(context, {
+      uploads: this.uploads,
+      messages: { addAcknowledgedMessage: () => {} },
+    });
     await this.uploads.start();
     await this.outbox.start();
   }
@@ -59,6 +62,7 @@ export class OutboxSimulation {
     return this.sendRequest(() => {
       if (this.isStored(message.id) || this.isRefused(message)) throw new AppError('common/FORBIDDEN');
       this.storedMessages.push(message);
+      return { id: message.id };
     });
   }
 
@@ -66,6 +70,7 @@ export class OutboxSimulation {
   fetchMessage(messageId: string) {
     return this.sendRequest(() => {
       if (!this.isStored(messageId)) throw new AppError('common/FORBIDDEN');
+      return { id: messageId };
     });
   }
 

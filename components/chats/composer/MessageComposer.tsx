@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,12 +23,19 @@ const BAR_HEIGHT = 52;
 
 export function MessageComposer({ chatId }: { chatId: string }): ReactElement {
   const { t } = useTranslation('chats');
+  const navigation = useNavigation();
   const { draft, setDraft } = useMessageDraft(chatId);
   const sendMessage = useSendMessage(chatId);
   const recorder = useAudioRecorder((media) => void sendMessage({ kind: 'voice', body: { media } }));
   const [isHeld, setIsHeld] = useState(false);
   const text = draft.trim();
   const excessLength = countCharacters(text) - MAX_MESSAGE_LENGTH;
+
+  // Behind another screen the recording would continue unseen, and be sent at the duration limit.
+  useEffect(
+    () => navigation.addListener('blur', recorder.cancelRecording),
+    [navigation, recorder.cancelRecording],
+  );
 
   async function sendText(): Promise<void> {
     setDraft('');

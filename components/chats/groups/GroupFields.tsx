@@ -12,16 +12,17 @@ import { GroupIconPicker } from './GroupIconPicker';
 
 export function GroupFields({ control }: { control: Control<GroupForm> }): ReactElement {
   const { t } = useTranslation('chats');
-  const name = useController({ control, name: 'name' });
+  const { field, fieldState } = useController({ control, name: 'name' });
+  const { ref: registerInput, value: name, onChange: setName } = field;
   const mode = useController({ control, name: 'mode' });
   return (
     <View style={styles.fields}>
       <TextField
-        ref={name.field.ref}
+        ref={registerInput}
         label={t('group.name')}
-        value={name.field.value}
-        onChangeText={name.field.onChange}
-        error={name.fieldState.invalid ? t('group.nameInvalid', { max: MAX_GROUP_NAME_LENGTH }) : null}
+        value={name}
+        onChangeText={setName}
+        error={fieldState.invalid ? t('group.nameInvalid', { max: MAX_GROUP_NAME_LENGTH }) : null}
         enterKeyHint="done"
       />
       <GroupIconPicker mode={mode.field.value} onChange={mode.field.onChange} />

@@ -23,9 +23,15 @@ interface MessageItemProps {
   row: MessageRow;
   isInGroupChat: boolean;
   onOpenOptions: (message: DisplayedMessage) => void;
+  onOpenImage: (messageId: string) => void;
 }
 
-export function MessageItem({ row, isInGroupChat, onOpenOptions }: MessageItemProps): ReactElement {
+export function MessageItem({
+  row,
+  isInGroupChat,
+  onOpenOptions,
+  onOpenImage,
+}: MessageItemProps): ReactElement {
   const { t } = useTranslation('chats');
   const { message, isFirstOfGroup, isLastOfGroup } = row;
   const sender = useUserProfile(message.senderId);
@@ -62,7 +68,12 @@ export function MessageItem({ row, isInGroupChat, onOpenOptions }: MessageItemPr
             <Avatar user={sender} size={AVATAR_SIZE} />
           </View>
         )}
-        <MessageBody message={message} isOwn={isOwn} onLongPress={openOptions} />
+        <MessageBody
+          message={message}
+          isOwn={isOwn}
+          onLongPress={openOptions}
+          onOpenImage={() => onOpenImage(message.id)}
+        />
         {getCardLink(message) && (
           <IconButton
             variant="surface"

@@ -1,11 +1,14 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
+import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
 
+import { MediaViewer } from '@/components/media/MediaViewer';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
 import { createMessageRows, type MessageRow } from '@/domain/chats/messageRows';
 import type { DisplayedMessage } from '@/domain/chats/outgoingMessage';
 import { MINUTE_MS } from '@/domain/time';
@@ -20,9 +23,7 @@ import { OlderMessagesStatus } from './OlderMessagesStatus';
 /** Starts at the newest message, follows new ones from near the end, and holds still when older ones load. */
 const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
-function isFarFromEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
-  return contentSize.height - contentOffset.y > 2 * layoutMeasurement.height;
-}
+const END_TOLERANCE = 80;
 
 interface MessageListProps extends Pick<ChatMessages, 'messages' | 'hasOlderMessages' | 'olderPage'> {
   isInGroupChat: boolean;
@@ -35,19 +36,36 @@ export function MessageList({
   isInGroupChat,
 }: MessageListProps): ReactElement {
   const { t } = useTranslation('chats');
+  const { colors } = useTheme();
   const listRef = useRef<FlashListRef<MessageRow>>(null);
+  const isAtEndRef = useRef(true);
   const [selectedMessage, setSelectedMessage] = useState<DisplayedMessage | null>(null);
+  const [viewedMessageId, setViewedMessageId] = useState<string | null>(null);
   const [showsScrollButton, setShowsScrollButton] = useState(false);
   const nowMs = useNowMs(MINUTE_MS);
   const rows = useMemo(() => createMessageRows(messages), [messages]);
+  const imageMessages = messages.filter((message) => message.kind === 'image');
+  const viewedIndex = imageMessages.findIndex(({ id }) => id === viewedMessageId);
   const lastSendingId = messages.filter(({ status }) => status === 'sending').at(-1)?.id;
 
   useEffect(() => {
     if (lastSendingId) listRef.current?.scrollToEnd({ animated: true });
   }, [lastSendingId]);
 
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
+    const distanceFromEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    isAtEndRef.current = distanceFromEnd < END_TOLERANCE;
+    setShowsScrollButton(distanceFromEnd > layoutMeasurement.height);
+  }
+
+  /** Keeps the newest message in view as the keyboard opens or the input grows. */
+  function handleResize(): void {
+    if (isAtEndRef.current) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
   return (
-    <View style={styles.container}>
+    <View onLayout={handleResize} style={styles.container}>
       <FlashList
         ref={listRef}
         data={rows}
@@ -58,7 +76,7 @@ export function MessageList({
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        onScroll={({ nativeEvent }) => setShowsScrollButton(isFarFromEnd(nativeEvent))}
+        onScroll={handleScroll}
         onStartReachedThreshold={0.5}
         onStartReached={() => {
           if (hasOlderMessages && !olderPage.isPending) olderPage.mutate();
@@ -71,10 +89,16 @@ export function MessageList({
                 {formatDay(row.message.sentAt, nowMs)}
               </Text>
             )}
-            <MessageItem row={row} isInGroupChat={isInGroupChat} onOpenOptions={setSelectedMessage} />
+            <MessageItem
+              row={row}
+              isInGroupChat={isInGroupChat}
+              onOpenOptions={setSelectedMessage}
+              onOpenImage={setViewedMessageId}
+            />
           </View>
         )}
       />
+      <LinearGradient colors={[colors.background, `${colors.background}00`]} style={styles.topFade} />
       {showsScrollButton && (
         <View style={styles.scrollButton}>
           <IconButton
@@ -84,6 +108,11 @@ export function MessageList({
           />
         </View>
       )}
+      <MediaViewer
+        images={imageMessages.map(({ body }) => body.media)}
+        initialIndex={viewedIndex === -1 ? null : viewedIndex}
+        onClose={() => setViewedMessageId(null)}
+      />
       <MessageOptionsSheet message={selectedMessage} onClose={() => setSelectedMessage(null)} />
     </View>
   );
@@ -93,5 +122,6 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { paddingHorizontal: spacing.lg },
   day: { paddingVertical: spacing.sm },
+  topFade: { position: 'absolute', top: 0, left: 0, right: 0, height: spacing.md, pointerEvents: 'none' },
   scrollButton: { position: 'absolute', right: spacing.lg, bottom: spacing.sm },
 });

@@ -6,4 +6,5 @@ export interface MessageProps<Kind extends DisplayedMessage['kind']> {
   isOwn: boolean;
   /** Opens the message's options. */
   onLongPress: () => void;
+  onOpenImage: () => void;
 }

@@ -1,7 +1,7 @@
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
-
 import { type Chat, chatSchema } from '@/domain/chats/chat';
 import { AppError } from '@/domain/errors';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+
 import { parseDocument } from '@/functions/src/core/documents';
 import type { ServerContext } from '@/functions/src/serverContext';
 

@@ -1,7 +1,7 @@
-import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
-
 import { chatSchema, getPeerId } from '@/domain/chats/chat';
 import { messageSchema } from '@/domain/chats/message';
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+
 import { parseDocuments } from '@/functions/src/core/documents';
 import type { ServerContext } from '@/functions/src/serverContext';
 

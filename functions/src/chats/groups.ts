@@ -7,6 +7,7 @@ import type {
   updateGroupContract,
 } from '@/domain/chats/contracts';
 import { AppError } from '@/domain/errors';
+
 import type { Caller } from '@/functions/src/core/callable';
 import { areFriends } from '@/functions/src/friends/relationships';
 import type { ServerContext } from '@/functions/src/serverContext';

@@ -1,7 +1,7 @@
-import { z } from 'zod';
-
 import { type Chat, chatSchema } from '@/domain/chats/chat';
 import { isSentBefore, type Message } from '@/domain/chats/message';
+import { z } from 'zod';
+
 import { parseDocument } from '@/functions/src/core/documents';
 import type { ServerContext } from '@/functions/src/serverContext';
 

@@ -1,5 +1,3 @@
-import { onDocumentCreated } from 'firebase-functions/firestore';
-
 import {
   addGroupMembersContract,
   createGroupContract,
@@ -8,6 +6,8 @@ import {
   updateGroupContract,
 } from '@/domain/chats/contracts';
 import { messageSchema } from '@/domain/chats/message';
+import { onDocumentCreated } from 'firebase-functions/firestore';
+
 import { createCallable } from '@/functions/src/core/callable';
 import { logError } from '@/functions/src/core/logError';
 import type { FunctionGroup, GetServerContext } from '@/functions/src/serverContext';

@@ -1,9 +1,9 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
 import { type Chat, getDirectChatId } from '@/domain/chats/chat';
 import { MAX_GROUP_MEMBER_COUNT } from '@/domain/chats/limits';
 import { AppError } from '@/domain/errors';
 import type { TravelMode } from '@/domain/travelMode';
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { ServerContext } from '@/functions/src/serverContext';
 
 import { getChatReference } from './chatDocuments';

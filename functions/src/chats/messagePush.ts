@@ -2,18 +2,19 @@ import { type Chat, getJoinedAt } from '@/domain/chats/chat';
 import type { Message } from '@/domain/chats/message';
 import { getMessagePreview } from '@/domain/chats/messagePreview';
 import { userProfileSchema } from '@/domain/users/userProfile';
+import { i18n } from '@/locales';
+
 import { parseDocument } from '@/functions/src/core/documents';
 import { logError } from '@/functions/src/core/logError';
 import { sendPush } from '@/functions/src/push/sendPush';
 import type { ServerContext } from '@/functions/src/serverContext';
-import { i18n } from '@/locales';
 
 async function fetchNickname({ firestore }: ServerContext, userId: string): Promise<string> {
   const profile = parseDocument(await firestore.doc(`users/${userId}`).get(), userProfileSchema);
   return profile?.nickname ?? i18n.t('unknownUser');
 }
 
-async function filterUnmutedUserIds(
+export async function filterUnmutedUserIds(
   { firestore }: ServerContext,
   chatId: string,
   userIds: string[],

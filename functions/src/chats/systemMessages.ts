@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Transaction } from 'firebase-admin/firestore';
-
 import type { Chat } from '@/domain/chats/chat';
 import type { Message, SystemBody } from '@/domain/chats/message';
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { ServerContext } from '@/functions/src/serverContext';
 
 import { getChatReference, readChat } from './chatDocuments';

@@ -24,7 +24,7 @@ export function useChatMessages(chatId: string): ChatMessages {
   const services = useSessionServices();
   const userId = useUserId();
   const feed = services.messages.getFeed(chatId);
-  const { history, unconfirmedMessages, error } = useStore(feed.store);
+  const { history, acknowledgedMessages, error } = useStore(feed.store);
   const { entries, failedIds } = useStore(services.outbox.store);
   const isUnreachable = !useIsOnline() && history === null;
   const olderPage = useMutation({ mutationFn: () => feed.loadOlderMessages() });
@@ -35,12 +35,11 @@ export function useChatMessages(chatId: string): ChatMessages {
     () =>
       listDisplayedMessages({
         userId,
-        storedMessages: history?.messages ?? [],
-        unconfirmedMessages,
+        sentMessages: [...(history?.messages ?? []), ...acknowledgedMessages],
         outboxEntries: entries.filter((entry) => entry.chatId === chatId),
         failedIds,
       }),
-    [chatId, entries, failedIds, history, unconfirmedMessages, userId],
+    [chatId, entries, failedIds, history, acknowledgedMessages, userId],
   );
 
   return {

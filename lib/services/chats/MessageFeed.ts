@@ -1,14 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 
 import { isSentBefore, type Message } from '@/domain/chats/message';
-import { getLatestPage, mergeLatestPage, type MessageHistory } from '@/domain/chats/messageHistory';
-import type { AppError } from '@/domain/errors';
 import {
-  fetchMessagePage,
-  type LatestMessages,
-  type MessageRange,
-  subscribeToLatestMessages,
-} from '@/lib/api/messages';
+  getLatestPage,
+  isCoveredByHistory,
+  mergeLatestPage,
+  type MessageHistory,
+} from '@/domain/chats/messageHistory';
+import type { AppError } from '@/domain/errors';
+import { fetchMessagePage, type MessageRange, subscribeToLatestMessages } from '@/lib/api/messages';
 import type { SessionContext } from '@/lib/services/sessionService';
 import type { JsonFile } from '@/lib/storage/JsonFile';
 import { SerialQueue } from '@/lib/utils/SerialQueue';
@@ -19,7 +19,8 @@ import { reportUnexpectedError } from './reportUnexpectedError';
 export interface MessageFeedState {
   /** Null until the file or the server has supplied it. */
   history: MessageHistory | null;
-  unconfirmedMessages: Message[];
+  /** The user's messages that have left the outbox and that the listener has not returned yet. */
+  acknowledgedMessages: Message[];
   /** Whether the listener is attached and up to date with the server. */
   isLive: boolean;
   error: AppError | null;
@@ -29,7 +30,7 @@ export interface MessageFeedState {
 export class MessageFeed {
   private readonly state = createStore<MessageFeedState>(() => ({
     history: null,
-    unconfirmedMessages: [],
+    acknowledgedMessages: [],
     isLive: false,
     error: null,
   }));
@@ -68,12 +69,21 @@ export class MessageFeed {
   restartListener(): void {
     this.unsubscribe?.();
     this.unsubscribe = null;
-    this.state.setState({ unconfirmedMessages: [], isLive: false, error: null });
+    this.state.setState({ acknowledgedMessages: [], isLive: false, error: null });
     if (!this.range || this.consumerCount === 0) return;
     this.unsubscribe = subscribeToLatestMessages(this.context.backend, this.range, {
-      onData: (latestMessages) => this.handleLatestMessages(latestMessages),
-      onError: (error) => this.state.setState({ unconfirmedMessages: [], isLive: false, error }),
+      onData: (page) => {
+        if (page) this.applyLatestPage(page);
+        this.state.setState({ isLive: page !== null });
+      },
+      onError: (error) => this.state.setState({ isLive: false, error }),
     });
+  }
+
+  addAcknowledgedMessage(message: Message): void {
+    const { history, acknowledgedMessages } = this.state.getState();
+    if (this.consumerCount === 0 || (history && isCoveredByHistory(message, history))) return;
+    this.state.setState({ acknowledgedMessages: [...acknowledgedMessages, message] });
   }
 
   async loadOlderMessages(): Promise<void> {
@@ -111,15 +121,13 @@ export class MessageFeed {
     this.state.setState(({ history }) => ({ history: history ?? storedPage }));
   }
 
-  private handleLatestMessages({ page, unconfirmedMessages }: LatestMessages): void {
-    if (page) this.applyLatestPage(page);
-    this.state.setState({ unconfirmedMessages, isLive: page !== null });
-  }
-
   private applyLatestPage(page: MessageHistory): void {
     const previousHistory = this.state.getState().history;
     const history = previousHistory ? mergeLatestPage(previousHistory, page) : page;
-    this.state.setState({ history });
+    this.state.setState(({ acknowledgedMessages }) => ({
+      history,
+      acknowledgedMessages: acknowledgedMessages.filter((message) => !isCoveredByHistory(message, history)),
+    }));
     this.file.writeValue(getLatestPage(history)).catch(this.context.errorReporter.reportError);
   }
 }

@@ -1,6 +1,7 @@
 import { getJoinedAt } from '@/domain/chats/chat';
 import { isSentBefore, type Message, type MessageCursor } from '@/domain/chats/message';
 import { hasErrorCode } from '@/domain/errors';
+import { SECOND_MS } from '@/domain/time';
 import type { MessageRange } from '@/lib/api/messages';
 import type { SessionContext, SessionService } from '@/lib/services/sessionService';
 import { recentMessagesFormat } from '@/lib/storage/formats/chats';
@@ -12,9 +13,13 @@ import { MessageFeed, type MessageFeedState } from './MessageFeed';
 /** The number of most recently active chats whose messages are stored without being opened. */
 const PREFETCHED_CHAT_COUNT = 20;
 
+/** Lets a burst of messages share one query, and keeps the queries out of the app's launch. */
+const PREFETCH_DELAY_MS = 2 * SECOND_MS;
+
 /** Holds one MessageFeed per chat, so that a chat's screen and the navigation screen share a listener. */
 export class MessageFeeds implements SessionService {
   private readonly feeds = new Map<string, MessageFeed>();
+  private prefetchTimer: ReturnType<typeof setTimeout> | null = null;
   private subscriptions: Unsubscribe[] = [];
 
   constructor(
@@ -25,11 +30,12 @@ export class MessageFeeds implements SessionService {
   start(): void {
     this.subscriptions = [
       this.dependencies.chats.store.subscribe((_, previousState) => this.handleChatsChange(previousState)),
-      this.context.deviceStatus.subscribe(() => this.prefetchRecentChats()),
+      this.context.deviceStatus.subscribe(() => this.schedulePrefetch()),
     ];
   }
 
   stop(): void {
+    if (this.prefetchTimer) clearTimeout(this.prefetchTimer);
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     this.feeds.forEach((feed) => feed.setRange(null));
   }
@@ -48,6 +54,11 @@ export class MessageFeeds implements SessionService {
     });
     this.feeds.set(chatId, feed);
     return feed;
+  }
+
+  /** Keeps a sent message on screen between its acknowledgement and its arrival through the listener. */
+  addAcknowledgedMessage(message: Message): void {
+    this.feeds.get(message.chatId)?.addAcknowledgedMessage(message);
   }
 
   /** Calls `onMessage` once for each message that others send from now on, in order. */
@@ -82,10 +93,15 @@ export class MessageFeeds implements SessionService {
       fileStore
         .deleteDirectory(storage.resolvePath(getChatDirectoryPath(id)))
         .catch(errorReporter.reportError);
-    this.prefetchRecentChats();
+    this.schedulePrefetch();
+  }
+
+  private schedulePrefetch(): void {
+    this.prefetchTimer ??= setTimeout(() => this.prefetchRecentChats(), PREFETCH_DELAY_MS);
   }
 
   private prefetchRecentChats(): void {
+    this.prefetchTimer = null;
     const { chats, isFromServer } = this.dependencies.chats.store.getState();
     if (!isFromServer || !this.context.deviceStatus.getState().isOnline) return;
     for (const { id, lastMessage } of chats.slice(0, PREFETCHED_CHAT_COUNT))

@@ -9,6 +9,7 @@ import {
   outgoingContentSchema,
 } from '@/domain/chats/outgoingMessage';
 import { AppError, hasErrorCode } from '@/domain/errors';
+import type { UploadState } from '@/domain/media/uploadState';
 import { SECOND_MS } from '@/domain/time';
 import type { UploadQueue } from '@/lib/services/media/UploadQueue';
 import type { SessionContext, SessionService } from '@/lib/services/sessionService';
@@ -17,6 +18,7 @@ import type { PersistedState } from '@/lib/storage/PersistedState';
 import type { ReadableStore, Unsubscribe } from '@/lib/utils/store';
 
 import { deliverMessage } from './deliverMessage';
+import type { MessageFeeds } from './MessageFeeds';
 
 const RETRY_DELAY_MS = 5 * SECOND_MS;
 
@@ -49,7 +51,10 @@ export class MessageOutbox implements SessionService {
 
   constructor(
     private readonly context: OutboxContext,
-    private readonly dependencies: { uploads: UploadQueue },
+    private readonly dependencies: {
+      uploads: UploadQueue;
+      messages: Pick<MessageFeeds, 'addAcknowledgedMessage'>;
+    },
   ) {
     this.storedEntries = context.storage.openState(outboxFormat, []);
   }
@@ -71,9 +76,12 @@ export class MessageOutbox implements SessionService {
     if (this.retryTimer) clearTimeout(this.retryTimer);
   }
 
-  /** Leaves out the messages that the upload queue counts. */
+  /** Leaves out refused messages, which no waiting would send, and those that the upload queue counts. */
   countUnsentItems(): number {
-    return this.state.getState().entries.filter((entry) => this.getDeliverableContent(entry) !== null).length;
+    return this.state
+      .getState()
+      .entries.filter((entry) => !entry.isRefused && [null, 'uploaded'].includes(this.getUploadStatus(entry)))
+      .length;
   }
 
   /** Resolves with the message's id once it is stored on the phone; it never waits for the network. */
@@ -111,10 +119,14 @@ export class MessageOutbox implements SessionService {
     return entries.find(({ id }) => id === messageId && failedIds.includes(id));
   }
 
-  private hasFailed(entry: OutboxEntry): boolean {
+  /** Returns null if the entry has no media, or its upload is not enqueued yet. */
+  private getUploadStatus(entry: OutboxEntry): UploadState['status'] | null {
     const media = getLocalMedia(entry);
-    const upload = media && this.dependencies.uploads.store.getState()[media.id];
-    return entry.isRefused || upload?.status === 'retry';
+    return (media && this.dependencies.uploads.store.getState()[media.id]?.status) ?? null;
+  }
+
+  private hasFailed(entry: OutboxEntry): boolean {
+    return entry.isRefused || this.getUploadStatus(entry) === 'retry';
   }
 
   /** Returns null until the entry's media is uploaded. */
@@ -160,7 +172,7 @@ export class MessageOutbox implements SessionService {
     const content = this.getDeliverableContent(entry);
     const media = getLocalMedia(entry);
     if (content) void this.runChatTask(entry.chatId, () => this.deliverEntry(entry, content));
-    else if (media && !uploads.store.getState()[media.id])
+    else if (media && this.getUploadStatus(entry) === null)
       void this.runChatTask(entry.chatId, () => uploads.enqueueUpload(media));
   }
 
@@ -180,10 +192,11 @@ export class MessageOutbox implements SessionService {
   private async deliverEntry(entry: OutboxEntry, content: MessageContent): Promise<void> {
     const { backend, userId, errorReporter } = this.context;
     const message = { id: entry.id, chatId: entry.chatId, senderId: userId, content };
-    const isDelivered = await deliverMessage(backend, message, entry.queuedAt);
+    const sentMessage = await deliverMessage(backend, message, entry.queuedAt);
     if (!this.isRunning) return;
-    this.unsavedResults.set(entry.id, isDelivered ? 'delivered' : 'refused');
-    await this.saveResult(entry, isDelivered).catch(errorReporter.reportError);
+    if (sentMessage) this.dependencies.messages.addAcknowledgedMessage(sentMessage);
+    this.unsavedResults.set(entry.id, sentMessage ? 'delivered' : 'refused');
+    await this.saveResult(entry, sentMessage !== null).catch(errorReporter.reportError);
   }
 
   private async saveResult(entry: OutboxEntry, isDelivered: boolean): Promise<void> {

@@ -1,17 +1,13 @@
 import { getPeerId } from '@/domain/chats/chat';
+import type { Message } from '@/domain/chats/message';
 import { hasErrorCode } from '@/domain/errors';
 import { GUIDE_REQUEST_LIFETIME_MS } from '@/domain/sharing/guideRequest';
 import type { Backend } from '@/lib/api/backend';
 import { createMessage, fetchMessage, type NewGuideRequest, type NewMessage } from '@/lib/api/messages';
 
-async function isAllowed(request: Promise<unknown>): Promise<boolean> {
-  try {
-    await request;
-    return true;
-  } catch (error) {
-    if (hasErrorCode(error, 'common/FORBIDDEN')) return false;
-    throw error;
-  }
+function ignoreRefusal(error: unknown): null {
+  if (hasErrorCode(error, 'common/FORBIDDEN')) return null;
+  throw error;
 }
 
 function getGuideRequest(
@@ -30,17 +26,20 @@ function removeGuideFlag(message: NewMessage): NewMessage {
 }
 
 /**
- * Resolves with true once the server holds `message`, and with false if it refuses it. Safe to repeat.
+ * Resolves with the message once the server holds it, and with null if it refuses it. Safe to repeat.
  * A guide card whose request has expired or is refused goes as a plain location card.
  */
 export async function deliverMessage(
   backend: Backend,
   message: NewMessage,
   queuedAt: Date,
-): Promise<boolean> {
+): Promise<Message | null> {
   const guideRequest = getGuideRequest(message, queuedAt);
-  if (guideRequest && (await isAllowed(createMessage(backend, message, guideRequest)))) return true;
-  if (await isAllowed(createMessage(backend, removeGuideFlag(message)))) return true;
+  const guideCard =
+    guideRequest && (await createMessage(backend, message, guideRequest).catch(ignoreRefusal));
+  if (guideCard) return guideCard;
+
+  const createdMessage = await createMessage(backend, removeGuideFlag(message)).catch(ignoreRefusal);
   // After a lost acknowledgement the repeated write is an update, which the rules refuse.
-  return isAllowed(fetchMessage(backend, message.chatId, message.id));
+  return createdMessage ?? fetchMessage(backend, message.chatId, message.id).catch(ignoreRefusal);
 }

@@ -2,11 +2,12 @@ import { seedFriendships } from '@/dev/seed/seedFriends';
 import { getDirectChatId } from '@/domain/chats/chat';
 import { createGroupContract } from '@/domain/chats/contracts';
 import { MAX_GROUP_MEMBER_COUNT } from '@/domain/chats/limits';
-import { joinTeam } from '@/functions/src/team/joinTeam';
-import { startTeam } from '@/functions/src/team/startTeam';
 import { readStoredChat, readStoredMessages, createGroup as seedGroup } from '@/tests/support/chats';
 import { createRoutePlan } from '@/tests/support/routes';
 import { createCaller, createIsolatedContext } from '@/tests/support/serverContext';
+
+import { joinTeam } from '@/functions/src/team/joinTeam';
+import { startTeam } from '@/functions/src/team/startTeam';
 
 import { addGroupMembers, createGroup, leaveGroup, removeGroupMember, updateGroup } from '../groups';
 import { postSystemMessage } from '../systemMessages';

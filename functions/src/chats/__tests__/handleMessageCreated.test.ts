@@ -1,9 +1,10 @@
 import { getDirectChatId } from '@/domain/chats/chat';
-import { registerPushToken } from '@/functions/src/push/pushTokens';
 import { createGroup, readStoredChat, storeMessages } from '@/tests/support/chats';
 import { createFriendship } from '@/tests/support/friends';
 import { createMessage } from '@/tests/support/messages';
 import { createCaller, createIsolatedContext } from '@/tests/support/serverContext';
+
+import { registerPushToken } from '@/functions/src/push/pushTokens';
 
 import { addGroupMembers } from '../groups';
 import { handleMessageCreated } from '../handleMessageCreated';

@@ -1,5 +1,6 @@
 import { setLogLevel } from 'firebase/firestore';
 
+import { setBackendReachable } from '@/dev/simulated/emulatorBackend';
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { getFriendshipId } from '@/domain/friends/friendship';
 import { GUIDE_REQUEST_LIFETIME_MS } from '@/domain/sharing/guideRequest';
@@ -111,6 +112,14 @@ test('Retry delivers a message that was refused', async () => {
   expect(await readStoredTexts(chatId)).toEqual(['Second try']);
 });
 
+test('a discarded message does not return after a restart', async () => {
+  await phone.session.outbox.discardMessage(await sendRefusedText('Discarded'));
+
+  phone = await restartPhone(phone);
+
+  expect(phone.session.outbox.store.getState().entries).toEqual([]);
+});
+
 test('a message that cannot be stored on the phone is not accepted', async () => {
   phone.services.fileStore.isDiskFull = true;
 
@@ -118,7 +127,8 @@ test('a message that cannot be stored on the phone is not accepted', async () =>
 });
 
 test('the next user of the phone does not send the queue of the first', async () => {
-  await phone.setOnline(false);
+  // The phone reports a connection, so the message also enters the SDK's own queue.
+  await setBackendReachable(phone.services.backend, false);
   await sendText('From Theo');
   await phone.signIn(mara.id);
   await phone.setOnline(true);
