@@ -1,7 +1,8 @@
-import { Portal } from '@gorhom/portal';
-import { NavigationContext } from '@react-navigation/native';
-import { type ReactElement, use, useEffect } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Overlay } from '@/components/ui/Overlay';
+import { useOverlayLifecycle } from '@/lib/hooks/useOverlayLifecycle';
 
 import { PlacePickerView, type PlacePickerViewProps } from './PlacePickerView';
 
@@ -10,25 +11,14 @@ export function PlacePicker({
   isOpen,
   ...viewProps
 }: PlacePickerViewProps & { isOpen: boolean }): ReactElement | null {
-  const { onClose } = viewProps;
-  const navigation = use(NavigationContext);
-
-  useEffect(() => {
-    if (isOpen) Keyboard.dismiss();
-  }, [isOpen]);
-
-  // The overlay lies above every screen, so it would hide one that opens meanwhile.
-  useEffect(
-    () => (isOpen ? navigation?.addListener('blur', onClose) : undefined),
-    [isOpen, navigation, onClose],
-  );
+  useOverlayLifecycle(isOpen, viewProps.onClose);
 
   if (!isOpen) return null;
   return (
-    <Portal>
+    <Overlay>
       <View role="dialog" aria-modal style={StyleSheet.absoluteFill}>
         <PlacePickerView {...viewProps} />
       </View>
-    </Portal>
+    </Overlay>
   );
 }

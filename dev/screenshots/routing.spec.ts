@@ -113,7 +113,7 @@ test('Route preview without routes', async ({ openPhone, users }) => {
 });
 
 test('Place picker', async ({ openPhone, users }) => {
-  const page = await openPhone(users.theo);
+  const page = await openPhone(users.noor);
   await page.getByRole('tab', { name: 'Tracks' }).click();
   await page.getByRole('button', { name: 'New track' }).click();
   await page.getByRole('button', { name: 'Add place' }).click();

@@ -14,7 +14,6 @@ export const congestionLevelSchema = z.enum(['low', 'moderate', 'heavy', 'severe
 export type CongestionLevel = z.infer<typeof congestionLevelSchema>;
 
 const congestionSpanSchema = vertexRangeSchema.extend({ level: congestionLevelSchema });
-export type CongestionSpan = z.infer<typeof congestionSpanSchema>;
 
 /** The limit as it is signposted. */
 export const speedLimitSchema = z.object({ speed: z.number().positive(), unit: z.enum(['km/h', 'mph']) });

@@ -58,7 +58,6 @@ const voicePromptSchema = z.object({
   remainingDistanceM: z.number(),
   text: z.string(),
 });
-export type VoicePrompt = z.infer<typeof voicePromptSchema>;
 
 /** A manoeuvre at vertex `startIndex`, and the stretch after it up to the next step. */
 export const routeStepSchema = z.object({

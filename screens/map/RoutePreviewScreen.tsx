@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ShareToChatSheet } from '@/components/chats/ShareToChatSheet';
 import { LocationPermissionNotice } from '@/components/location/LocationPermissionNotice';
@@ -17,7 +18,6 @@ import { createSharedPlan } from '@/domain/routing/viaPoints';
 import { useEditablePlan } from '@/lib/hooks/routing/useEditablePlan';
 import { useRouteChoices } from '@/lib/hooks/routing/useRouteChoices';
 import type { MainScreenProps } from '@/navigation/types';
-import { StyleSheet } from 'react-native';
 
 export function RoutePreviewScreen({
   navigation,

@@ -9,7 +9,7 @@ import { createRouteRequest, startProviders } from '@/tests/support/providerServ
 
 jest.mock('firebase-functions/logger');
 
-const { CORPUS_DIRECTORY } = process.env;
+const CORPUS_DIRECTORY = process.env.CORPUS_DIRECTORY;
 const MODE_BY_PROVIDER = { mapbox: 'drive', valhalla: 'walk', motis: 'transit' };
 
 const ERROR_RECORDINGS = [

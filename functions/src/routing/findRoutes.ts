@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { hasErrorCode } from '@/domain/errors';
 import type { PlannedRoutes, RouteRequest } from '@/domain/routing/contracts';
 import type { Route } from '@/domain/routing/route';
+
 import type { ServerContext } from '@/functions/src/serverContext';
 
 import { fetchStreetPaths } from './streetPaths';

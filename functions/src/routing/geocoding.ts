@@ -3,6 +3,7 @@ import { getDistanceM } from '@/domain/geo/spherical';
 import type { PlaceSearchRequest, reverseGeocodeContract } from '@/domain/routing/contracts';
 import type { Place } from '@/domain/routing/place';
 import { MINUTE_MS } from '@/domain/time';
+
 import type { Caller } from '@/functions/src/core/callable';
 import { enforceRateLimit, type RateLimit } from '@/functions/src/core/rateLimit';
 import type { ServerContext } from '@/functions/src/serverContext';

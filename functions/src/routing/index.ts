@@ -1,4 +1,5 @@
 import { planRoutesContract, reverseGeocodeContract, searchPlacesContract } from '@/domain/routing/contracts';
+
 import { createCallable } from '@/functions/src/core/callable';
 import type { FunctionGroup, GetServerContext } from '@/functions/src/serverContext';
 

@@ -1,5 +1,6 @@
 import type { PlannedRoutes, RouteRequest } from '@/domain/routing/contracts';
 import { MINUTE_MS } from '@/domain/time';
+
 import type { Caller } from '@/functions/src/core/callable';
 import { enforceRateLimit, type RateLimit } from '@/functions/src/core/rateLimit';
 import type { ServerContext } from '@/functions/src/serverContext';

@@ -4,8 +4,8 @@ import { decodePolyline } from '@/domain/geo/polyline';
 import { MAX_SECTION_VIA_POINT_COUNT } from '@/domain/routing/limits';
 import type { RoutePath } from '@/domain/routing/route';
 
-import { addDrivingTraffic } from './paths/motorcycleTraffic';
 import { joinSections } from './paths/joinSections';
+import { addDrivingTraffic } from './paths/motorcycleTraffic';
 import type { StreetRouter, StreetRouteRequest } from './providers/streetRouter';
 import type { RoutingProviders } from './routingProviders';
 

@@ -3,6 +3,7 @@ import type { RouteRequest } from '@/domain/routing/contracts';
 import type { RoutePath } from '@/domain/routing/route';
 import { createDirectPlan } from '@/domain/routing/routePlan';
 import type { UnitSystem } from '@/domain/settings';
+
 import type { ServerContext } from '@/functions/src/serverContext';
 
 import { createTransitPath } from './paths/transitPath';

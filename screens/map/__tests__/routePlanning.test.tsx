@@ -2,7 +2,7 @@ import { fireEvent, waitFor, within } from '@testing-library/react-native';
 
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { createGroup, readStoredMessages } from '@/tests/support/chats';
-import { longPressMap } from '@/tests/support/map';
+import { getCameraMove, longPressMap } from '@/tests/support/map';
 import { startPhone } from '@/tests/support/phones';
 import { renderApps } from '@/tests/support/renderApps';
 import {
@@ -195,5 +195,35 @@ describe('Route preview', () => {
       expect(card.body.plan.destination.name).toBe(DESTINATION);
       expect(card.body.plan.viaPoints).not.toEqual([]);
     });
+  });
+});
+
+describe('Route preview with location denied', () => {
+  async function openPreviewWithoutLocation() {
+    const { phone, app } = await openApp();
+    phone.gps.setPermission('denied');
+    await phone.session.location.refreshPermission();
+    await app.pressControl('Where to?');
+    await selectSearchResult(app, DESTINATION);
+    await app.findByRole('button', { name: 'Start' });
+    return { phone, app };
+  }
+
+  test('centres the map on the place', async () => {
+    const { lat, lon } = await findRegionPlace(DESTINATION);
+
+    const { app } = await openPreviewWithoutLocation();
+
+    await waitFor(() => expect(getCameraMove(app).center).toEqual({ lat, lon }));
+  });
+
+  test('plans routes when the user returns from allowing it in Settings', async () => {
+    const { phone, app } = await openPreviewWithoutLocation();
+
+    phone.setForeground(false);
+    phone.gps.setPermission('granted');
+    phone.setForeground(true);
+
+    expect(await findRouteOptions(app)).toHaveLength(3);
   });
 });

@@ -1,6 +1,3 @@
-import fc from 'fast-check';
-import { z } from 'zod';
-
 import { AppError } from '@/domain/errors';
 import { decodePolyline } from '@/domain/geo/polyline';
 import { parseDirections } from '@/domain/routing/directions/parseDirections';
@@ -13,6 +10,8 @@ import {
   createMotisLeg,
   createMotisMatch,
 } from '@/tests/support/providerResponses';
+import fc from 'fast-check';
+import { z } from 'zod';
 
 import { createTransitPath } from '../paths/transitPath';
 import { parseItineraries } from '../providers/motisItineraries';

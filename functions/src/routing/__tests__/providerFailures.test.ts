@@ -1,10 +1,9 @@
-import * as logger from 'firebase-functions/logger';
-
 import { AppError } from '@/domain/errors';
 import { startHttpServer } from '@/tests/support/httpServer';
 import { createDirectionsResponse } from '@/tests/support/providerResponses';
 import { createRouteRequest, startProviders } from '@/tests/support/providerServers';
 import { createRoute } from '@/tests/support/routes';
+import * as logger from 'firebase-functions/logger';
 
 import { findRoutes } from '../findRoutes';
 import { createMapboxRouter } from '../providers/mapbox';

@@ -5,8 +5,9 @@ import { getDistanceM } from '@/domain/geo/spherical';
 import type { RoutePath } from '@/domain/routing/route';
 import type { Maneuver, RouteStep } from '@/domain/routing/routeStep';
 import type { TransitLeg } from '@/domain/routing/transitLeg';
-import type { Itinerary, ItineraryLeg } from '@/functions/src/routing/providers/motisItineraries';
 import { i18n } from '@/locales';
+
+import type { Itinerary, ItineraryLeg } from '@/functions/src/routing/providers/motisItineraries';
 
 import { concatenatePaths, removeArrival } from './concatenatePaths';
 

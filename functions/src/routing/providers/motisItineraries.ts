@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import { type Coordinate, coordinateSchema } from '@/domain/geo/coordinate';
 import { getLineLengthM } from '@/domain/geo/spherical';
 import { magnitudeSchema } from '@/domain/routing/directions/directionsSchema';
@@ -7,6 +5,7 @@ import { MAX_ROUTE_COUNT } from '@/domain/routing/limits';
 import { decodeProviderLine, parseProviderResponse } from '@/domain/routing/providerResponse';
 import type { LegMode, TransitLeg, TransitStop } from '@/domain/routing/transitLeg';
 import { SECOND_MS } from '@/domain/time';
+import { z } from 'zod';
 
 /** Responses of API version 1 do not state their precision. */
 const LEGACY_POLYLINE_PRECISION = 7;

@@ -1,8 +1,7 @@
-import { z } from 'zod';
-
 import { namedCoordinateSchema } from '@/domain/geo/coordinate';
 import type { Place, PlaceCategory } from '@/domain/routing/place';
 import { parseProviderResponse } from '@/domain/routing/providerResponse';
+import { z } from 'zod';
 
 /** About 10 m, so that one stop listed by several feeds is one place. */
 const PLACE_ID_DECIMAL_COUNT = 4;

@@ -1,7 +1,7 @@
-import { z } from 'zod';
-
 import { AppError, type ErrorCode, hasErrorCode } from '@/domain/errors';
 import { SECOND_MS } from '@/domain/time';
+import { z } from 'zod';
+
 import { logError } from '@/functions/src/core/logError';
 
 const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;
