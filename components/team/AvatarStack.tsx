@@ -3,26 +3,23 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Avatar } from '@/components/users/Avatar';
-import type { ColorName } from '@/constants/colors';
 import { radius } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useUserProfiles } from '@/lib/hooks/account/useUserProfiles';
 
-const MAX_DISC_COUNT = 3;
 const DISC_SIZE = 36;
 const DISC_OVERLAP = 10;
 
 interface AvatarStackProps {
   userIds: readonly string[];
-  /** The colour behind the stack, which separates its discs. */
-  backgroundColor: ColorName;
+  maxDiscCount: number;
 }
 
 /** Overlapping avatars. The last disc counts the users who do not fit. */
-export function AvatarStack({ userIds, backgroundColor }: AvatarStackProps): ReactElement {
+export function AvatarStack({ userIds, maxDiscCount }: AvatarStackProps): ReactElement {
   const { colors } = useTheme();
   const profiles = useUserProfiles(
-    userIds.length > MAX_DISC_COUNT ? userIds.slice(0, MAX_DISC_COUNT - 1) : userIds,
+    userIds.length > maxDiscCount ? userIds.slice(0, maxDiscCount - 1) : userIds,
   );
   const hiddenCount = userIds.length - profiles.length;
 
@@ -30,7 +27,7 @@ export function AvatarStack({ userIds, backgroundColor }: AvatarStackProps): Rea
     <View aria-hidden style={styles.stack}>
       {profiles.map((profile) => (
         <View key={profile.id} style={styles.disc}>
-          <Avatar user={profile} size={DISC_SIZE} ringColor={backgroundColor} />
+          <Avatar user={profile} size={DISC_SIZE} ringColor="surface" />
         </View>
       ))}
       {hiddenCount > 0 && (
@@ -38,7 +35,7 @@ export function AvatarStack({ userIds, backgroundColor }: AvatarStackProps): Rea
           style={[
             styles.disc,
             styles.counter,
-            { backgroundColor: colors.primaryContainer, borderColor: colors[backgroundColor] },
+            { backgroundColor: colors.primaryContainer, borderColor: colors.surface },
           ]}
         >
           <Text variant="caption" color="primaryForeground" allowFontScaling={false}>

@@ -7,10 +7,10 @@ import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
 import { getElementAt } from '@/domain/array';
 import type { Coordinate } from '@/domain/geo/coordinate';
+import { listRegroupCandidates } from '@/domain/team/regroup';
 import { useUserProfiles } from '@/lib/hooks/account/useUserProfiles';
 import { useSetRegroupStop } from '@/lib/hooks/team/useLeaderActions';
 import { useTeamRoster } from '@/lib/hooks/team/useTeam';
-import { listRegroupCandidates } from '@/domain/team/regroup';
 
 import { TripLayers } from './TripLayers';
 

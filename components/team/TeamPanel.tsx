@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MapPanel } from '@/components/map/MapPanel';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { IconButton } from '@/components/ui/IconButton';
@@ -21,30 +20,32 @@ import { useIsOnline } from '@/lib/hooks/useIsOnline';
 import { useNowMs } from '@/lib/hooks/useNowMs';
 import { formatTeamSummary } from '@/lib/i18n/teamMembers';
 
-import { ChangeDestinationButton } from './ChangeDestinationButton';
+import { DestinationRow } from './DestinationRow';
 import { RegroupButton } from './RegroupButton';
 import { TeamMemberRow } from './TeamMemberRow';
 
+const MAX_HEIGHT_RATIO = 0.52;
 const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
 
 interface TeamPanelProps {
   session: TeamSession;
-  onHeightChange: (height: number) => void;
   onClose: () => void;
 }
 
 /** The member list with the team's actions. Unlike a sheet it leaves the map, which shows the team, usable. */
-export function TeamPanel({ session, onHeightChange, onClose }: TeamPanelProps): ReactElement {
+export function TeamPanel({ session, onClose }: TeamPanelProps): ReactElement {
   const { t } = useTranslation('team');
   const isLeader = session.leaderId === useUserId();
   const title = useChatTitle(session.chatId);
   const units = useSetting('units');
   const summary = useTeam(({ roster }) => formatTeamSummary(roster, units));
+  const isOnline = useIsOnline();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const leaveTeam = useLeaveTeam();
   useAndroidBackHandler(onClose);
 
   return (
-    <MapPanel onHeightChange={onHeightChange} style={styles.panel}>
+    <View style={[styles.panel, { maxHeight }]}>
       <View style={styles.row}>
         <View style={styles.titles}>
           <Text
@@ -66,10 +67,19 @@ export function TeamPanel({ session, onHeightChange, onClose }: TeamPanelProps):
         </View>
         <IconButton icon="chevron-down" variant="tonal" label={t('list.close')} onPress={onClose} />
       </View>
-      <MemberList />
+      <MemberList
+        header={
+          <>
+            {!isOnline && (
+              <Notice icon="cloud-off-outline" color="surfaceVariant" message={t('list.offline')} />
+            )}
+            <DestinationRow name={session.routeDestination.name} isEditable={isLeader} />
+            <RowDivider />
+          </>
+        }
+      />
       <View style={[styles.row, styles.actions]}>
         {isLeader && <RegroupButton hasStop={session.regroupStop !== null} style={styles.action} />}
-        {isLeader && <ChangeDestinationButton />}
         <Button
           variant="danger"
           label={t(isLeader ? 'endForAll' : 'leave')}
@@ -77,7 +87,7 @@ export function TeamPanel({ session, onHeightChange, onClose }: TeamPanelProps):
           style={styles.action}
         />
       </View>
-    </MapPanel>
+    </View>
   );
 }
 
@@ -85,10 +95,9 @@ function RowDivider(): ReactElement {
   return <Divider inset={0} />;
 }
 
-function MemberList(): ReactElement {
+function MemberList({ header }: { header: ReactElement }): ReactElement {
   const { t } = useTranslation('team');
   const roster = useTeamRoster();
-  const isOnline = useIsOnline();
   const nowMs = useNowMs(CLOCK_INTERVAL_MS);
 
   // FlashList needs a fixed height, and the panel is only as tall as its rows.
@@ -99,11 +108,7 @@ function MemberList(): ReactElement {
       keyExtractor={(member) => member.userId}
       renderItem={({ item }) => <TeamMemberRow member={item} nowMs={nowMs} />}
       ItemSeparatorComponent={RowDivider}
-      ListHeaderComponent={
-        isOnline ? null : (
-          <Notice icon="cloud-off-outline" color="surfaceVariant" message={t('list.offline')} />
-        )
-      }
+      ListHeaderComponent={header}
       ListFooterComponent={
         roster.length > 1 ? null : (
           <Notice
@@ -121,7 +126,7 @@ function MemberList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { maxHeight: '56%' },
+  panel: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titles: { flex: 1 },
   list: { flexGrow: 0 },

@@ -26,7 +26,6 @@ export function GuidanceScreen(): ReactElement {
   const confirmTeamExit = useConfirmTeamExit();
   const endTrip = useEndTrip();
   const [teamView, setTeamView] = useState<'map' | 'list' | null>(null);
-  const [teamPanelHeight, setTeamPanelHeight] = useState<number>();
   const [isChatPickerOpen, setIsChatPickerOpen] = useState(false);
   const closeTeamView = useCallback(() => setTeamView(null), []);
   if (!session && teamView) closeTeamView();
@@ -44,7 +43,6 @@ export function GuidanceScreen(): ReactElement {
           onPress: () => setIsChatPickerOpen(true),
         }
       : { icon: 'message-off-outline', title: t('talk.detach'), onPress: () => attachChat(null) };
-  const bottomPadding = teamView === 'list' ? teamPanelHeight : undefined;
 
   return (
     <>
@@ -70,14 +68,14 @@ export function GuidanceScreen(): ReactElement {
         panelTrailing={
           session && <TeamListButton memberIds={session.memberIds} onPress={() => setTeamView('list')} />
         }
+        panelContent={
+          session && teamView === 'list' && <TeamPanel session={session} onClose={closeTeamView} />
+        }
         statusSuffix={<RecordingIndicator />}
         optionActions={session ? [] : [chatAction]}
-        cameraOverride={teamView && { camera: <TeamCamera />, bottomPadding, onCancel: closeTeamView }}
+        cameraOverride={teamView && { camera: <TeamCamera />, onCancel: closeTeamView }}
         onEnd={() => void handleEnd()}
       />
-      {session && teamView === 'list' && (
-        <TeamPanel session={session} onHeightChange={setTeamPanelHeight} onClose={closeTeamView} />
-      )}
       <ChatPickerSheet
         isOpen={isChatPickerOpen}
         title={t('talk.attach')}

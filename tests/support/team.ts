@@ -1,6 +1,6 @@
+import { fetchRegionInfo } from '@/dev/region/regionClient';
 import type { SimulatedPhone } from '@/dev/simulated/SimulatedPhone';
 import { waitUntil } from '@/dev/simulated/waitUntil';
-import { fetchRegionInfo } from '@/dev/region/regionClient';
 import { createDirectPlan } from '@/domain/routing/routePlan';
 
 import { createGroup } from './chats';

@@ -1,8 +1,8 @@
-import type { DocumentSnapshot } from 'firebase-admin/firestore';
-
 import { splitIntoChunks } from '@/domain/chunks';
 import { TEAM_IDLE_TIMEOUT_MS } from '@/domain/team/teamSession';
 import { dateSchema } from '@/domain/time';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+
 import type { ServerContext } from '@/functions/src/serverContext';
 import { getLiveRouteReference, getPositionReference } from '@/functions/src/team/teamDocuments';
 

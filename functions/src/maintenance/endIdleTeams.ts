@@ -1,5 +1,6 @@
 import { livePositionSchema } from '@/domain/positions/livePosition';
 import { TEAM_IDLE_TIMEOUT_MS, type TeamSession, teamSessionSchema } from '@/domain/team/teamSession';
+
 import { parseDocuments } from '@/functions/src/core/documents';
 import type { ServerContext } from '@/functions/src/serverContext';
 import { endTeam } from '@/functions/src/team/endTeam';

@@ -1,6 +1,6 @@
+import { GUIDE_REQUEST_LIFETIME_MS } from '@/domain/sharing/guideRequest';
 import type { Firestore, Query, QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
-import { GUIDE_REQUEST_LIFETIME_MS } from '@/domain/sharing/guideRequest';
 import type { ServerContext } from '@/functions/src/serverContext';
 
 export const CLEAN_UP_PAGE_SIZE = 200;

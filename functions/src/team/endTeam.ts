@@ -1,6 +1,6 @@
+import type { TeamSession } from '@/domain/team/teamSession';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import type { TeamSession } from '@/domain/team/teamSession';
 import { getChatReference, readChat } from '@/functions/src/chats/chatDocuments';
 import { writeSystemMessage } from '@/functions/src/chats/systemMessages';
 import type { ServerContext } from '@/functions/src/serverContext';

@@ -6,6 +6,7 @@ import {
   startTeamContract,
   updateTeamViaPointsContract,
 } from '@/domain/team/contracts';
+
 import { createCallable } from '@/functions/src/core/callable';
 import type { FunctionGroup, GetServerContext } from '@/functions/src/serverContext';
 

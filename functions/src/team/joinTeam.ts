@@ -1,8 +1,8 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
 import { AppError } from '@/domain/errors';
 import type { TeamRequest } from '@/domain/team/contracts';
 import { MAX_TEAM_MEMBER_COUNT, type TeamSession } from '@/domain/team/teamSession';
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { readChatAsMember } from '@/functions/src/chats/chatDocuments';
 import type { Caller } from '@/functions/src/core/callable';
 import { getBlockReference } from '@/functions/src/friends/relationships';

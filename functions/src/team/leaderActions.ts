@@ -4,6 +4,7 @@ import type { SystemBody } from '@/domain/chats/message';
 import { AppError } from '@/domain/errors';
 import type { RegroupRequest, TeamRouteRequest } from '@/domain/team/contracts';
 import type { TeamSession } from '@/domain/team/teamSession';
+
 import { readChat } from '@/functions/src/chats/chatDocuments';
 import { writeSystemMessage } from '@/functions/src/chats/systemMessages';
 import type { Caller } from '@/functions/src/core/callable';

@@ -1,5 +1,6 @@
 import type { TeamRequest } from '@/domain/team/contracts';
 import { type TeamSession, teamSessionSchema } from '@/domain/team/teamSession';
+
 import type { Caller } from '@/functions/src/core/callable';
 import { parseDocuments } from '@/functions/src/core/documents';
 import type { ServerContext } from '@/functions/src/serverContext';

@@ -1,12 +1,14 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
 import { type Chat, getPeerId } from '@/domain/chats/chat';
 import { AppError } from '@/domain/errors';
 import type { StartTeamRequest } from '@/domain/team/contracts';
 import type { TeamSession } from '@/domain/team/teamSession';
 import { HOUR_MS } from '@/domain/time';
 import { userProfileSchema } from '@/domain/users/userProfile';
+import { i18n } from '@/locales';
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { getChatReference, readChatAsMember } from '@/functions/src/chats/chatDocuments';
+import { filterUnmutedUserIds } from '@/functions/src/chats/messagePush';
 import { writeSystemMessage } from '@/functions/src/chats/systemMessages';
 import type { Caller } from '@/functions/src/core/callable';
 import { parseDocument } from '@/functions/src/core/documents';
@@ -15,7 +17,6 @@ import { enforceRateLimit, type RateLimit } from '@/functions/src/core/rateLimit
 import { areFriends, fetchUserIdsBlockedEitherWay } from '@/functions/src/friends/relationships';
 import { sendPush } from '@/functions/src/push/sendPush';
 import type { ServerContext } from '@/functions/src/serverContext';
-import { i18n } from '@/locales';
 
 import { removeFromTeams } from './removeTeamMember';
 import { getTeamReference, readTeam } from './teamDocuments';
@@ -63,7 +64,7 @@ async function sendInvitations(context: ServerContext, session: TeamSession, cha
   ]);
   const name = parseDocument(leaderSnapshot, userProfileSchema)?.nickname ?? i18n.t('unknownUser');
   const recipientIds = chat.memberIds.filter((id) => id !== session.leaderId && !blockedUserIds.has(id));
-  await sendPush(context, recipientIds, {
+  await sendPush(context, await filterUnmutedUserIds(context, chat.id, recipientIds), {
     title: chat.name ?? name,
     body: i18n.t('team:invitationPush', { name, place: session.routeDestination.name }),
     target: { kind: 'team', chatId: chat.id },

@@ -1,7 +1,7 @@
-import type { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
-
 import { AppError } from '@/domain/errors';
 import { type TeamSession, teamSessionSchema } from '@/domain/team/teamSession';
+import type { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
+
 import { parseDocument } from '@/functions/src/core/documents';
 import type { ServerContext } from '@/functions/src/serverContext';
 

@@ -7,6 +7,8 @@ import { hasArrived } from '@/domain/team/roster';
 import type { TeamSession } from '@/domain/team/teamSession';
 import { formatNameList } from '@/domain/users/nameList';
 
+const MAX_NAMED_MEMBER_COUNT = 8;
+
 /**
  * Returns a function that asks before an action that leaves `session`, by default the current team. It
  * resolves with true at once if there is no team, or if leaving abandons nobody.
@@ -43,7 +45,10 @@ export function useConfirmTeamExit(): (session?: TeamSession | null) => Promise<
       return requestConfirmation({
         ...options,
         title: t('exit.endTitle'),
-        message: t('exit.endMessage', { count: nicknames.length, names: formatNameList(nicknames) }),
+        message: t('exit.endMessage', {
+          count: nicknames.length,
+          names: formatNameList(nicknames, nicknames.length, MAX_NAMED_MEMBER_COUNT),
+        }),
         confirmLabel: t('endForAll'),
       });
     },

@@ -1,6 +1,6 @@
 import { type AppError, hasErrorCode } from '@/domain/errors';
-import { getSessionAlert } from '@/domain/team/sessionAlerts';
 import type { TeamMember } from '@/domain/team/roster';
+import { getSessionAlert } from '@/domain/team/sessionAlerts';
 import type { TeamSession } from '@/domain/team/teamSession';
 import { subscribeToTeamSession } from '@/lib/api/teamSessions';
 import type { ProfileCache } from '@/lib/services/account/ProfileCache';

@@ -14,7 +14,7 @@ import type { Unsubscribe } from '@/lib/utils/store';
 import type { TeamAnnouncer } from './TeamAnnouncer';
 
 /** A team of 50 delivers 17 positions a second, and each roster redraws the markers. */
-export const ROSTER_INTERVAL_MS = 500;
+const ROSTER_INTERVAL_MS = 500;
 /** Statuses and alerts also change with time alone. */
 const IDLE_ROSTER_INTERVAL_MS = 2 * SECOND_MS;
 /** The listener also reports this phone's own writes, so a silence this long means no connection. */

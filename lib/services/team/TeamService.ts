@@ -6,6 +6,7 @@ import type { TripOptions } from '@/domain/guidance/trip';
 import { createSharedPlan, getRouteViaPoints } from '@/domain/routing/viaPoints';
 import type { TeamMember } from '@/domain/team/roster';
 import { getTeamPlan, type TeamSession } from '@/domain/team/teamSession';
+import { isTripComplete } from '@/domain/team/tripCompletion';
 import { changeTeamDestination, joinTeam, setRegroupStop, startTeam } from '@/lib/api/teamSessions';
 import type { GuidanceSession } from '@/lib/services/guidance/GuidanceSession';
 import type { SessionContext, SessionService } from '@/lib/services/sessionService';
@@ -24,7 +25,7 @@ export interface TeamState {
 }
 
 type TeamDependencies = ActiveTeamDependencies & {
-  guidance: Pick<GuidanceSession, 'planRoute' | 'startTrip' | 'resumeTrip'>;
+  guidance: Pick<GuidanceSession, 'planRoute' | 'startTrip' | 'resumeTrip' | 'attachChat'>;
   teamDepartures: Pick<DepartureQueue, 'enqueueDeparture' | 'sendDepartures'>;
   teamAnnouncer: Pick<TeamAnnouncer, 'clearAlert'>;
 };
@@ -155,13 +156,18 @@ export class TeamService implements SessionService {
       membership,
       isResumed,
       onMembership: (newMembership) => this.saveMembership(newMembership),
-      onRoster: (roster) => this.state.setState({ roster }),
+      onRoster: (roster) => this.handleRoster(roster),
       onEnd: () => {
         this.clearMembership();
         teamAnnouncer.announceAlert({ kind: 'ended' });
       },
     });
     this.activeTeam.start();
+  }
+
+  private handleRoster(roster: TeamMember[]): void {
+    if (isTripComplete(roster, Date.now())) this.leaveTeam();
+    else this.state.setState({ roster });
   }
 
   private saveMembership(membership: TeamMembership): void {
@@ -171,11 +177,14 @@ export class TeamService implements SessionService {
   }
 
   private clearMembership(): void {
+    const { guidance, positionPublisher, teamAnnouncer } = this.dependencies;
     this.activeTeam?.stop();
     this.activeTeam = null;
     this.membership = null;
-    this.dependencies.positionPublisher.setTeamAudience(null);
-    this.dependencies.teamAnnouncer.clearAlert();
+    positionPublisher.setTeamAudience(null);
+    teamAnnouncer.clearAlert();
+    // After arrival, an attached chat is what keeps guidance and the GPS running.
+    if (guidance.store.getState().progress?.hasArrived) guidance.attachChat(null);
     this.state.setState(NO_TEAM);
     this.file.deleteFile().catch(this.context.errorReporter.reportError);
   }

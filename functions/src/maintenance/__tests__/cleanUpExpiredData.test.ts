@@ -1,9 +1,10 @@
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
-import { startTeam } from '@/functions/src/team/startTeam';
 import { createGroup, readStoredMessages } from '@/tests/support/chats';
 import { createLivePosition, createLiveRoute } from '@/tests/support/positions';
 import { createRoutePlan } from '@/tests/support/routes';
 import { createCaller, createIsolatedContext } from '@/tests/support/serverContext';
+
+import { startTeam } from '@/functions/src/team/startTeam';
 
 import { cleanUpExpiredData } from '../cleanUpExpiredData';
 import { CLEAN_UP_PAGE_SIZE } from '../expireDocuments';

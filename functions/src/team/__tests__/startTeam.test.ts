@@ -1,9 +1,10 @@
 import { getDirectChatId } from '@/domain/chats/chat';
 import { getFriendshipId } from '@/domain/friends/friendship';
-import { registerPushToken } from '@/functions/src/push/pushTokens';
 import { createGroup } from '@/tests/support/chats';
 import { createBlock, createFriendship } from '@/tests/support/friends';
 import { createCaller } from '@/tests/support/serverContext';
+
+import { registerPushToken } from '@/functions/src/push/pushTokens';
 
 import { leaveTeam } from '../removeTeamMember';
 import { startTeam } from '../startTeam';
@@ -49,6 +50,16 @@ test('does not invite someone who has blocked the leader', async () => {
   const { context, callAs } = await createTeamFixture();
   await registerPhones(context);
   await createBlock({ id: 'jonas' }, { id: 'theo' }, context);
+
+  await callAs('theo', startTeam);
+
+  expect(getNotifiedUserIds(context)).toEqual(['mara']);
+});
+
+test('sends no push to someone who has muted the chat', async () => {
+  const { context, chatId, callAs } = await createTeamFixture();
+  await registerPhones(context);
+  await context.firestore.doc(`users/jonas/chatStates/${chatId}`).set({ isMuted: true });
 
   await callAs('theo', startTeam);
 

@@ -1,8 +1,8 @@
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { getObjectUrl } from '@/domain/media/mediaUrl';
 import { createMessage } from '@/lib/api/messages';
-import { createTextContent } from '@/tests/support/messages';
 import { createMediaRef } from '@/tests/support/media';
+import { createTextContent } from '@/tests/support/messages';
 import { createRoute, createRoutePlan } from '@/tests/support/routes';
 import { createGroupPhones } from '@/tests/support/team';
 

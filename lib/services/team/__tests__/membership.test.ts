@@ -1,4 +1,5 @@
 import { waitUntil } from '@/dev/simulated/waitUntil';
+import { MINUTE_MS } from '@/domain/time';
 import { removeFromChatTeam } from '@/functions/src/team/removeTeamMember';
 import { restartPhone } from '@/tests/support/phones';
 import {
@@ -130,6 +131,35 @@ test('a member whom the server removes stops travelling with the team', async ()
   await removeFromChatTeam(adminContext, chatId, users[1].id);
 
   await waitUntil(() => expect(getTeamState(mara)).toEqual({ session: null, roster: [] }));
+});
+
+describe('a leader who has arrived', () => {
+  test('stays in the team while a member is travelling', async () => {
+    const {
+      users,
+      phones: [theo, mara],
+    } = await startTeamTrip();
+
+    await theo.movement.skipAhead();
+
+    await waitUntil(() => findTeamMember(mara, users[0]).status === 'arrived');
+    expect(getTeamState(theo).session).not.toBeNull();
+  });
+
+  test('ends a trip that has been complete for 30 minutes', async () => {
+    const {
+      teamSessionId,
+      phones: [theo],
+    } = await startTeamTrip(['Theo']);
+    await theo.movement.skipAhead();
+    const { lastFix } = theo.session.location.store.getState();
+
+    await theo.gps.emitFix({ ...lastFix, timestampMs: lastFix.timestampMs + 30 * MINUTE_MS });
+
+    await waitUntil(async () =>
+      expect(await readStoredDocument(`teamSessions/${teamSessionId}`)).toMatchObject({ state: 'ended' }),
+    );
+  });
 });
 
 describe('after a restart', () => {

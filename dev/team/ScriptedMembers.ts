@@ -1,0 +1,41 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { LivePosition } from '@/domain/positions/livePosition';
+import { getPointAlongLine, type MeasuredLine } from '@/domain/routing/measuredLine';
+
+/** Team members without a phone, for teams too large to run a SimulatedPhone for each member. */
+export class ScriptedMembers {
+  constructor(
+    private readonly firestore: Firestore,
+    private readonly teamSessionId: string,
+    private readonly line: MeasuredLine,
+  ) {}
+
+  async setMemberIds(memberIds: string[]): Promise<void> {
+    await this.firestore.doc(`teamSessions/${this.teamSessionId}`).update({ memberIds });
+  }
+
+  /** Writes the position that the member's phone would publish `progressM` along the route. */
+  async moveMember(userId: string, progressM: number, overrides: Partial<LivePosition> = {}): Promise<void> {
+    const { lat, lon, headingDeg } = getPointAlongLine(this.line, progressM);
+    const position: LivePosition = {
+      userId,
+      lat,
+      lon,
+      heading: headingDeg,
+      speedMps: null,
+      status: 'moving',
+      statusDurationS: 0,
+      routeId: 'scripted',
+      remainingDistanceM: Math.round(this.line.lengthM - progressM),
+      estimatedArrivalAt: new Date(),
+      teamSessionId: this.teamSessionId,
+      reachedStopId: null,
+      deviceId: 'scripted',
+      claimedAt: new Date(0),
+      at: new Date(),
+      ...overrides,
+    };
+    await this.firestore.doc(`livePositions/${userId}`).set(position);
+  }
+}
