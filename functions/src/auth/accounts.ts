@@ -3,7 +3,7 @@ import { randomInt } from 'node:crypto';
 import type { SignInAddress } from '@/domain/auth/signInAddress';
 import { PUBLIC_ID_ALPHABET, PUBLIC_ID_LENGTH } from '@/domain/users/publicId';
 import type { UserRecord } from 'firebase-admin/auth';
-import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '@/functions/src/serverContext';
 
@@ -16,15 +16,14 @@ export async function getOrCreateAccount(
   return account ?? auth.createUser({ ...identifier, emailVerified: address.channel === 'email' });
 }
 
-async function generateUnusedPublicId(firestore: Firestore, transaction: Transaction): Promise<string> {
+/** The query is not transactional: that would lock the collection against concurrent sign-ups. */
+async function generateUnusedPublicId(firestore: Firestore): Promise<string> {
   const characters = Array.from({ length: PUBLIC_ID_LENGTH }, () =>
     PUBLIC_ID_ALPHABET.charAt(randomInt(PUBLIC_ID_ALPHABET.length)),
   );
   const publicId = characters.join('');
-  const owners = await transaction.get(
-    firestore.collection('users').where('publicId', '==', publicId).limit(1),
-  );
-  return owners.empty ? publicId : generateUnusedPublicId(firestore, transaction);
+  const owners = await firestore.collection('users').where('publicId', '==', publicId).limit(1).get();
+  return owners.empty ? publicId : generateUnusedPublicId(firestore);
 }
 
 /** Creates `users/{userId}`, with an empty nickname, unless it exists. */
@@ -34,7 +33,7 @@ export async function ensureUserDocument({ firestore }: ServerContext, userId: s
     if ((await transaction.get(reference)).exists) return;
     transaction.create(reference, {
       authSubject: userId,
-      publicId: await generateUnusedPublicId(firestore, transaction),
+      publicId: await generateUnusedPublicId(firestore),
       nickname: '',
       avatarUrl: null,
       createdAt: FieldValue.serverTimestamp(),
