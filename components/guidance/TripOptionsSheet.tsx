@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SheetAction } from '@/components/ui/ActionSheet';
-import { ListRow } from '@/components/ui/ListRow';
+import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { ListSection } from '@/components/ui/ListSection';
-import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { MIN_NOTABLE_DELAY_S } from '@/domain/routing/traffic';
 import { useSetting, useUpdateSettings } from '@/lib/hooks/account/useSettings';
@@ -46,7 +44,8 @@ export function TripOptionsSheet({
   ];
 
   return (
-    <Sheet
+    <ActionSheet
+      actions={actions}
       isOpen={isOpen}
       onClose={onClose}
       title={t('options.title', { destination: trip.plan.destination.name })}
@@ -56,16 +55,6 @@ export function TripOptionsSheet({
       maxHeightRatio={0.7}
     >
       <ListSection color="surfaceVariant">
-        {actions.map((action) => (
-          <ListRow
-            key={action.title}
-            {...action}
-            onPress={() => {
-              onClose();
-              action.onPress();
-            }}
-          />
-        ))}
         <SwitchRow
           icon="weather-night"
           title={t('options.nightMap')}
@@ -74,6 +63,6 @@ export function TripOptionsSheet({
         />
       </ListSection>
       <UpcomingManeuvers />
-    </Sheet>
+    </ActionSheet>
   );
 }

@@ -59,22 +59,25 @@ test('Navigation at a roundabout with lanes and a long road name', async ({ open
   const page = await openPhone(users.theo);
   await startTrip(page, 'Summit Viewpoint');
   await pressButton(page, 'Got it');
-  // The dev region has no lane data.
-  await page.evaluate(() => {
-    const { guidance } = window.phone.session;
-    const trip = structuredClone(guidance.store.getState().trip);
-    const index = trip.route.steps.findIndex((step) => step.maneuver.exitNumber !== null);
-    trip.route.steps[index].maneuver.type = 'roundabout';
-    trip.route.steps[index].roadName = 'Boulevard of the Old Harbour Lifeboat Crews';
-    trip.route.steps[index].lanes = ['left', 'straight', 'right'].map((direction) => ({
+  // The dev region has no lane data, long road name or closely following turn.
+  await page.evaluate(async () => {
+    const { session, movement } = window.phone;
+    const { route, stepOffsetsM } = session.guidance.store.getState().routeIndex;
+    const index = route.steps.findIndex((step) => step.maneuver.exitNumber !== null);
+    const progressM = stepOffsetsM[index] - 120;
+    await movement.skipAhead(progressM);
+
+    const trip = structuredClone(session.guidance.store.getState().trip);
+    const [entry, exit] = trip.route.steps.slice(index);
+    entry.roadName = 'Boulevard of the Old Harbour Lifeboat Crews';
+    entry.lanes = ['left', 'straight', 'straight'].map((direction) => ({
       directions: [direction],
-      isActive: direction !== 'right',
+      isActive: direction === 'straight',
       activeDirection: null,
     }));
-    trip.route.steps[index + 1].durationS = 10;
-    guidance.startTrip({ ...trip, isRecording: false });
+    exit.durationS = 10;
+    session.guidance.resumeTrip({ trip, progressM });
   });
-  await skipToManeuver(page, 'roundabout', -120);
   await captureContent(page, 'guidance/roundabout');
 
   await page.clock.setSystemTime(new Date().setUTCHours(24));

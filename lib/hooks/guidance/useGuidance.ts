@@ -2,7 +2,6 @@ import { useStore } from 'zustand';
 
 import { useSessionServices } from '@/contexts/RuntimeContext';
 import type { Trip } from '@/domain/guidance/trip';
-import type { TripProgress } from '@/domain/guidance/tripProgress';
 import type { GuidanceSessionState } from '@/lib/services/guidance/GuidanceSession';
 
 /** Re-renders the caller only when the selected value changes. */
@@ -12,11 +11,6 @@ export function useGuidance<Value>(selector: (state: GuidanceSessionState) => Va
 
 export function useTrip(): Trip | null {
   return useGuidance((state) => state.trip);
-}
-
-/** Re-renders the caller on every fix, so call it only from a small component. */
-export function useTripProgress(): TripProgress | null {
-  return useGuidance((state) => state.progress);
 }
 
 export function useEndTrip(): () => void {
