@@ -1,9 +1,11 @@
-/** Colours of what the app draws on the map. They are the same by day and by night. */
+/** Colours of what the app draws on the map. */
 export const mapColors = {
   route: '#3B7BFF',
   routeCasing: '#1746B8',
   alternativeRoute: '#B9CBF2',
   alternativeRouteCasing: '#7F96C9',
+  nightAlternativeRoute: '#5C6F96',
+  nightAlternativeRouteCasing: '#2B3752',
   travelledRoute: '#A9B4C2',
   travelledRouteCasing: '#7C8898',
   moderateTraffic: '#F5A524',

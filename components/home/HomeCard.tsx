@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SelectedFriendDetails } from './SelectedFriendDetails';
 import { SharingFriendsSummary } from '@/components/sharing/SharingFriendsSummary';
 import { ViewerSummary } from '@/components/sharing/ViewerSummary';
 import { FloatingSurface } from '@/components/ui/FloatingSurface';
@@ -9,6 +8,7 @@ import { radius, spacing } from '@/constants/theme';
 import type { NamedCoordinate } from '@/domain/geo/coordinate';
 import type { HomeSelection } from '@/lib/hooks/map/useHomeMapState';
 
+import { SelectedFriendDetails } from './SelectedFriendDetails';
 import { SelectedPlaceDetails } from './SelectedPlaceDetails';
 
 interface HomeCardProps {

@@ -1,17 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HomeCardActions } from './HomeCardActions';
+import { FriendLocationRow } from '@/components/sharing/FriendLocationRow';
+import { LocationSharingSheet } from '@/components/sharing/LocationSharingSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Avatar } from '@/components/users/Avatar';
 import type { NamedCoordinate } from '@/domain/geo/coordinate';
 import { useUserProfile } from '@/lib/hooks/account/useUserProfiles';
 import { useFriendLocations } from '@/lib/hooks/sharing/useFriendLocations';
 import { useShareStatus } from '@/lib/hooks/sharing/useShareStatus';
-import { ListRow } from '@/components/ui/ListRow';
-import { Avatar } from '@/components/users/Avatar';
 
-import { FriendLocationRow } from '@/components/sharing/FriendLocationRow';
-import { LocationSharingSheet } from '@/components/sharing/LocationSharingSheet';
+import { HomeCardActions } from './HomeCardActions';
 
 interface SelectedFriendDetailsProps {
   friendId: string;

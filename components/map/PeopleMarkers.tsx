@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { mapColors } from '@/constants/mapColors';
-import { type Theme, typography } from '@/constants/theme';
+import { typography } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Coordinate } from '@/domain/geo/coordinate';
 import { useInterpolatedMarkers } from '@/lib/hooks/map/useInterpolatedMarkers';
@@ -13,11 +13,13 @@ import { MapSource } from './MapSource';
 
 const DISC_RADIUS = 16.5;
 const SHADOW_RADIUS = 26;
+/** Extends an initial's collision box to its disc, so that no label shows half covered. */
+const INITIAL_PADDING = 9;
 /** In ems. */
 const LABEL_OFFSET = 2.85;
 /**
  * A layer draws all of its features before the next layer starts, so a single set of layers would show
- * the text of a covered marker through the one above it. Markers are spread over this many sets.
+ * the initial of a covered marker through the one above it. Markers are spread over this many sets.
  */
 const MAX_Z_INDEX_COUNT = 8;
 
@@ -37,7 +39,7 @@ interface PeopleMarkersProps {
   onPress?: (personId: string) => void;
 }
 
-function createMarkerLayers(theme: Theme, zIndex: number): MapLayer[] {
+function createDiscLayers(zIndex: number): MapLayer[] {
   const filter: MapLayer['filter'] = ['==', ['get', 'zIndex'], zIndex];
   return [
     {
@@ -58,18 +60,13 @@ function createMarkerLayers(theme: Theme, zIndex: number): MapLayer[] {
         textField: ['get', 'initial'],
         textSize: typography.label.fontSize,
         textColor: mapColors.onMarker,
+        textPadding: INITIAL_PADDING,
       },
-    },
-    {
-      name: `label${zIndex}`,
-      type: 'symbol',
-      filter,
-      style: { ...createLabelStyle(theme, typography.caption.fontSize), textOffset: [0, LABEL_OFFSET] },
     },
   ];
 }
 
-/** Friends or team members, from one source. Overlapping markers are all drawn. */
+/** Friends or team members, from one source. Overlapping markers are all drawn; only labels give way. */
 export function PeopleMarkers({ people, onPress }: PeopleMarkersProps): ReactElement {
   const theme = useTheme();
   const drawnPeople = useInterpolatedMarkers(people);
@@ -92,7 +89,12 @@ export function PeopleMarkers({ people, onPress }: PeopleMarkersProps): ReactEle
   const layers = useMemo(
     (): MapLayer[] => [
       { name: 'shadow', type: 'circle', style: createShadowStyle(SHADOW_RADIUS) },
-      ...Array.from({ length: zIndexCount }, (_, zIndex) => createMarkerLayers(theme, zIndex)).flat(),
+      {
+        name: 'label',
+        type: 'symbol',
+        style: { ...createLabelStyle(theme, typography.caption.fontSize), textOffset: [0, LABEL_OFFSET] },
+      },
+      ...Array.from({ length: zIndexCount }, (_, zIndex) => createDiscLayers(zIndex)).flat(),
     ],
     [theme, zIndexCount],
   );

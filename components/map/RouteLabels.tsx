@@ -7,10 +7,10 @@ import type { Coordinate } from '@/domain/geo/coordinate';
 import type { MapLayer } from '@/lib/platform/map/mapProvider';
 
 import { createPointFeature } from './features';
-import { createLabelStyle } from './layerStyles';
+import { createLabelStyle, OVERLAP_STYLE } from './layerStyles';
 import { MapSource } from './MapSource';
 
-export interface RouteLabel {
+interface RouteLabel {
   id: string;
   coordinate: Coordinate;
   label: string;
@@ -24,7 +24,7 @@ interface RouteLabelsProps {
 }
 
 function createLabelLayers(theme: Theme): MapLayer[] {
-  const style = createLabelStyle(theme, typography.label.fontSize);
+  const style = { ...createLabelStyle(theme, typography.label.fontSize), ...OVERLAP_STYLE };
   return [
     { name: 'alternative', type: 'symbol', filter: ['==', ['get', 'kind'], 'alternative'], style },
     {

@@ -1,9 +1,16 @@
 import { type ReactElement, useMemo } from 'react';
 
+import { useTheme } from '@/contexts/ThemeContext';
+
 import { createLineFeatures } from './features';
 import { MapSource } from './MapSource';
 import { createRouteGeometry, getLineProgress, type LinePosition } from './routeGeometry';
-import { ALTERNATIVE_ROUTE_LAYERS, createRouteLayers, type DrawnRoute, getRouteColors } from './routeStyle';
+import {
+  createAlternativeRouteLayers,
+  createRouteLayers,
+  type DrawnRoute,
+  getRouteColors,
+} from './routeStyle';
 import { TransitLegDetails } from './TransitLegDetails';
 
 interface RouteLineProps {
@@ -16,6 +23,7 @@ interface RouteLineProps {
 }
 
 export function RouteLine({ route, isAlternative = false, progress, onPress }: RouteLineProps): ReactElement {
+  const { isDark } = useTheme();
   const { polyline, congestionSpans, legs } = route;
   const geometry = useMemo(() => createRouteGeometry(polyline), [polyline]);
   const features = useMemo(() => createLineFeatures(geometry.vertices, { id: 'line' }), [geometry]);
@@ -26,8 +34,8 @@ export function RouteLine({ route, isAlternative = false, progress, onPress }: R
 
   const lineProgress = progress ? getLineProgress(geometry, progress.segmentIndex, progress.coordinate) : 0;
   const layers = useMemo(
-    () => (isAlternative ? ALTERNATIVE_ROUTE_LAYERS : createRouteLayers(colors, lineProgress)),
-    [isAlternative, colors, lineProgress],
+    () => (isAlternative ? createAlternativeRouteLayers(isDark) : createRouteLayers(colors, lineProgress)),
+    [isAlternative, isDark, colors, lineProgress],
   );
 
   return (

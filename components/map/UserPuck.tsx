@@ -47,7 +47,7 @@ interface UserPuckProps {
   headingDeg?: number;
 }
 
-/** The user's own position. */
+/** The user's own position. The arrow is drawn above other people, and the dot below them. */
 export function UserPuck({
   coordinate: { lat, lon },
   variant = 'dot',
@@ -63,5 +63,12 @@ export function UserPuck({
       drawnMarkers.map((marker) => createPointFeature(marker.coordinate, { headingDeg: marker.headingDeg })),
     [drawnMarkers],
   );
-  return <MapSource name="userPuck" level="puck" features={features} layers={LAYERS_BY_VARIANT[variant]} />;
+  return (
+    <MapSource
+      name="userPuck"
+      level={variant === 'arrow' ? 'puck' : 'labels'}
+      features={features}
+      layers={LAYERS_BY_VARIANT[variant]}
+    />
+  );
 }

@@ -5,7 +5,7 @@ import type { Theme } from '@/constants/theme';
 
 export const ROUND_LINE_STYLE: LineLayerStyle = { lineCap: 'round', lineJoin: 'round' };
 
-/** By default the map hides a symbol that overlaps another, and fades one in each time that it moves. */
+/** By default the map hides a symbol that overlaps another. */
 export const OVERLAP_STYLE: SymbolLayerStyle = { iconAllowOverlap: true, textAllowOverlap: true };
 
 /** In ems; longer than any label, which therefore stays on one line. */
@@ -40,15 +40,16 @@ export function createShadowStyle(circleRadius: CircleLayerStyle['circleRadius']
   };
 }
 
-/** Draws a feature's `label` in a capsule. */
+/** Draws a feature's `label` in a capsule, unless its text would overlap a symbol of a higher layer or its own. */
 export function createLabelStyle({ colors, isDark }: Theme, textSize: number): SymbolLayerStyle {
   return {
-    ...OVERLAP_STYLE,
     textField: ['get', 'label'],
     textSize,
     textColor: colors.onSurface,
     textMaxWidth: LABEL_MAX_WIDTH,
     iconImage: isDark ? 'labelDark' : 'labelLight',
     iconTextFit: 'width',
+    // The image includes its shadow, so only the text is tested for overlap.
+    iconAllowOverlap: true,
   };
 }

@@ -22,18 +22,14 @@ const CONGESTION_COLORS: Record<CongestionLevel, string> = {
 const CASING_STYLE = { ...ROUND_LINE_STYLE, lineWidth: scaleWidthByZoom(9) };
 const LINE_STYLE = { ...ROUND_LINE_STYLE, lineWidth: scaleWidthByZoom(6) };
 
-export const ALTERNATIVE_ROUTE_LAYERS: MapLayer[] = [
-  {
-    name: 'casing',
-    type: 'line',
-    style: { ...CASING_STYLE, lineColor: mapColors.alternativeRouteCasing },
-  },
-  {
-    name: 'line',
-    type: 'line',
-    style: { ...LINE_STYLE, lineColor: mapColors.alternativeRoute },
-  },
-];
+export function createAlternativeRouteLayers(isDark: boolean): MapLayer[] {
+  const casingColor = isDark ? mapColors.nightAlternativeRouteCasing : mapColors.alternativeRouteCasing;
+  const lineColor = isDark ? mapColors.nightAlternativeRoute : mapColors.alternativeRoute;
+  return [
+    { name: 'casing', type: 'line', style: { ...CASING_STYLE, lineColor: casingColor } },
+    { name: 'line', type: 'line', style: { ...LINE_STYLE, lineColor } },
+  ];
+}
 
 function createColorStops(
   geometry: RouteGeometry,

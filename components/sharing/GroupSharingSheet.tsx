@@ -15,7 +15,7 @@ import { useFriendIds } from '@/lib/hooks/friends/useFriendIds';
 import { useFormatViewerStatus } from '@/lib/hooks/sharing/useFormatViewerStatus';
 import { useShareActions } from '@/lib/hooks/sharing/useShareActions';
 import { useShareStatus } from '@/lib/hooks/sharing/useShareStatus';
-import { useViewers } from '@/lib/hooks/sharing/useViewers';
+import { useViewer, useViewers } from '@/lib/hooks/sharing/useViewers';
 
 import { ShareDurationControl } from './ShareDurationControl';
 
@@ -102,7 +102,7 @@ function FriendSwitchRow({
 }): ReactElement {
   const { t } = useTranslation('sharing');
   const friend = useUserProfile(friendId);
-  const viewer = useViewers().viewers.find(({ share }) => share.viewerId === friendId);
+  const viewer = useViewer(friendId);
   const { isSharing, isSharedWithMe } = useShareStatus(friendId);
   const formatStatus = useFormatViewerStatus();
 

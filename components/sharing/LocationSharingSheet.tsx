@@ -17,7 +17,7 @@ import { useSendMessage } from '@/lib/hooks/chats/useSendMessage';
 import { useFormatViewerStatus } from '@/lib/hooks/sharing/useFormatViewerStatus';
 import { useShareActions } from '@/lib/hooks/sharing/useShareActions';
 import { useShareStatus } from '@/lib/hooks/sharing/useShareStatus';
-import { useViewers } from '@/lib/hooks/sharing/useViewers';
+import { useViewer } from '@/lib/hooks/sharing/useViewers';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
 
 import { ShareDirectionHeader } from './ShareDirectionHeader';
@@ -45,7 +45,7 @@ function SharingControls({ friendId }: { friendId: string }): ReactElement {
   const { t } = useTranslation('sharing');
   const friend = useUserProfile(friendId);
   const isOnline = useIsOnline();
-  const viewer = useViewers().viewers.find(({ share }) => share.viewerId === friendId);
+  const viewer = useViewer(friendId);
   const { isSharing, isSharedWithMe } = useShareStatus(friendId);
   const { startSharing, stopSharing } = useShareActions();
   const formatStatus = useFormatViewerStatus();

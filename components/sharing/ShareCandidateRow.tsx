@@ -3,20 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { Avatar } from '@/components/users/Avatar';
-import { useUserProfile } from '@/lib/hooks/account/useUserProfiles';
+import type { UserProfile } from '@/domain/users/userProfile';
 import { useShareStatus } from '@/lib/hooks/sharing/useShareStatus';
 
-/** A friend who cannot see the user. */
-export function ShareCandidateRow({
-  friendId,
-  onPress,
-}: {
-  friendId: string;
+interface ShareCandidateRowProps {
+  friend: UserProfile;
   onPress: () => void;
-}): ReactElement {
+}
+
+/** A friend who cannot see the user. */
+export function ShareCandidateRow({ friend, onPress }: ShareCandidateRowProps): ReactElement {
   const { t } = useTranslation('sharing');
-  const friend = useUserProfile(friendId);
-  const { isSharedWithMe } = useShareStatus(friendId);
+  const { isSharedWithMe } = useShareStatus(friend.id);
 
   return (
     <ListRow

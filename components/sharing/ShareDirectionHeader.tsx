@@ -11,6 +11,7 @@ import { useUserId } from '@/contexts/RuntimeContext';
 import type { UserProfile } from '@/domain/users/userProfile';
 import { useUserProfile } from '@/lib/hooks/account/useUserProfiles';
 import { useShareStatus } from '@/lib/hooks/sharing/useShareStatus';
+import { useViewer } from '@/lib/hooks/sharing/useViewers';
 
 const AVATAR_SIZE = 64;
 const TONES_BY_DIRECTION = {
@@ -29,7 +30,9 @@ function getDirection(isSharing: boolean, isSharedWithMe: boolean): keyof typeof
 export function ShareDirectionHeader({ friend }: { friend: UserProfile }): ReactElement {
   const { t } = useTranslation('sharing');
   const user = useUserProfile(useUserId());
-  const { isSharing, isSharedWithMe } = useShareStatus(friend.id);
+  const { isSharedWithMe } = useShareStatus(friend.id);
+  // The friend sees the last position until the server has a stop.
+  const isSharing = useViewer(friend.id) !== null;
   const direction = getDirection(isSharing, isSharedWithMe);
 
   return (
@@ -37,8 +40,16 @@ export function ShareDirectionHeader({ friend }: { friend: UserProfile }): React
       <View style={styles.avatars}>
         <Avatar user={user} size={AVATAR_SIZE} />
         <View>
-          <Icon name="arrow-right" size={28} color={isSharing ? 'success' : 'outlineVariant'} />
-          <Icon name="arrow-left" size={28} color={isSharedWithMe ? 'success' : 'outlineVariant'} />
+          <Icon
+            name={isSharing ? 'arrow-right-thick' : 'arrow-right-thin'}
+            size={28}
+            color={isSharing ? 'success' : 'outline'}
+          />
+          <Icon
+            name={isSharedWithMe ? 'arrow-left-thick' : 'arrow-left-thin'}
+            size={28}
+            color={isSharedWithMe ? 'success' : 'outline'}
+          />
         </View>
         <Avatar user={friend} size={AVATAR_SIZE} />
       </View>

@@ -28,6 +28,19 @@ test('Who can see me and the sharing sheet', async ({ openPhone, users, adminCon
   await captureState(page, 'sharing/sheet-offline');
 });
 
+test('Who can see me before the server answers', async ({ openPhone, users }) => {
+  const page = await openPhone(users.theo);
+  await page.getByRole('button', { name: 'No friends can see you' }).click();
+
+  await page.evaluate(() => window.phone.session.sharing.store.setState({ isLoaded: false }));
+  await captureState(page, 'sharing/viewers-loading');
+
+  await page.evaluate(() =>
+    window.phone.session.sharing.store.setState({ error: new Error('Listener failed') }),
+  );
+  await captureState(page, 'sharing/viewers-error');
+});
+
 test('Sharing in a group', async ({ openPhone, users, adminContext }) => {
   await seedShare(adminContext, users.theo, users.mara);
   const page = await openPhone(users.theo);

@@ -1,11 +1,11 @@
 import { fetchRegionInfo } from '@/dev/region/regionClient';
+import { getElementAt } from '@/domain/array';
 import type { Coordinate, NamedCoordinate } from '@/domain/geo/coordinate';
 import { getDistanceM, offsetCoordinate } from '@/domain/geo/spherical';
 import type { LivePosition, LiveRoute } from '@/domain/positions/livePosition';
 import { createDirectPlan } from '@/domain/routing/routePlan';
 import { createShare, getShareId, type ShareDuration } from '@/domain/sharing/locationShare';
 import { SECOND_MS } from '@/domain/time';
-import { getElementAt } from '@/domain/array';
 import { findRoutes } from '@/functions/src/routing/findRoutes';
 import type { ServerContext } from '@/functions/src/serverContext';
 

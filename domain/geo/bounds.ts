@@ -2,7 +2,7 @@ import type { Coordinate } from './coordinate';
 import { getWorldSize, projectCoordinate, unprojectPoint } from './mercator';
 
 /** `west <= east`; across the antimeridian, one of them lies outside [-180, 180]. */
-export interface Bounds {
+interface Bounds {
   south: number;
   west: number;
   north: number;

@@ -5,7 +5,7 @@ const WORLD_SIZE_AT_ZOOM_0 = 512;
 const MAX_LATITUDE_DEG = 85.051129;
 
 /** A Web Mercator position. The world spans 0 to 1 on both axes, from its north-west corner. */
-export interface MercatorPoint {
+interface MercatorPoint {
   x: number;
   y: number;
 }

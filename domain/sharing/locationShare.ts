@@ -4,7 +4,7 @@ import { idSchema } from '@/domain/id';
 import { dateSchema, HOUR_MS } from '@/domain/time';
 
 export const SHARE_DURATIONS = ['oneHour', 'eightHours', 'untilStopped'] as const;
-export const shareDurationSchema = z.enum(SHARE_DURATIONS);
+const shareDurationSchema = z.enum(SHARE_DURATIONS);
 export type ShareDuration = z.infer<typeof shareDurationSchema>;
 
 const SHARE_DURATIONS_MS = { oneHour: HOUR_MS, eightHours: 8 * HOUR_MS };

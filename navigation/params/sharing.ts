@@ -1,6 +1,4 @@
-import type { NamedCoordinate } from '@/domain/geo/coordinate';
-
 export type SharingParamList = { Viewers: undefined };
 
-/** What Map shows when it is opened: a place, or a friend who shares their location. */
-export type MapTabParams = { center?: NamedCoordinate; friendId?: string } | undefined;
+/** `friendId` selects that friend on the map. */
+export type MapTabParams = { friendId: string } | undefined;

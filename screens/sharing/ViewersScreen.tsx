@@ -14,6 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionCaption } from '@/components/ui/SectionCaption';
 import { spacing } from '@/constants/theme';
+import { useUserProfiles } from '@/lib/hooks/account/useUserProfiles';
 import { useFriendIds } from '@/lib/hooks/friends/useFriendIds';
 import { useViewers } from '@/lib/hooks/sharing/useViewers';
 import { useIsInTeam } from '@/lib/hooks/team/useIsInTeam';
@@ -28,6 +29,9 @@ export function ViewersScreen(): ReactElement {
   const { viewers, isLoaded } = useViewers();
   const viewerIds = viewers.map(({ share }) => share.viewerId);
   const candidateIds = useFriendIds().filter((friendId) => isLoaded && !viewerIds.includes(friendId));
+  const candidates = [...useUserProfiles(candidateIds)].sort((left, right) =>
+    left.nickname.localeCompare(right.nickname),
+  );
   const [selectedFriendId, setSelectedFriendId] = useState<string | null>(null);
 
   return (
@@ -35,8 +39,8 @@ export function ViewersScreen(): ReactElement {
       <ScreenHeader title={t('viewers.title')} scrollOffset={scrollOffset} />
       <FlashList
         {...scrollProps}
-        data={candidateIds}
-        keyExtractor={(friendId) => friendId}
+        data={candidates}
+        keyExtractor={({ id }) => id}
         // By default the list scrolls to keep its first row in place, which would hide a new viewer.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottom + spacing.lg }}
@@ -50,9 +54,9 @@ export function ViewersScreen(): ReactElement {
             {candidateIds.length > 0 && <SectionCaption>{t('viewers.otherFriends')}</SectionCaption>}
           </View>
         }
-        renderItem={({ item: friendId, index }) => (
+        renderItem={({ item: friend, index }) => (
           <ListCell index={index} itemCount={candidateIds.length}>
-            <ShareCandidateRow friendId={friendId} onPress={() => setSelectedFriendId(friendId)} />
+            <ShareCandidateRow friend={friend} onPress={() => setSelectedFriendId(friend.id)} />
           </ListCell>
         )}
       />

@@ -44,9 +44,10 @@ const RULES_BY_GEOMETRY_TYPE: Partial<Record<Geometry['type'], KindRule[]>> = {
 };
 
 function getFeatureKind(geometry: Geometry, tags: OsmTags): FeatureKind | undefined {
-  return RULES_BY_GEOMETRY_TYPE[geometry.type]?.find(([, key, pattern]) =>
-    pattern.test(tags[key] ?? ''),
-  )?.[0];
+  const rules = RULES_BY_GEOMETRY_TYPE[geometry.type];
+  const kind = rules?.find(([, key, pattern]) => pattern.test(tags[key] ?? ''))?.[0];
+  // At full width a tunnel would hide the streets above it.
+  return tags.tunnel === 'yes' && kind?.endsWith('Road') ? 'serviceRoad' : kind;
 }
 
 function createCoastFeatures(osmFeatures: OsmFeature[]): BaseMapFeature[] {

@@ -1,6 +1,5 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
-
 import { getShareId } from '@/domain/sharing/locationShare';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 /** Ends the shares in both directions. It only writes, so it can follow other writes of `transaction`. */
 export function endSharesBetween(

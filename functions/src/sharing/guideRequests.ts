@@ -3,11 +3,12 @@ import { AppError } from '@/domain/errors';
 import type { markGuideRequestStartedContract } from '@/domain/sharing/contracts';
 import { getGuideRequestState, type GuideRequest, guideRequestSchema } from '@/domain/sharing/guideRequest';
 import { userProfileSchema } from '@/domain/users/userProfile';
+import { i18n } from '@/locales';
+
 import type { Caller } from '@/functions/src/core/callable';
 import { parseDocument } from '@/functions/src/core/documents';
 import { sendPush } from '@/functions/src/push/sendPush';
 import type { ServerContext } from '@/functions/src/serverContext';
-import { i18n } from '@/locales';
 
 /** Records that the caller's navigation has started. Repeating the call changes nothing. */
 export async function markGuideRequestStarted(

@@ -1,7 +1,7 @@
-import { onDocumentCreated } from 'firebase-functions/firestore';
-
 import { markGuideRequestStartedContract } from '@/domain/sharing/contracts';
 import { guideRequestSchema } from '@/domain/sharing/guideRequest';
+import { onDocumentCreated } from 'firebase-functions/firestore';
+
 import { createCallable } from '@/functions/src/core/callable';
 import { parseDocument } from '@/functions/src/core/documents';
 import type { FunctionGroup, GetServerContext } from '@/functions/src/serverContext';

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import type { Coordinate, NamedCoordinate } from '@/domain/geo/coordinate';
+import type { Coordinate } from '@/domain/geo/coordinate';
 import { usePickedPlace } from '@/lib/hooks/routing/usePickedPlace';
 import type { MapTabParams } from '@/navigation/params/sharing';
 
@@ -21,9 +21,9 @@ interface HomeMapState {
   clearSelection: () => void;
 }
 
-/** The selection and camera of the Map tab. Each navigation to the tab with `params` selects what they name. */
+/** The selection and camera of the Map tab. Each navigation to the tab with `params` selects that friend. */
 export function useHomeMapState(params: MapTabParams): HomeMapState {
-  const { pin, place, pickPlace, pickCoordinate } = usePickedPlace();
+  const { pin, place, pickCoordinate } = usePickedPlace();
   const [friendId, setFriendId] = useState<string | null>(null);
   const [selectedKind, setSelectedKind] = useState<HomeSelection['kind'] | null>(null);
   const [cameraTarget, setCameraTarget] = useState<CameraTarget>('surroundings');
@@ -42,12 +42,6 @@ export function useHomeMapState(params: MapTabParams): HomeMapState {
     setCameraTarget('selection');
   }
 
-  function selectPlace(selectedPlace: NamedCoordinate): void {
-    pickPlace(selectedPlace);
-    setSelectedKind('place');
-    setCameraTarget('selection');
-  }
-
   function selectCoordinate(coordinate: Coordinate): void {
     pickCoordinate(coordinate);
     setSelectedKind('place');
@@ -61,8 +55,7 @@ export function useHomeMapState(params: MapTabParams): HomeMapState {
 
   if (params !== appliedParams) {
     setAppliedParams(params);
-    if (params?.friendId !== undefined) selectFriend(params.friendId);
-    else if (params?.center) selectPlace(params.center);
+    if (params) selectFriend(params.friendId);
   }
 
   return { selection, cameraTarget, setCameraTarget, selectFriend, selectCoordinate, clearSelection };

@@ -11,7 +11,7 @@ const MAX_INTERPOLATED_MARKER_COUNT = 8;
 /** A longer move follows a gap in the data, and is not drawn as travel. */
 const MAX_INTERPOLATED_DISTANCE_M = 1500;
 
-export interface MovingMarker {
+interface MovingMarker {
   id: string;
   coordinate: Coordinate;
   headingDeg?: number;

@@ -132,25 +132,13 @@ export class GuideRequests implements SessionService {
   }
 
   private async startRequest(request: GuideRequest): Promise<void> {
-    const { team, settings, audioQueue } = this.dependencies;
     try {
-      if (team.store.getState().session) team.leaveTeam();
+      this.dependencies.team.leaveTeam();
       await this.navigateToDestination(request);
     } catch (error) {
-      this.state.setState({
-        prompt: { request, reason: 'failure', error, senderName: await this.getSenderName(request) },
-      });
-      return;
+      const senderName = await this.getSenderName(request);
+      this.state.setState({ prompt: { request, senderName, reason: 'failure', error } });
     }
-    if (this.isStopped) return;
-    this.finishRequest(request, { isStarted: true });
-
-    if (!settings.store.getState().isVoiceEnabled) return;
-    const name = await this.getSenderName(request);
-    await audioQueue.speakText(
-      i18n.t('sharing:guide.announcement', { name, place: request.destination.name }),
-      'message',
-    );
   }
 
   private async navigateToDestination(request: GuideRequest): Promise<void> {
@@ -160,15 +148,24 @@ export class GuideRequests implements SessionService {
     const { trip, progress } = guidance.store.getState();
     const previousPlan = trip && !progress?.hasArrived ? trip.plan : null;
 
-    if (trip) {
-      // The trip continues, and its recording and attached chat with it.
-      await guidance.changePlan(plan);
-    } else {
-      const plannedTrip = await guidance.planRoute(plan);
-      if (!this.isStopped) guidance.startTrip({ ...plannedTrip, isRecording: false });
-    }
+    // A trip continues with a new plan, and its recording and attached chat with it.
+    if (trip) await guidance.changePlan(plan);
+    const newTrip = trip ? null : await guidance.planRoute(plan);
+    if (this.isStopped) return;
+    // The user started or ended a trip, possibly with a team, while the route was being planned.
+    if (guidance.store.getState().trip?.id !== trip?.id) return this.handleRequest(request);
 
-    if (guidance.store.getState().trip) this.state.setState({ guidedTrip: { request, previousPlan } });
+    if (newTrip) guidance.startTrip({ ...newTrip, isRecording: false });
+    this.state.setState({ guidedTrip: { request, previousPlan } });
+    this.finishRequest(request, { isStarted: true });
+    this.announceSender(request).catch(this.context.errorReporter.reportError);
+  }
+
+  private async announceSender(request: GuideRequest): Promise<void> {
+    const { settings, audioQueue } = this.dependencies;
+    if (!settings.store.getState().isVoiceEnabled) return;
+    const values = { name: await this.getSenderName(request), place: request.destination.name };
+    await audioQueue.speakText(i18n.t('sharing:guide.announcement', values), 'message');
   }
 
   private finishRequest(request: GuideRequest, answer: { isStarted: boolean }): void {

@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { openChat } from '@/tests/support/chatScreens';
 import { createGroup } from '@/tests/support/chats';
+import { openChat } from '@/tests/support/chatScreens';
 import { renderApps } from '@/tests/support/renderApps';
 import { findRegionPlace } from '@/tests/support/routePlanning';
 import { shareLocation, startFriendPhones } from '@/tests/support/sharing';

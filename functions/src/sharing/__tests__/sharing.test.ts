@@ -1,7 +1,8 @@
-import { GUIDE_REQUEST_LIFETIME_MS } from '@/domain/sharing/guideRequest';
 import { seedShare } from '@/dev/seed/seedSharing';
-import { registerPushToken } from '@/functions/src/push/pushTokens';
+import { GUIDE_REQUEST_LIFETIME_MS } from '@/domain/sharing/guideRequest';
 import { createCaller, createIsolatedContext } from '@/tests/support/serverContext';
+
+import { registerPushToken } from '@/functions/src/push/pushTokens';
 
 import { deleteUserSharingData } from '../deleteUserData';
 import { endSharesBetween } from '../endShares';

@@ -102,6 +102,20 @@ describe('in the foreground', () => {
     });
   });
 
+  it('can cancel back to a trip that the user started while the route was being planned', async () => {
+    const { theoPhone, sendGuideCard } = await startGuidedFriends();
+    const { guidance } = theoPhone.session;
+    jest.spyOn(guidance, 'planRoute').mockImplementationOnce(async (plan) => {
+      await startDriveTo(theoPhone, OTHER_PLACE_NAME);
+      return guidance.planRoute(plan);
+    });
+
+    await sendGuideCard();
+
+    await waitForGuidedTrip(theoPhone);
+    expect(getGuideState(theoPhone).guidedTrip.previousPlan.destination.name).toBe(OTHER_PLACE_NAME);
+  });
+
   it('starts on Retry after a failure', async () => {
     const { theoPhone, sendGuideCard } = await startGuidedFriends();
     jest

@@ -1,7 +1,7 @@
-import { changeRelationship } from '@/lib/api/friends';
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { createShare, getShareId } from '@/domain/sharing/locationShare';
 import { HOUR_MS, SECOND_MS } from '@/domain/time';
+import { changeRelationship } from '@/lib/api/friends';
 import * as livePositions from '@/lib/api/livePositions';
 import { createFriendship } from '@/tests/support/friends';
 import { restartPhone } from '@/tests/support/phones';
@@ -101,6 +101,8 @@ it('sends a stop even if the disk is full', async () => {
 
 it('drops a share with someone who is not a friend', async () => {
   const { theoPhone } = await startFriendPhones();
+  // The SDK logs a denied write.
+  jest.spyOn(console, 'warn').mockImplementation();
 
   await theoPhone.session.sharing.startSharing(['stranger'], 'oneHour');
 
@@ -154,15 +156,15 @@ describe('offline', () => {
     await shareLocation(theoPhone, jonas);
     await theoPhone.setOnline(false);
     await theoPhone.session.sharing.stopSharing([mara.id]);
-    const writeLivePosition = jest.spyOn(livePositions, 'writeLivePosition');
+    const writeLiveDocuments = jest.spyOn(livePositions, 'writeLiveDocuments');
 
     // The phone reports a connection, but the server is still out of reach.
     theoPhone.deviceStatus.setState({ isOnline: true });
     await theoPhone.gps.remainStationary(60);
-    expect(writeLivePosition).not.toHaveBeenCalled();
+    expect(writeLiveDocuments).not.toHaveBeenCalled();
 
     await theoPhone.setOnline(true);
-    await waitUntil(() => expect(writeLivePosition).toHaveBeenCalled());
+    await waitUntil(() => expect(writeLiveDocuments).toHaveBeenCalled());
   });
 
   it('ends sharing at the next sign-in after a sign-out', async () => {
