@@ -1,1 +1,6 @@
-export type ProfileParamList = Record<never, never>;
+export type ProfileParamList = {
+  EditProfile: undefined;
+  Permissions: undefined;
+  DataCredits: undefined;
+  DeleteAccount: undefined;
+};

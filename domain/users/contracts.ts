@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+import { defineContract } from '@/domain/callable';
+import { idSchema } from '@/domain/id';
+import { MINUTE_MS } from '@/domain/time';
+
+export const ACCOUNT_DELETION_TIMEOUT_MS = 5 * MINUTE_MS;
+
+export const deleteAccountContract = defineContract({
+  name: 'deleteAccount',
+  /** `userId` must be the caller's, so that a stray or empty request deletes nothing. */
+  requestSchema: z.object({ userId: idSchema }),
+  responseSchema: z.null(),
+});

@@ -1,0 +1,8 @@
+import { ACCOUNT_DELETION_TIMEOUT_MS, deleteAccountContract } from '@/domain/users/contracts';
+
+import type { Backend } from './backend';
+import { callFunction } from './callFunction';
+
+export async function deleteAccount(backend: Backend, userId: string): Promise<void> {
+  await callFunction(backend, deleteAccountContract, { userId }, ACCOUNT_DELETION_TIMEOUT_MS);
+}
