@@ -1,7 +1,7 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
-
 import { AppError } from '@/domain/errors';
 import { type UserProfile, userProfileSchema } from '@/domain/users/userProfile';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
 import type { Caller } from '@/functions/src/core/callable';
 import { parseDocument } from '@/functions/src/core/documents';
 
