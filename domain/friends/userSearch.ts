@@ -6,7 +6,7 @@ export const MAX_USER_QUERY_LENGTH = 100;
 
 /** Han and Hangul, in which one character can be a whole name. */
 const SYLLABLE_PATTERN = /[\u3400-\u9fff\uac00-\ud7a3\u{20000}-\u{323af}]/u;
-const PUBLIC_ID_PATTERN = new RegExp(`^(?:ID)?([${PUBLIC_ID_ALPHABET}]{${PUBLIC_ID_LENGTH}})$`);
+const PUBLIC_ID_PATTERN = new RegExp(`(?:^|ID)([${PUBLIC_ID_ALPHABET}]{${PUBLIC_ID_LENGTH}})$`);
 
 /** Returns the form in which nicknames and queries are compared. */
 export function toSearchTerm(text: string): string {
@@ -32,7 +32,7 @@ export function listSearchTerms(nickname: string): string[] {
   return [...substrings].filter(isSearchable);
 }
 
-/** Reads a public ID as people type or paste it, such as "48k2-7qpm" or "ID 48K2 7QPM". */
+/** Reads a public ID as people type or paste it, such as "48k2-7qpm" or "Add me: ID 48K2 7QPM". */
 export function parsePublicId(query: string): string | null {
   const compactQuery = normalizeSearchText(query)
     .replace(/[ :#.\u2010-\u2015-]/g, '')

@@ -43,7 +43,7 @@ export function FriendsScreen(): ReactElement {
         {!isSearchable(query) && <OfflineNotice message={t('offline')} />}
       </View>
       {isSearchable(query) ? (
-        <UserSearchResults search={search} onSelect={setSelectedUser} />
+        <UserSearchResults query={query} search={search} onSelect={setSelectedUser} />
       ) : (
         <FriendList onSelect={setSelectedUser} />
       )}

@@ -36,7 +36,7 @@ test.each([
   '48K27QPM',
   '48k2 7qpm',
   ' 48K2-7QPM ',
-  'ID 48K2 7QPM',
+  'Add me on Flockway: ID 48K2 7QPM',
   'id: 48k27qpm',
   '#48K27QPM',
   '４８Ｋ２７ＱＰＭ',

@@ -1,8 +1,8 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
-
 import { AppError } from '@/domain/errors';
 import type { RelationshipRequest } from '@/domain/friends/contracts';
 import type { Block } from '@/domain/friends/relationships';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
 import { readProfile } from '@/functions/src/account/profiles';
 import type { Caller } from '@/functions/src/core/callable';
 import { queryInvitesBetween } from '@/functions/src/radar/groupInvites';

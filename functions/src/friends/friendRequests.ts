@@ -1,12 +1,13 @@
-import type { Transaction } from 'firebase-admin/firestore';
-
+import { getDirectChatId } from '@/domain/chats/chat';
 import { AppError } from '@/domain/errors';
 import type { RelationshipRequest } from '@/domain/friends/contracts';
 import { createFriendRequest, type Friendship, friendshipSchema } from '@/domain/friends/friendship';
 import type { PushPayload } from '@/domain/push/pushPayload';
 import { HOUR_MS } from '@/domain/time';
 import type { UserProfile } from '@/domain/users/userProfile';
-import { getDirectChatId } from '@/domain/chats/chat';
+import { i18n } from '@/locales';
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { readCallerProfile, readProfile } from '@/functions/src/account/profiles';
 import { ensureDirectChat } from '@/functions/src/chats/membership';
 import type { Caller } from '@/functions/src/core/callable';
@@ -14,7 +15,6 @@ import { parseDocument } from '@/functions/src/core/documents';
 import { enforceRateLimit, type RateLimit } from '@/functions/src/core/rateLimit';
 import { sendPush } from '@/functions/src/push/sendPush';
 import type { ServerContext } from '@/functions/src/serverContext';
-import { i18n } from '@/locales';
 
 import { getFriendshipReference, hasBlocked } from './relationships';
 

@@ -1,5 +1,3 @@
-import { onDocumentWritten } from 'firebase-functions/firestore';
-
 import {
   acceptFriendRequestContract,
   blockUserContract,
@@ -9,6 +7,8 @@ import {
   sendFriendRequestContract,
   unblockUserContract,
 } from '@/domain/friends/contracts';
+import { onDocumentWritten } from 'firebase-functions/firestore';
+
 import { createCallable } from '@/functions/src/core/callable';
 import type { FunctionGroup, GetServerContext } from '@/functions/src/serverContext';
 

@@ -1,3 +1,5 @@
+import { friendshipSchema, getFriendshipId } from '@/domain/friends/friendship';
+import { blockSchema } from '@/domain/friends/relationships';
 import type {
   DocumentReference,
   DocumentSnapshot,
@@ -6,8 +8,6 @@ import type {
   Transaction,
 } from 'firebase-admin/firestore';
 
-import { friendshipSchema, getFriendshipId } from '@/domain/friends/friendship';
-import { blockSchema } from '@/domain/friends/relationships';
 import { parseDocument, parseDocuments } from '@/functions/src/core/documents';
 
 export function getFriendshipReference(

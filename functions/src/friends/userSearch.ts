@@ -1,14 +1,13 @@
-import type { Firestore } from 'firebase-admin/firestore';
-
 import type { RequestOf, ResponseOf } from '@/domain/callable';
 import type { searchUsersContract } from '@/domain/friends/contracts';
 import { listSearchTerms, parsePublicId, toSearchTerm } from '@/domain/friends/userSearch';
 import { countCharacters } from '@/domain/text';
 import { MINUTE_MS } from '@/domain/time';
 import { type UserProfile, userProfileSchema } from '@/domain/users/userProfile';
-import { readProfile } from '@/functions/src/account/profiles';
+import type { Firestore } from 'firebase-admin/firestore';
+
 import type { Caller } from '@/functions/src/core/callable';
-import { parseDocuments } from '@/functions/src/core/documents';
+import { parseDocument, parseDocuments } from '@/functions/src/core/documents';
 import { enforceRateLimit, type RateLimit } from '@/functions/src/core/rateLimit';
 import type { ServerContext } from '@/functions/src/serverContext';
 
@@ -17,24 +16,32 @@ import { hasBlocked } from './relationships';
 export const MAX_SEARCH_RESULT_COUNT = 20;
 const SEARCH_RATE_LIMIT: RateLimit = { name: 'searchUsers', maxCount: 150, windowMs: 10 * MINUTE_MS };
 
-/**
- * Copies the profile to `userSearch/{uid}` with its search terms. It reads the current profile instead of a
- * trigger's snapshot, so that repeated or reordered events give the same result.
- */
-export function updateSearchIndex({ firestore }: ServerContext, userId: string): Promise<void> {
+async function writeSearchEntry(
+  firestore: Firestore,
+  userId: string,
+  profile: UserProfile | null,
+): Promise<void> {
   const reference = firestore.doc(`userSearch/${userId}`);
-  return firestore.runTransaction(async (transaction) => {
-    const profile = await readProfile(firestore, transaction, userId);
-    if (profile === null) {
-      transaction.delete(reference);
-      return;
-    }
-    transaction.set(reference, {
-      ...profile,
-      terms: listSearchTerms(profile.nickname),
-      nicknameLength: countCharacters(toSearchTerm(profile.nickname)),
-    });
+  if (!profile?.nickname) {
+    await reference.delete();
+    return;
+  }
+  await reference.set({
+    ...profile,
+    terms: listSearchTerms(profile.nickname),
+    nicknameLength: countCharacters(toSearchTerm(profile.nickname)),
   });
+}
+
+/**
+ * Copies the current profile to `userSearch/{uid}`, and repeats if it changed meanwhile, so that concurrent
+ * or reordered events end in the same state. A transaction would lock the profile against its owner's writes.
+ */
+export async function updateSearchIndex(context: ServerContext, userId: string): Promise<void> {
+  const reference = context.firestore.doc(`users/${userId}`);
+  const snapshot = await reference.get();
+  await writeSearchEntry(context.firestore, userId, parseDocument(snapshot, userProfileSchema));
+  if (!snapshot.isEqual(await reference.get())) await updateSearchIndex(context, userId);
 }
 
 async function findByPublicId(firestore: Firestore, query: string): Promise<UserProfile[]> {

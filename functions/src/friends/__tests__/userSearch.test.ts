@@ -1,6 +1,7 @@
 import { formatPublicId } from '@/domain/users/publicId';
 import { createBlock } from '@/tests/support/friends';
 import { createCaller, createIsolatedContext } from '@/tests/support/serverContext';
+import { DocumentReference } from 'firebase-admin/firestore';
 
 import { MAX_SEARCH_RESULT_COUNT, searchUsers, updateSearchIndex } from '../userSearch';
 
@@ -42,6 +43,19 @@ test('a changed nickname replaces the old one', async () => {
   await saveProfile({ ...INES, nickname: 'Duarte' });
 
   expect([await findUsers('ines'), await findUsers('duarte')]).toMatchObject([[], [{ id: INES.id }]]);
+});
+
+test('a slow index update does not overwrite a newer nickname', async () => {
+  const setDocument = jest.spyOn(DocumentReference.prototype, 'set');
+  setDocument.mockImplementation(async function (fields) {
+    setDocument.mockRestore();
+    await saveProfile({ ...INES, nickname: 'Duarte' });
+    return this.set(fields);
+  });
+
+  await updateSearchIndex(context, INES.id);
+
+  expect(await findUsers('duarte')).toHaveLength(1);
 });
 
 test('an exact match comes first among more matches than are returned', async () => {
