@@ -20,8 +20,8 @@ import { useIsOnline } from '@/lib/hooks/useIsOnline';
 import { useNowMs } from '@/lib/hooks/useNowMs';
 import { formatTeamSummary } from '@/lib/i18n/teamMembers';
 
-import { DestinationRow } from './DestinationRow';
 import { RegroupButton } from './RegroupButton';
+import { DestinationRow, RegroupStopRow } from './StopRows';
 import { TeamMemberRow } from './TeamMemberRow';
 
 const MAX_HEIGHT_RATIO = 0.52;
@@ -74,6 +74,7 @@ export function TeamPanel({ session, onClose }: TeamPanelProps): ReactElement {
               <Notice icon="cloud-off-outline" color="surfaceVariant" message={t('list.offline')} />
             )}
             <DestinationRow name={session.routeDestination.name} isEditable={isLeader} />
+            {session.regroupStop && <RegroupStopRow name={session.regroupStop.name} />}
             <RowDivider />
           </>
         }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 import { Card } from '@/components/ui/Card';
 import { FloatingSurface } from '@/components/ui/FloatingSurface';
@@ -11,10 +10,9 @@ import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Avatar } from '@/components/users/Avatar';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/theme';
 import type { TeamAlert } from '@/domain/team/alerts';
-import { countRegroupedMembers } from '@/domain/team/regroup';
 import { useSetting } from '@/lib/hooks/account/useSettings';
 import { useUserProfiles } from '@/lib/hooks/account/useUserProfiles';
-import { useTeam, useTeamAlert } from '@/lib/hooks/team/useTeam';
+import { useRegroupCounts, useTeam, useTeamAlert } from '@/lib/hooks/team/useTeam';
 import { formatAlertLabel } from '@/lib/i18n/teamAlerts';
 
 const DISC_SIZE = 32;
@@ -35,7 +33,7 @@ export function TeamPills({ onPress }: { onPress: () => void }): ReactElement {
 function RegroupPill({ stopName, onPress }: { stopName: string; onPress: () => void }): ReactElement {
   const { t } = useTranslation('team');
   const title = t('alerts.regroupSet', { place: stopName });
-  const count = t('regroup.count', useTeam(useShallow(({ roster }) => countRegroupedMembers(roster))));
+  const count = t('regroup.count', useRegroupCounts());
 
   return (
     <FloatingSurface borderRadius={PILL_RADIUS} style={styles.surface}>

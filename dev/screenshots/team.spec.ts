@@ -73,6 +73,8 @@ test('Team navigation', async ({ openPhone, users, adminContext }) => {
   await captureState(page, 'team/regroup-options');
   await pressButton(page, 'Where I am now');
   await expect(page.getByText(/^1 of 5 there/)).toBeVisible();
+  await captureState(page, 'team/list-regroup');
+  await pressButton(page, 'Close the team list');
   await pressButton(page, 'Show team');
   await captureContent(page, 'team/regroup');
 });

@@ -1,6 +1,7 @@
 import { fetchRegionInfo } from '@/dev/region/regionClient';
 import { getSeedAudio } from '@/dev/seed/seedMedia';
 import { SimulatedPhone } from '@/dev/simulated/SimulatedPhone';
+import { waitUntil } from '@/dev/simulated/waitUntil';
 import { getElementAt } from '@/domain/array';
 import type { Coordinate } from '@/domain/geo/coordinate';
 import { getDistanceM } from '@/domain/geo/spherical';
@@ -30,7 +31,8 @@ export class SimulatedTeammate {
   async switchOn(position: Coordinate): Promise<void> {
     await this.phone.gps.setPosition(position);
     await this.phone.signIn(this.userId);
-    const { teamDirectory, team, guidance } = this.phone.session;
+    const { friends, chats, teamDirectory, team, guidance } = this.phone.session;
+    await waitUntil(() => friends.store.getState().isLoaded && chats.store.getState().isLoaded);
     teamDirectory.store.subscribe(() => this.joinNewTeam());
     team.store.subscribe((state, previousState) => this.handleTeamChange(state, previousState));
     guidance.store.subscribe((state, previousState) => this.parkAtRegroupStop(state, previousState));

@@ -7,7 +7,7 @@ import { travelModeSchema } from '@/domain/travelMode';
 
 export const NAVIGATING_POSITION_INTERVAL_MS = 3 * SECOND_MS;
 export const IDLE_POSITION_INTERVAL_MS = 30 * SECOND_MS;
-export const OFFLINE_POSITION_AGE_MS = 2 * MINUTE_MS;
+const OFFLINE_POSITION_AGE_MS = 2 * MINUTE_MS;
 
 /** `livePositions/{userId}`. One document serves the user's friends and their team. */
 export const livePositionSchema = coordinateSchema.extend({

@@ -44,7 +44,7 @@ interface Condition {
   isAnnounced: boolean;
 }
 
-export interface AlertState {
+interface AlertState {
   conditionsByUserId: ReadonlyMap<string, readonly Condition[]>;
   lastAlertAtMs: number;
 }

@@ -1,3 +1,4 @@
+import { getDistanceM } from '@/domain/geo/spherical';
 import {
   type DisplayedStatus,
   getDisplayedStatus,
@@ -10,6 +11,8 @@ import type { TeamSession } from './teamSession';
 
 /** Members closer than this along the route count as being together. */
 export const TOGETHER_DISTANCE_M = 100;
+/** Allows for a position that is one interval old. */
+const MAX_TOGETHER_SEPARATION_M = 300;
 
 const TREND_INTERVAL_MS = 10 * SECOND_MS;
 /** A gap that changes by less travel time than this within `TREND_INTERVAL_MS` is steady. */
@@ -33,6 +36,8 @@ export interface TeamMember {
   position: LivePosition | null;
   /** Null while the member's or the user's progress is unknown. The user's own gap is zero. */
   gap: Gap | null;
+  /** In a straight line from the user. Null while either position is unknown. */
+  separationM: number | null;
   hasReachedStop: boolean;
 }
 
@@ -79,7 +84,8 @@ export function updateRoster(previousRoster: readonly TeamMember[], input: Roste
   const { session, nowMs } = input;
   const positions = new Map(input.positions.map((position) => [position.userId, position]));
   const previousGaps = new Map(previousRoster.map((member) => [member.userId, member.gap]));
-  const ownRemainingM = estimateRemainingDistanceM(positions.get(input.userId) ?? null, nowMs);
+  const ownPosition = positions.get(input.userId) ?? null;
+  const ownRemainingM = estimateRemainingDistanceM(ownPosition, nowMs);
 
   return session.memberIds
     .map((userId): TeamMember => {
@@ -93,14 +99,17 @@ export function updateRoster(previousRoster: readonly TeamMember[], input: Roste
         status: position ? getDisplayedStatus(position, nowMs) : 'offline',
         position,
         gap: hasGap ? updateGap(previousGaps.get(userId) ?? null, ownRemainingM - remainingM, input) : null,
+        separationM: position && ownPosition && getDistanceM(ownPosition, position),
         hasReachedStop: session.regroupStop !== null && position?.reachedStopId === session.regroupStop.id,
       };
     })
     .sort(compareAlongRoute);
 }
 
-export function isBesideUser({ gap }: TeamMember): boolean {
-  return gap !== null && Math.abs(gap.distanceM) < TOGETHER_DISTANCE_M;
+/** Members who set off from different places can be level along the route and still far apart. */
+export function isBesideUser({ gap, separationM }: TeamMember): boolean {
+  if (gap === null || separationM === null) return false;
+  return Math.abs(gap.distanceM) < TOGETHER_DISTANCE_M && separationM < MAX_TOGETHER_SEPARATION_M;
 }
 
 /** Stays true after the member's phone has gone offline. */

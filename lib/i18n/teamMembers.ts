@@ -1,5 +1,12 @@
 import type { UnitSystem } from '@/domain/settings';
-import { type Gap, getSpreadM, hasArrived, type TeamMember, TOGETHER_DISTANCE_M } from '@/domain/team/roster';
+import {
+  type Gap,
+  getSpreadM,
+  hasArrived,
+  isBesideUser,
+  type TeamMember,
+  TOGETHER_DISTANCE_M,
+} from '@/domain/team/roster';
 import { SECOND_MS } from '@/domain/time';
 import { i18n } from '@/locales';
 
@@ -16,14 +23,17 @@ export function formatMarkerLabel({ status, isLeader }: TeamMember, name: string
 }
 
 /** "770 m behind · 3 min · catching up". */
-function formatGap({ distanceM, durationS, trend }: Gap, isMoving: boolean, units: UnitSystem): string {
-  if (Math.abs(distanceM) < TOGETHER_DISTANCE_M) return i18n.t('team:gap.together');
+function formatGap({ distanceM, durationS, trend }: Gap, member: TeamMember, units: UnitSystem): string {
+  if (isBesideUser(member)) return i18n.t('team:gap.together');
+  if (Math.abs(distanceM) < TOGETHER_DISTANCE_M)
+    return i18n.t('team:gap.away', { distance: formatDistance(member.separationM ?? 0, units) });
+
   const side = distanceM > 0 ? 'ahead' : 'behind';
   const parts: string[] = [
     i18n.t(`team:gap.${side}`, { distance: formatDistance(Math.abs(distanceM), units) }),
   ];
   if (Math.abs(durationS) >= MIN_DISPLAYED_GAP_S) parts.push(formatDuration(Math.abs(durationS)));
-  if (isMoving && trend !== 'steady') parts.push(i18n.t(`team:trend.${side}.${trend}`));
+  if (member.status === 'moving' && trend !== 'steady') parts.push(i18n.t(`team:trend.${side}.${trend}`));
   return parts.join(' · ');
 }
 
@@ -36,7 +46,7 @@ export function formatMemberDetail(member: TeamMember, units: UnitSystem, nowMs:
     return i18n.t('team:list.arrivedSince', { time });
   }
   if (member.hasReachedStop) return i18n.t('team:list.reachedStop');
-  if (gap && !member.isSelf) return formatGap(gap, status === 'moving', units);
+  if (gap && !member.isSelf) return formatGap(gap, member, units);
   return position.estimatedArrivalAt
     ? i18n.t('team:list.arriving', { time: formatClockTime(position.estimatedArrivalAt) })
     : '';

@@ -51,7 +51,7 @@ export function GuidanceScreen(): ReactElement {
         pill={
           <>
             <GuideNotice />
-            <TeamPills onPress={() => setTeamView('list')} />
+            {teamView !== 'list' && <TeamPills onPress={() => setTeamView('list')} />}
           </>
         }
         sideButtons={

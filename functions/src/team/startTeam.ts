@@ -3,15 +3,13 @@ import { AppError } from '@/domain/errors';
 import type { StartTeamRequest } from '@/domain/team/contracts';
 import type { TeamSession } from '@/domain/team/teamSession';
 import { HOUR_MS } from '@/domain/time';
-import { userProfileSchema } from '@/domain/users/userProfile';
 import { i18n } from '@/locales';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { getChatReference, readChatAsMember } from '@/functions/src/chats/chatDocuments';
-import { filterUnmutedUserIds } from '@/functions/src/chats/messagePush';
+import { fetchNickname, filterUnmutedUserIds } from '@/functions/src/chats/messagePush';
 import { writeSystemMessage } from '@/functions/src/chats/systemMessages';
 import type { Caller } from '@/functions/src/core/callable';
-import { parseDocument } from '@/functions/src/core/documents';
 import { logError } from '@/functions/src/core/logError';
 import { enforceRateLimit, type RateLimit } from '@/functions/src/core/rateLimit';
 import { areFriends, fetchUserIdsBlockedEitherWay } from '@/functions/src/friends/relationships';
@@ -58,11 +56,10 @@ async function readAvailableChat(
 }
 
 async function sendInvitations(context: ServerContext, session: TeamSession, chat: Chat): Promise<void> {
-  const [leaderSnapshot, blockedUserIds] = await Promise.all([
-    context.firestore.doc(`users/${session.leaderId}`).get(),
+  const [name, blockedUserIds] = await Promise.all([
+    fetchNickname(context, session.leaderId),
     fetchUserIdsBlockedEitherWay(context.firestore, session.leaderId),
   ]);
-  const name = parseDocument(leaderSnapshot, userProfileSchema)?.nickname ?? i18n.t('unknownUser');
   const recipientIds = chat.memberIds.filter((id) => id !== session.leaderId && !blockedUserIds.has(id));
   await sendPush(context, await filterUnmutedUserIds(context, chat.id, recipientIds), {
     title: chat.name ?? name,

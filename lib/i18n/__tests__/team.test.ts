@@ -29,7 +29,8 @@ test.each([
   ['770 m behind · 3 min · catching up', { gap: GAP_BEHIND }],
   ['770 m behind · 3 min', { gap: GAP_BEHIND, status: 'stopped' }],
   ['200 m ahead · pulling away', { gap: { distanceM: 200, durationS: 20, trend: 'widening' } }],
-  ['With you', { gap: { distanceM: 40, durationS: 4, trend: 'steady' } }],
+  ['With you', { gap: { distanceM: 40 }, separationM: 40 }],
+  ['4.2 km away', { gap: { distanceM: 40 }, separationM: 4200 }],
   ['Last seen 4 min ago', { status: 'offline' }],
   ['Waiting for a position', { status: 'offline', position: null }],
 ])('a member’s detail reads "%s"', (expectedText, fields) => {

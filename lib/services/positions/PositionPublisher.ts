@@ -146,6 +146,8 @@ export class PositionPublisher implements SessionService {
   }
 
   private async handleFix(fix: LocationFix): Promise<void> {
+    // An earlier consumer of the same fix can have removed the audience.
+    if (!this.hasAudience()) return;
     const { trip, progress } = this.dependencies.guidance.store.getState();
     const hasArrived = progress?.hasArrived ?? false;
     this.latest = { fix, motion: updateMotion(this.latest?.motion ?? null, fix, hasArrived) };

@@ -76,6 +76,11 @@ export class PlanSynchronizer {
     return session.regroupStop?.id === reachedStopId ? null : session.regroupStop;
   }
 
+  /** Public transport cannot be planned through a via point, so there the stop is only a marker. */
+  private getStopToRoute(): RegroupStop | null {
+    return this.owner.getMembership().session.mode === 'transit' ? null : this.getPendingStop();
+  }
+
   private detectStopArrival(): void {
     const { routeIndex, progress } = this.dependencies.guidance.store.getState();
     const stop = this.getPendingStop();
@@ -107,7 +112,7 @@ export class PlanSynchronizer {
     if (!trip || !progress) return false;
     if (getDistanceM(trip.plan.destination, session.routeDestination) > 0) return true;
     if (progress.hasArrived) return false;
-    if ((this.getPendingStop()?.id ?? null) !== this.routedStopId) return true;
+    if ((this.getStopToRoute()?.id ?? null) !== this.routedStopId) return true;
     return session.leaderId !== this.context.userId && session.planRevision !== this.routedRevision;
   }
 
@@ -115,7 +120,7 @@ export class PlanSynchronizer {
     const { guidance } = this.dependencies;
     const { session } = this.owner.getMembership();
     const plan = getTeamPlan(session);
-    const stop = this.getPendingStop();
+    const stop = this.getStopToRoute();
 
     await guidance.changePlan(plan, (viaPointsAhead): ViaPoint[] => {
       const { routeIndex, progress } = guidance.store.getState();

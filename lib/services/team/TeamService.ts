@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { AppError } from '@/domain/errors';
 import type { NamedCoordinate } from '@/domain/geo/coordinate';
 import type { TripOptions } from '@/domain/guidance/trip';
+import type { Route } from '@/domain/routing/route';
 import { createSharedPlan, getRouteViaPoints } from '@/domain/routing/viaPoints';
 import type { TeamMember } from '@/domain/team/roster';
 import { getTeamPlan, type TeamSession } from '@/domain/team/teamSession';
@@ -116,20 +117,22 @@ export class TeamService implements SessionService {
 
   /** Null clears the stop. */
   async setRegroupStop(place: NamedCoordinate | null): Promise<void> {
-    const stop = place && { id: this.context.createId(), lat: place.lat, lon: place.lon, name: place.name };
-    await setRegroupStop(this.context.backend, { teamSessionId: this.getActiveSession().id, stop });
+    const session = this.getActiveSession();
+    // Rejects a stop without a road to it, which would make every phone drop all of its via points.
+    if (place && session.mode !== 'transit') await this.planRouteTo(place, session);
+    const stop = place && { ...place, id: this.context.createId() };
+    await setRegroupStop(this.context.backend, { teamSessionId: session.id, stop });
   }
 
-  async changeDestination({ lat, lon, name }: NamedCoordinate): Promise<void> {
+  async changeDestination(destination: NamedCoordinate): Promise<void> {
     const session = this.getActiveSession();
-    const destination = { lat, lon, name };
-    const { route } = await this.dependencies.guidance.planRoute({
-      ...getTeamPlan(session),
-      destination,
-      viaPoints: [],
-    });
-    const viaPoints = getRouteViaPoints(route);
+    const viaPoints = getRouteViaPoints(await this.planRouteTo(destination, session));
     await changeTeamDestination(this.context.backend, { teamSessionId: session.id, destination, viaPoints });
+  }
+
+  private async planRouteTo(destination: NamedCoordinate, session: TeamSession): Promise<Route> {
+    const plan = { ...getTeamPlan(session), destination, viaPoints: [] };
+    return (await this.dependencies.guidance.planRoute(plan)).route;
   }
 
   private getActiveSession(): TeamSession {

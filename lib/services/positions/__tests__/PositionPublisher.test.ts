@@ -117,6 +117,19 @@ test('nothing is published while a stop has not reached the server', async () =>
   expect(writeLiveDocuments).not.toHaveBeenCalled();
 });
 
+test('a fix during which the audience goes is not published', async () => {
+  const phone = await startPublishingPhone({ isNavigating: true });
+  const { guidance, positionPublisher } = phone.session;
+  guidance.store.subscribe(() =>
+    positionPublisher.setFriendAudience({ hasViewers: false, isSuspended: false }),
+  );
+
+  await phone.gps.remainStationary(1);
+
+  await waitUntil(async () => expect(await readPosition()).toBeNull());
+  expect(positionPublisher.getOwnPosition()).toBeNull();
+});
+
 test('the route is written once', async () => {
   const phone = await startPublishingPhone();
 

@@ -126,6 +126,16 @@ describe('a regroup stop', () => {
     await waitForSpeech(theo, 'Everyone has reached the regroup stop.');
   });
 
+  test('is refused where no road leads', async () => {
+    const {
+      phones: [theo],
+    } = await startTeamTrip(['Theo']);
+
+    const result = theo.session.team.setRegroupStop({ lat: 0, lon: 0, name: 'Open sea' });
+
+    await expect(result).rejects.toMatchObject({ code: expect.stringMatching(/^routing\//) });
+  });
+
   async function regroupBehindMember() {
     const {
       phones: [theo, mara],
