@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -43,6 +44,7 @@ export function RadarScan({ onOpenChat }: { onOpenChat: (chatId: string) => void
 
   return (
     <>
+      {phase !== 'expired' && <WakeLock />}
       <RadarHeader expiresAtMs={radar.nearbyUsers ? radar.expiresAtMs : null} scrollOffset={scrollOffset} />
       <FlashList
         {...scrollProps}
@@ -105,6 +107,12 @@ export function RadarScan({ onOpenChat }: { onOpenChat: (chatId: string) => void
       />
     </>
   );
+}
+
+/** An automatic screen lock would take a user who is waiting for the others off Radar. */
+function WakeLock(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
 }
 
 const styles = StyleSheet.create({

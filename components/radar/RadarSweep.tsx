@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
@@ -7,23 +7,16 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { useTheme } from '@/contexts/ThemeContext';
 
 const ROTATION_DURATION_MS = 3600;
-const TRAIL_ANGLE_RAD = Math.PI / 2;
-const SECTOR_COUNT = 36;
-const SECTOR_OPACITY = 0.01;
-
-/** SVG has no conic gradient, so the trail is a stack of faint sectors that share their leading edge. */
-const SECTOR_PATHS = Array.from({ length: SECTOR_COUNT }, (_, index) => {
-  const angleRad = (TRAIL_ANGLE_RAD * (index + 1)) / SECTOR_COUNT;
-  return `M0 0V-100A100 100 0 0 0 ${(-100 * Math.sin(angleRad)).toFixed(2)} ${(-100 * Math.cos(angleRad)).toFixed(2)}Z`;
-});
+/** The upper left quarter of a circle. Its vertical edge leads. */
+const BEAM_PATH = 'M0 0V-100A100 100 0 0 0-100 0Z';
 
 /** The rotating beam. It fills its parent, and stands still when the system reduces motion. */
-export const RadarSweep = memo(function RadarSweep(): ReactElement {
+export function RadarSweep(): ReactElement {
   const { colors } = useTheme();
   const rotationDeg = useSharedValue(0);
   const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${rotationDeg.get()}deg` }] }));
@@ -37,10 +30,14 @@ export const RadarSweep = memo(function RadarSweep(): ReactElement {
   return (
     <Animated.View renderToHardwareTextureAndroid style={[StyleSheet.absoluteFill, rotationStyle]}>
       <Svg width="100%" height="100%" viewBox="-100 -100 200 200">
-        {SECTOR_PATHS.map((path) => (
-          <Path key={path} d={path} fill={colors.primaryForeground} fillOpacity={SECTOR_OPACITY} />
-        ))}
+        <Defs>
+          <LinearGradient id="radarBeam" x1="0.6" y1="1" x2="1" y2="0.1">
+            <Stop offset="0.15" stopColor={colors.primaryForeground} stopOpacity={0} />
+            <Stop offset="1" stopColor={colors.primaryForeground} stopOpacity={0.4} />
+          </LinearGradient>
+        </Defs>
+        <Path d={BEAM_PATH} fill="url(#radarBeam)" />
       </Svg>
     </Animated.View>
   );
-});
+}
