@@ -1,10 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
-
 import { fetchSentPushes, type SentPush } from '@/dev/push/pushClient';
 import type { SimulatedPhone } from '@/dev/simulated/SimulatedPhone';
 import { SECOND_MS } from '@/domain/time';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 const DISPLAYED_PUSH_COUNT = 3;
 

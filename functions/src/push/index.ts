@@ -1,4 +1,5 @@
 import { registerPushTokenContract, unregisterPushTokenContract } from '@/domain/push/contracts';
+
 import { createCallable } from '@/functions/src/core/callable';
 import type { FunctionGroup, GetServerContext } from '@/functions/src/serverContext';
 

@@ -1,8 +1,7 @@
-import { z } from 'zod';
-
 import { NOTIFICATION_CHANNEL_ID, type PushData } from '@/domain/push/pushPayload';
 import type { PushToken } from '@/domain/push/pushToken';
 import { SECOND_MS } from '@/domain/time';
+import { z } from 'zod';
 
 const GATEWAY_TIMEOUT_MS = 5 * SECOND_MS;
 const GORUSH_PLATFORMS = { ios: 1, android: 2 };
@@ -24,7 +23,7 @@ export interface PushNotification extends PushToken {
   data: PushData;
 }
 
-export interface PushFailure {
+interface PushFailure {
   notificationId: string;
   isTokenUnregistered: boolean;
 }

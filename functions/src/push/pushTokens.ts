@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
 
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
-import type { z } from 'zod';
-
 import { splitIntoChunks } from '@/domain/chunks';
 import { idSchema } from '@/domain/id';
 import { type PushToken, pushTokenSchema } from '@/domain/push/pushToken';
 import { dateSchema } from '@/domain/time';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { z } from 'zod';
+
 import type { Caller } from '@/functions/src/core/callable';
 import { parseDocument, parseDocuments } from '@/functions/src/core/documents';
 import type { ServerContext } from '@/functions/src/serverContext';

@@ -1,5 +1,6 @@
 import { splitIntoChunks } from '@/domain/chunks';
 import type { PushPayload } from '@/domain/push/pushPayload';
+
 import { logError } from '@/functions/src/core/logError';
 import type { ServerContext } from '@/functions/src/serverContext';
 

@@ -1,11 +1,12 @@
-import type { DocumentReference, Firestore, Query } from 'firebase-admin/firestore';
-
 import type { RequestOf } from '@/domain/callable';
 import { AppError } from '@/domain/errors';
 import type { answerGroupInviteContract, createRadarGroupContract } from '@/domain/radar/contracts';
 import { type GroupInvite, groupInviteSchema } from '@/domain/radar/groupInvite';
 import { GROUP_INVITE_LIFETIME_MS } from '@/domain/radar/limits';
 import { HOUR_MS } from '@/domain/time';
+import { i18n } from '@/locales';
+import type { DocumentReference, Firestore, Query } from 'firebase-admin/firestore';
+
 import { readCallerProfile } from '@/functions/src/account/profiles';
 import { readChat } from '@/functions/src/chats/chatDocuments';
 import { addChatMembers, createGroupChat } from '@/functions/src/chats/membership';
@@ -14,7 +15,6 @@ import { parseDocument } from '@/functions/src/core/documents';
 import { enforceRateLimit, type RateLimit } from '@/functions/src/core/rateLimit';
 import { sendPush } from '@/functions/src/push/sendPush';
 import type { ServerContext } from '@/functions/src/serverContext';
-import { i18n } from '@/locales';
 
 import { findInvitableUserIds } from './radarSessions';
 

@@ -4,6 +4,7 @@ import {
   leaveRadarContract,
   scanRadarContract,
 } from '@/domain/radar/contracts';
+
 import { createCallable } from '@/functions/src/core/callable';
 import type { FunctionGroup, GetServerContext } from '@/functions/src/serverContext';
 

@@ -1,7 +1,3 @@
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
-import { geohashForLocation, geohashQueryBounds } from 'geofire-common';
-import { z } from 'zod';
-
 import type { RequestOf, ResponseOf } from '@/domain/callable';
 import { AppError } from '@/domain/errors';
 import { type Coordinate, coordinateSchema } from '@/domain/geo/coordinate';
@@ -21,6 +17,10 @@ import {
   RADAR_RANGE_M,
 } from '@/domain/radar/limits';
 import { dateSchema, MINUTE_MS } from '@/domain/time';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { geohashForLocation, geohashQueryBounds } from 'geofire-common';
+import { z } from 'zod';
+
 import { readCallerProfile } from '@/functions/src/account/profiles';
 import type { Caller } from '@/functions/src/core/callable';
 import { parseDocument, parseDocuments } from '@/functions/src/core/documents';

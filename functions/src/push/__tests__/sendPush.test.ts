@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@/domain/time';
-import { logError } from '@/functions/src/core/logError';
 import { createCaller, createIsolatedContext } from '@/tests/support/serverContext';
+
+import { logError } from '@/functions/src/core/logError';
 
 import { fetchPushTokens, MAX_TOKENS_PER_USER, registerPushToken, unregisterPushToken } from '../pushTokens';
 import { MAX_PUSH_TEXT_LENGTH, sendPush } from '../sendPush';

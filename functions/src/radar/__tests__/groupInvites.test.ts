@@ -1,7 +1,8 @@
 import { offsetCoordinate } from '@/domain/geo/spherical';
 import { GROUP_INVITE_LIFETIME_MS } from '@/domain/radar/limits';
-import { blockUser } from '@/functions/src/friends/endFriendship';
 import { createSocialContext, readCollection } from '@/tests/support/socialContext';
+
+import { blockUser } from '@/functions/src/friends/endFriendship';
 
 import { answerGroupInvite, createRadarGroup } from '../groupInvites';
 import { leaveRadar, scanRadar } from '../radarSessions';
