@@ -1,7 +1,9 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
+import { useTheme } from '@/contexts/ThemeContext';
 import type { Work } from '@/domain/tracks/work';
 
 import { WorkCover } from './WorkCover';
@@ -16,6 +18,7 @@ interface ParallaxCoverProps {
 
 /** A work's cover behind its scrolling story. It scrolls more slowly, and grows when the story is pulled down. */
 export function ParallaxCover({ work, height, scrollOffset }: ParallaxCoverProps): ReactElement {
+  const { surface } = useTheme().colors;
   const { width } = useWindowDimensions();
   const scrollRatio = useReducedMotion() ? 1 : PARALLAX_RATIO;
   const motionStyle = useAnimatedStyle(() => ({
@@ -28,10 +31,13 @@ export function ParallaxCover({ work, height, scrollOffset }: ParallaxCoverProps
   return (
     <Animated.View style={[styles.cover, motionStyle]}>
       <WorkCover work={work} width={width} height={height} />
+      {/* Keeps the status bar legible over any photo. */}
+      <LinearGradient colors={[surface, `${surface}00`]} style={styles.statusBarScrim} />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   cover: { position: 'absolute', transformOrigin: 'top' },
+  statusBarScrim: { position: 'absolute', left: 0, right: 0, height: 110, opacity: 0.75 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { TrackThumbnail } from '@/components/tracks/TrackThumbnail';
 import { MediaImage } from '@/components/media/MediaImage';
+import { TrackThumbnail } from '@/components/tracks/TrackThumbnail';
 import type { Work } from '@/domain/tracks/work';
 
 interface WorkCoverProps {

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MediaGallery } from '@/components/media/MediaGallery';
+import { MediaViewer } from '@/components/media/MediaViewer';
 import { IconButton } from '@/components/ui/IconButton';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { StatusChip } from '@/components/ui/StatusChip';
@@ -31,7 +32,10 @@ export function WorkIntroduction({ work, panelTop }: WorkIntroductionProps): Rea
   const { t } = useTranslation(['community', 'common']);
   const { colors } = useTheme();
   const navigation = useMainNavigation();
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
   const hasPhotoCover = work.coverUrl !== null;
+  // Undefined if the cover is the photo of a place, which that place's gallery opens.
+  const coverImage = work.media.find(({ url }) => url === work.coverUrl);
   const mapButtonProps = {
     label: t('work.showMap'),
     onPress: () => navigation.navigate('WorkMap', { trackId: work.id }),
@@ -39,6 +43,20 @@ export function WorkIntroduction({ work, panelTop }: WorkIntroductionProps): Rea
 
   return (
     <View style={{ paddingTop: panelTop }}>
+      {coverImage && (
+        <>
+          <PressTarget
+            label={t('work.cover')}
+            onPress={() => setIsViewerOpen(true)}
+            style={[styles.coverButton, { height: panelTop }]}
+          />
+          <MediaViewer
+            images={[coverImage]}
+            initialIndex={isViewerOpen ? 0 : null}
+            onClose={() => setIsViewerOpen(false)}
+          />
+        </>
+      )}
       <View style={[styles.panel, { backgroundColor: colors.surface }]}>
         <Text role="heading" variant="detailTitle" style={hasPhotoCover && styles.titleBesideMap}>
           {work.title}
@@ -54,7 +72,7 @@ export function WorkIntroduction({ work, panelTop }: WorkIntroductionProps): Rea
         <HiddenNotice item={work} />
         <WorkFigures work={work} />
         {work.intro !== '' && <Text selectable>{work.intro}</Text>}
-        <MediaGallery media={work.media} />
+        <MediaGallery media={work.media.filter((media) => media !== coverImage)} />
       </View>
       <View style={[styles.mapButton, { top: panelTop - THUMBNAIL_SIZE / 2 - spacing.sm }]}>
         {hasPhotoCover ? (
@@ -77,6 +95,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.banner,
     borderTopRightRadius: radius.banner,
   },
+  coverButton: { position: 'absolute', top: 0, left: 0, right: 0 },
   titleBesideMap: { marginRight: THUMBNAIL_SIZE + spacing.sm },
   authorRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginVertical: -spacing.sm },
   mapButton: { position: 'absolute', right: spacing.lg },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { radius, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { type AttachmentOwner, getAttachmentCapacity } from '@/domain/media/attachmentCapacity';
 import type { Attachment, LocalMedia } from '@/domain/media/media';
@@ -82,9 +82,9 @@ export function AttachmentEditor({
       </View>
       {clip && (
         <View style={styles.clipRow}>
-          <View style={[styles.clip, clip.kind === 'audio' && styles.audioClip]}>
+          <View style={styles.clip}>
             <ClipView media={clip} />
-            <UploadOverlay mediaId={clip.id} direction="row" />
+            <UploadOverlay mediaId={clip.id} isInline />
           </View>
           <IconButton
             icon="trash-can-outline"
@@ -112,6 +112,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { width: '25%', padding: spacing.xs },
   clipRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  clip: { flex: 1, borderRadius: radius.field, overflow: 'hidden' },
-  audioClip: { borderRadius: radius.full },
+  clip: { flex: 1, gap: spacing.xs },
 });

@@ -21,7 +21,11 @@ interface AudioRecorderSheetProps {
 
 export function AudioRecorderSheet({ isOpen, onRecorded, onClose }: AudioRecorderSheetProps): ReactElement {
   const { t } = useTranslation(['media', 'common']);
-  const recorder = useAudioRecorder(onRecorded);
+  const recorder = useAudioRecorder((media) => {
+    // A recording that reaches the duration limit ends while the sheet is open.
+    onClose();
+    onRecorded(media);
+  });
 
   function saveAndClose(): void {
     recorder.stopRecording();

@@ -1,4 +1,3 @@
-import { Portal } from '@gorhom/portal';
 import { NavigationContext } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, use, useEffect, useState } from 'react';
@@ -8,6 +7,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { Overlay } from '@/components/ui/Overlay';
 import { spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Attachment } from '@/domain/media/media';
@@ -39,9 +39,9 @@ export function MediaViewer({ images, initialIndex, onClose }: MediaViewerProps)
 
   if (!isOpen) return null;
   return (
-    <Portal>
+    <Overlay>
       <ViewerContent images={images} initialIndex={initialIndex} onClose={onClose} />
-    </Portal>
+    </Overlay>
   );
 }
 

@@ -2,31 +2,37 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { BUTTON_COLORS } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/theme';
+import type { ColorName } from '@/constants/colors';
+import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useRetryUpload, useUploadState } from '@/lib/hooks/media/useUploadState';
 
+const OVERLAY_COLORS = { fill: 'mediaScrim', content: 'onMedia' } as const;
+
 interface UploadOverlayProps {
   mediaId: string;
-  /** `row` fits over an audio clip. */
-  direction?: 'column' | 'row';
+  /** Takes a row of its own instead, below a clip whose controls must stay clear. */
+  isInline?: boolean;
 }
 
 /** Covers its parent with the progress of an upload, or with Retry after a failure. */
-export function UploadOverlay({ mediaId, direction = 'column' }: UploadOverlayProps): ReactElement | null {
+export function UploadOverlay({ mediaId, isInline = false }: UploadOverlayProps): ReactElement | null {
   const { t } = useTranslation(['media', 'common']);
   const { colors } = useTheme();
   const state = useUploadState(mediaId);
   const retryUpload = useRetryUpload();
   if (state === undefined || state.status === 'uploaded') return null;
 
+  const inlineColors = state.status === 'retry' ? BUTTON_COLORS.danger : BUTTON_COLORS.tonal;
+  const { fill, content } = isInline ? inlineColors : OVERLAY_COLORS;
   const style = [
-    StyleSheet.absoluteFill,
+    isInline ? styles.inline : StyleSheet.absoluteFill,
     styles.overlay,
-    { flexDirection: direction, backgroundColor: colors.mediaScrim },
+    { backgroundColor: colors[fill] },
   ];
 
   if (state.status === 'retry') {
@@ -37,8 +43,8 @@ export function UploadOverlay({ mediaId, direction = 'column' }: UploadOverlayPr
         onPress={() => retryUpload(mediaId)}
         style={style}
       >
-        <Icon name="refresh" color="onMedia" />
-        <OverlayCaption text={t('common:actions.retry')} />
+        <Icon name="refresh" color={content} />
+        <OverlayCaption color={content} text={t('common:actions.retry')} />
       </PressTarget>
     );
   }
@@ -53,18 +59,21 @@ export function UploadOverlay({ mediaId, direction = 'column' }: UploadOverlayPr
       style={[style, styles.progress]}
     >
       {percent === null ? (
-        <Icon name="cloud-upload-outline" color="onMedia" />
+        <Icon name="cloud-upload-outline" color={content} />
       ) : (
-        <ActivityIndicator aria-hidden color={colors.onMedia} />
+        <ActivityIndicator aria-hidden color={colors[content]} />
       )}
-      <OverlayCaption text={percent === null ? t('upload.waiting') : t('upload.progress', { percent })} />
+      <OverlayCaption
+        color={content}
+        text={percent === null ? t('upload.waiting') : t('upload.progress', { percent })}
+      />
     </View>
   );
 }
 
-function OverlayCaption({ text }: { text: string }): ReactElement {
+function OverlayCaption({ text, color }: { text: string; color: ColorName }): ReactElement {
   return (
-    <Text variant="caption" color="onMedia" isTabular maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+    <Text variant="caption" color={color} isTabular maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
       {text}
     </Text>
   );
@@ -72,5 +81,6 @@ function OverlayCaption({ text }: { text: string }): ReactElement {
 
 const styles = StyleSheet.create({
   overlay: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  inline: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', borderRadius: radius.full },
   progress: { pointerEvents: 'none' },
 });

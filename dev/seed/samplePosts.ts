@@ -3,7 +3,7 @@ import type { PostCategory } from '@/domain/community/feedTab';
 import type { SeedImageName } from './seedMedia';
 import type { SeedUsers } from './testLogins';
 
-export type SeedUserName = keyof SeedUsers;
+type SeedUserName = keyof SeedUsers;
 
 export interface SampleReactions {
   likedBy: SeedUserName[];
@@ -30,15 +30,15 @@ export const SAMPLE_POSTS: SamplePost[] = [
     category: 'cars',
     ageHours: 3,
     title: 'Three cars, one coast road, nobody lost',
-    body: 'We left Westgate Stadium at six and had the coast road to ourselves until the lighthouse.\n\nThe trick was putting the slowest car in front. Nobody had to chase, and we all arrived within a minute of each other.',
+    body: 'We left Westgate Stadium at six and had the coast road to ourselves until Eastcliff.\n\nThe trick was putting the slowest car in front. Nobody had to chase, and we all arrived within a minute of each other.',
     media: ['convoy-dusk', 'coast-sunset', 'night-drive'],
     trackKey: 'coast-road',
     likedBy: ['mara', 'jonas', 'ines', 'kenji', 'lena', 'noor'],
     comments: [
       ['mara', 'That light on the way back. Same again next month?'],
       ['jonas', 'For the record, I was in front by choice.'],
-      ['noor', 'Is there parking at the lighthouse?'],
-      ['theo', 'About twenty spaces by the green, free after six.'],
+      ['noor', 'Is there parking at the far end?'],
+      ['theo', 'About twenty spaces, free after six.'],
     ],
   },
   {

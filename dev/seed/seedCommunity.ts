@@ -3,6 +3,7 @@ import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { setModeratorRole } from '@/functions/src/moderation/moderatorRole';
 import type { ServerContext } from '@/functions/src/serverContext';
 
+import { createPostFields } from './postFields';
 import { SAMPLE_POSTS, SAMPLE_WORK_REACTIONS, type SamplePost, type SampleReactions } from './samplePosts';
 import { getSeedImage, getSeedVideo } from './seedMedia';
 import { getSeedTrackId } from './seedTracks';
@@ -33,8 +34,7 @@ async function seedPost(context: ServerContext, users: SeedUsers, sample: Sample
   const { key, category, title, body, media = [], trackKey } = sample;
   const authorId = users[sample.author].id;
   const itemPath = `posts/${authorId}-${key}`;
-  await context.firestore.doc(itemPath).set({
-    authorId,
+  const post = createPostFields(authorId, {
     category,
     title,
     body,
@@ -42,10 +42,9 @@ async function seedPost(context: ServerContext, users: SeedUsers, sample: Sample
     trackId: trackKey === undefined ? null : getSeedTrackId(authorId, trackKey),
     likeCount: sample.likedBy.length,
     commentCount: sample.comments?.length ?? 0,
-    status: 'visible',
     createdAt: new Date(context.getNowMs() - sample.ageHours * HOUR_MS),
-    editedAt: null,
   });
+  await context.firestore.doc(itemPath).set(post);
   await seedReactions(context, users, itemPath, sample);
 }
 

@@ -12,9 +12,9 @@ import {
   where,
 } from 'firebase/firestore';
 
+import { createPostFields } from '@/dev/seed/postFields';
 import { MAX_POST_BODY_LENGTH, MAX_POST_TITLE_LENGTH } from '@/domain/community/post';
 import { MAX_IMAGE_COUNT } from '@/domain/media/limits';
-import { createPostFields } from '@/tests/support/community';
 import { createMediaRef } from '@/tests/support/media';
 import { getFirestoreAs, seedDocuments } from '@/tests/support/rules';
 

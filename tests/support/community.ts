@@ -1,27 +1,10 @@
+import { createPostFields } from '@/dev/seed/postFields';
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import type { Comment } from '@/domain/community/comment';
 import type { PostItem } from '@/domain/community/feedItem';
 import type { Post } from '@/domain/community/post';
 import { createOpenReport, type ReportReason } from '@/domain/community/report';
 import type { ServerContext } from '@/functions/src/serverContext';
-
-/** The fields of a stored post. Its title is unique, because test files share the feed. */
-export function createPostFields(authorId: string, overrides = {}): Omit<Post, 'id'> {
-  return {
-    authorId,
-    category: 'cars',
-    title: `Post ${crypto.randomUUID()}`,
-    body: 'Leave before eight.',
-    media: [],
-    trackId: null,
-    likeCount: 0,
-    commentCount: 0,
-    status: 'visible',
-    createdAt: new Date(),
-    editedAt: null,
-    ...overrides,
-  };
-}
 
 export async function storePost(
   { firestore }: ServerContext,

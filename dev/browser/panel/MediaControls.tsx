@@ -1,8 +1,7 @@
-import { type ReactElement, useReducer } from 'react';
-import { useStore } from 'zustand';
-
 import type { SimulatedPhone } from '@/dev/simulated/SimulatedPhone';
 import { SECOND_MS } from '@/domain/time';
+import { type ReactElement, useReducer } from 'react';
+import { useStore } from 'zustand';
 
 const SLOW_UPLOAD_DELAY_MS = 6 * SECOND_MS;
 

@@ -2,8 +2,9 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
 import { PROJECT_ID } from '@/dev/backend/addresses';
-import { hasModeratorRole, setModeratorRole } from '@/functions/src/moderation/moderatorRole';
 import { adminContext, createUser } from '@/tests/support/users';
+
+import { hasModeratorRole, setModeratorRole } from '@/functions/src/moderation/moderatorRole';
 
 /** The script inherits the address of the Auth emulator from `adminContext`. */
 function runScript(...args) {

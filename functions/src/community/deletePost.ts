@@ -2,6 +2,7 @@ import type { RequestOf } from '@/domain/callable';
 import type { deletePostContract } from '@/domain/community/contracts';
 import { type Post, postSchema } from '@/domain/community/post';
 import { AppError } from '@/domain/errors';
+
 import type { Caller } from '@/functions/src/core/callable';
 import { parseDocument } from '@/functions/src/core/documents';
 import { deleteMediaObjects } from '@/functions/src/media/mediaObjects';

@@ -1,4 +1,5 @@
 import { postSchema } from '@/domain/community/post';
+
 import { deleteMatchingDocuments } from '@/functions/src/core/deleteDocuments';
 import { parseDocuments } from '@/functions/src/core/documents';
 import type { ServerContext } from '@/functions/src/serverContext';

@@ -1,6 +1,6 @@
+import { deletePostContract } from '@/domain/community/contracts';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 
-import { deletePostContract } from '@/domain/community/contracts';
 import { createCallable } from '@/functions/src/core/callable';
 import { logError } from '@/functions/src/core/logError';
 import type { FunctionGroup, GetServerContext } from '@/functions/src/serverContext';

@@ -1,4 +1,5 @@
 import { deleteMediaContract, presignUploadContract } from '@/domain/media/contracts';
+
 import { createCallable } from '@/functions/src/core/callable';
 import type { FunctionGroup, GetServerContext } from '@/functions/src/serverContext';
 

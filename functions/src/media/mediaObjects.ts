@@ -4,6 +4,7 @@ import type { deleteMediaContract, presignUploadContract } from '@/domain/media/
 import { assertSizeLimit, MEDIA_FORMATS } from '@/domain/media/media';
 import { getObjectKey, getObjectUrl } from '@/domain/media/mediaUrl';
 import { HOUR_MS } from '@/domain/time';
+
 import type { Caller } from '@/functions/src/core/callable';
 import { enforceRateLimit, type RateLimit } from '@/functions/src/core/rateLimit';
 import type { ServerContext } from '@/functions/src/serverContext';

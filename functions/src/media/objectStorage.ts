@@ -1,6 +1,5 @@
-import { AwsClient } from 'aws4fetch';
-
 import { SECOND_MS } from '@/domain/time';
+import { AwsClient } from 'aws4fetch';
 
 const UPLOAD_URL_LIFETIME_S = 15 * 60;
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;

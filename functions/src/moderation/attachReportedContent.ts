@@ -1,9 +1,9 @@
-import type { DocumentSnapshot } from 'firebase-admin/firestore';
-
 import { commentSchema } from '@/domain/community/comment';
 import { postSchema } from '@/domain/community/post';
 import { parseTargetPath, type ReportedContent, reportSchema } from '@/domain/community/report';
 import { placeDocumentSchema, workSchema } from '@/domain/tracks/work';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+
 import { parseDocument, parseDocuments } from '@/functions/src/core/documents';
 import type { ServerContext } from '@/functions/src/serverContext';
 

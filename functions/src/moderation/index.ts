@@ -1,6 +1,6 @@
+import { resolveReportsContract } from '@/domain/community/contracts';
 import { onDocumentCreated } from 'firebase-functions/firestore';
 
-import { resolveReportsContract } from '@/domain/community/contracts';
 import { createCallable } from '@/functions/src/core/callable';
 import { logError } from '@/functions/src/core/logError';
 import type { FunctionGroup, GetServerContext } from '@/functions/src/serverContext';

@@ -2,6 +2,7 @@ import type { RequestOf } from '@/domain/callable';
 import type { resolveReportsContract } from '@/domain/community/contracts';
 import { parseTargetPath } from '@/domain/community/report';
 import { AppError } from '@/domain/errors';
+
 import type { Caller } from '@/functions/src/core/callable';
 import type { ServerContext } from '@/functions/src/serverContext';
 import { hideWork } from '@/functions/src/tracks/hideWork';

@@ -58,7 +58,7 @@ export function usePostDraft(post: Post | null, category: PostCategory): PostDra
     discardDraft: () => void postDrafts.discardDraft(initialDraft).catch(showError),
     publication: useMutation({
       mutationFn: (fields) => postDrafts.publishDraft(initialDraft, fields),
-      onSuccess: () => queryClient.invalidateQueries({ queryKey: feedKeys.all('post') }),
+      onSuccess: () => void queryClient.invalidateQueries({ queryKey: feedKeys.all('post') }),
     }),
   };
 }

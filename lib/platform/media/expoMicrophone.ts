@@ -5,6 +5,7 @@ import {
   RecordingPresets,
   requestRecordingPermissionsAsync,
 } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 
 import { AppError } from '@/domain/errors';
@@ -15,6 +16,7 @@ import { acquireAudioSession } from '@/lib/platform/audio/audioSession';
 import type { AudioRecording, Microphone } from './mediaServices';
 
 const SILENCE_DB = -50;
+const KEEP_AWAKE_TAG = 'audioRecording';
 
 /** Mono AAC: five minutes take 2.4 MB. */
 const RECORDING_OPTIONS: RecordingOptions = {
@@ -49,6 +51,9 @@ export const expoMicrophone: Microphone = {
       throw new AppError('media/RECORDING_FAILED', {}, { cause });
     });
 
+    // The screen's automatic lock would pause the recording. Recording still works if this is refused.
+    await activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(() => undefined);
+
     // A recorder that has stopped itself, at the limit, reports a duration of 0.
     let durationS = 0;
     const recording: AudioRecording = {
@@ -66,6 +71,7 @@ export const expoMicrophone: Microphone = {
           return { uri: recorder.uri, contentType: 'audio/mp4', durationS: status.durationS };
         } finally {
           recorder.release();
+          await deactivateKeepAwake(KEEP_AWAKE_TAG).catch(() => undefined);
           await releaseSession();
         }
       },

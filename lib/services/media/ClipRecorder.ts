@@ -12,6 +12,8 @@ import type { ReadableStore } from '@/lib/utils/store';
 import { type ImportContext, importMedia } from './importMedia';
 
 const SAMPLE_INTERVAL_MS = 100;
+/** A shorter recording is a stray tap, for which Android writes no playable file. */
+const MIN_DURATION_S = 0.5;
 
 export interface RecorderState {
   isRecording: boolean;
@@ -64,11 +66,12 @@ export class ClipRecorder {
     });
   }
 
-  /** Resolves with null if no recording is running. */
+  /** Resolves with null if no recording is running, or if it is shorter than `MIN_DURATION_S`. */
   stopRecording(): Promise<LocalMedia | null> {
     return this.commands.runTask(async () => {
       const file = await this.stopCapture?.();
-      return file ? importMedia(this.context, file, encodeWaveform(this.recordedLevels)) : null;
+      if (!file || (file.durationS ?? 0) < MIN_DURATION_S) return null;
+      return importMedia(this.context, file, encodeWaveform(this.recordedLevels));
     });
   }
 

@@ -1,7 +1,8 @@
-import { attachReportedContent } from '@/functions/src/moderation/attachReportedContent';
 import { storeComment, storeLike, storePost, storeReport } from '@/tests/support/community';
 import { createCaller, createIsolatedContext } from '@/tests/support/serverContext';
 import { isObjectStored, storeImage } from '@/tests/support/storedMedia';
+
+import { attachReportedContent } from '@/functions/src/moderation/attachReportedContent';
 
 import { deletePost } from '../deletePost';
 import { deleteUserCommunityData } from '../deleteUserData';

@@ -1,4 +1,5 @@
 import { AudioModule, requestRecordingPermissionsAsync } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 import { acquireAudioSession } from '@/lib/platform/audio/audioSession';
 
@@ -9,12 +10,17 @@ jest.mock('expo-audio', () => ({
   RecordingPresets: { HIGH_QUALITY: { ios: { outputFormat: 'aac ' }, android: { outputFormat: 'mpeg4' } } },
   requestRecordingPermissionsAsync: jest.fn(),
 }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
 jest.mock('@/lib/platform/audio/audioSession');
 
 let recorder;
 let releaseSession;
 
 beforeEach(() => {
+  jest.clearAllMocks();
   recorder = {
     uri: 'file:///cache/recording.m4a',
     prepareToRecordAsync: jest.fn(),
@@ -63,6 +69,15 @@ test('a recorder that stopped itself at the limit keeps its duration', async () 
   recording.getStatus();
 
   expect(recording.getStatus()).toMatchObject({ durationS: 299.9, hasEnded: true });
+});
+
+test('the screen stays on for as long as the recording runs', async () => {
+  const recording = await expoMicrophone.startRecording();
+  const [tag] = activateKeepAwakeAsync.mock.lastCall;
+
+  await recording.stop();
+
+  expect(deactivateKeepAwake).toHaveBeenCalledWith(tag);
 });
 
 test('recording mode is off after a voice note', async () => {

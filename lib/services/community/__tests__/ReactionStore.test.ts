@@ -1,3 +1,5 @@
+import { setLogLevel } from 'firebase/firestore';
+
 import { writeLike } from '@/lib/api/likes';
 import { storeLike, storePost, waitForFields } from '@/tests/support/community';
 import { restartPhone, startPhone } from '@/tests/support/phones';
@@ -43,6 +45,8 @@ test('a replayed like is stored once', async () => {
 });
 
 test('a refused like is rolled back', async () => {
+  // The SDK logs the denied write as a warning.
+  setLogLevel('error');
   await adminContext.firestore.doc(post.path).update({ status: 'hidden' });
 
   await expect(phone.session.reactions.toggleLike(post)).rejects.toThrow('common/FORBIDDEN');

@@ -1,5 +1,6 @@
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { registerCleanup } from '@/tests/support/cleanup';
+import { SAMPLE_FILES } from '@/tests/support/media';
 import { createMediaContext } from '@/tests/support/mediaContext';
 
 import { ClipRecorder } from '../ClipRecorder';
@@ -47,6 +48,18 @@ test('cancelling while the start is pending releases the microphone', async () =
   await Promise.all([recorder.startRecording(), recorder.cancelRecording()]);
 
   expect(microphone.isRecording).toBe(false);
+});
+
+test('a stray tap yields no clip', async () => {
+  const { recorder, microphone } = createRecorder();
+  const status = { durationS: 0.1, level: 0, hasEnded: false };
+  microphone.startRecording = async () => ({
+    getStatus: () => status,
+    stop: async () => ({ ...SAMPLE_FILES.audio, durationS: 0.1 }),
+  });
+  await recorder.startRecording();
+
+  await expect(recorder.stopRecording()).resolves.toBeNull();
 });
 
 test('a second stop yields no second clip', async () => {

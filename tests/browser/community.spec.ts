@@ -1,0 +1,54 @@
+import { expect } from '@playwright/test';
+
+import { SEED_USERS } from '@/dev/seed/testLogins';
+import { deleteUserCommunityData } from '@/functions/src/community/deleteUserData';
+
+import { openFeed } from './communityScreens';
+import { test } from './fixtures';
+
+test('a photo that one user posts loads on another user’s phone', async ({
+  openPhone,
+  users,
+  adminContext,
+}) => {
+  const authorPage = await openPhone(users.mara);
+  await openFeed(authorPage, 'Tips');
+  await authorPage.getByRole('button', { name: 'New post' }).click();
+  await authorPage.getByLabel('Title').fill('The view from the sea wall');
+  await authorPage.getByRole('button', { name: 'Add media' }).click();
+  await authorPage.getByRole('button', { name: 'Choose photos' }).click();
+  await authorPage.getByLabel('Remove photo 1').waitFor();
+  await authorPage.getByRole('button', { name: 'Publish post' }).click();
+  await authorPage.getByText('Your post is published').waitFor();
+
+  const readerPage = await openPhone(users.theo);
+  await openFeed(readerPage, 'Tips');
+
+  await expect(readerPage.locator(`img[src*="/media/${users.mara.id}/"]`)).toHaveJSProperty(
+    'naturalWidth',
+    1200,
+  );
+  await deleteUserCommunityData(adminContext, users.mara.id);
+});
+
+test('a tab keeps its scroll position', async ({ openPhone }) => {
+  const page = await openPhone(SEED_USERS.noor);
+  await openFeed(page, 'Travel notes');
+  const lastPost = page.getByRole('button', { name: 'Two nights at Dune Campsite' });
+  await lastPost.scrollIntoViewIfNeeded();
+
+  await page.getByRole('tab', { name: 'Moto touring' }).click();
+  await page.getByRole('tab', { name: 'Travel notes' }).click();
+
+  await expect(lastPost).toBeInViewport();
+});
+
+test('the audio clip of a published track plays', async ({ openPhone }) => {
+  const page = await openPhone(SEED_USERS.noor);
+  await openFeed(page, 'Travel notes');
+  await page.getByRole('button', { name: /^A slow morning/ }).click();
+
+  await page.getByRole('button', { name: 'Play audio, 0:30' }).click();
+
+  await expect(page.getByRole('button', { name: 'Pause audio' })).toContainText(/0:[0-2]\d/);
+});
