@@ -27,6 +27,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       'no-console': 'error',
       'import/order': [
         'error',

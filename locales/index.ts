@@ -17,7 +17,7 @@ import sharing from './en/sharing.json';
 import team from './en/team.json';
 import tracks from './en/tracks.json';
 
-export const englishResources = {
+const englishResources = {
   auth,
   chats,
   common,

@@ -20,13 +20,19 @@ export function FloatingSurface({
   children,
   ...props
 }: FloatingSurfaceProps): ReactElement {
-  const { colors, isMaterial } = useTheme();
+  const { colors, isMaterial, isDark } = useTheme();
   return (
     <View
       style={[styles.container, { borderRadius }, isMaterial && { backgroundColor: colors.surface }, style]}
       {...props}
     >
       {!isMaterial && <TranslucentBackground borderRadius={borderRadius} />}
+      {/* A shadow does not show on a dark page. */}
+      {isDark && (
+        <View
+          style={[StyleSheet.absoluteFill, styles.outline, { borderRadius, borderColor: colors.stateLayer }]}
+        />
+      )}
       {children}
     </View>
   );
@@ -47,5 +53,6 @@ function TranslucentBackground({ borderRadius }: { borderRadius: number }): Reac
 
 const styles = StyleSheet.create({
   container: { boxShadow: FLOATING_SHADOW },
+  outline: { borderWidth: 1, pointerEvents: 'none' },
   background: { overflow: 'hidden', pointerEvents: 'none' },
 });

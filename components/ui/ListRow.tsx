@@ -11,6 +11,8 @@ import { Text } from './Text';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Truncates the subtitle; by default it wraps. */
+  subtitleLineCount?: number;
   icon?: IconName;
   /** An avatar or thumbnail, in place of `icon`. */
   leading?: ReactNode;
@@ -27,6 +29,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount,
   icon,
   leading,
   value,
@@ -49,7 +52,7 @@ export function ListRow({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="secondary" color="onSurfaceVariant">
+          <Text variant="secondary" color="onSurfaceVariant" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         )}

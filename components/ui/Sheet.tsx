@@ -3,16 +3,16 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { NavigationContext } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, use, useCallback, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PANEL_MARGIN, radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAndroidBackHandler } from '@/lib/hooks/useAndroidBackHandler';
 import { useFloatingBottomOffset } from '@/lib/hooks/useFloatingBottomOffset';
+import { useOverlayLifecycle } from '@/lib/hooks/useOverlayLifecycle';
 
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -37,24 +37,16 @@ interface SheetProps {
  */
 export function Sheet(props: SheetProps): ReactElement | null {
   const { isOpen, onClose } = props;
-  const navigation = use(NavigationContext);
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) setIsMounted(true);
 
-  useEffect(() => {
-    if (isOpen) Keyboard.dismiss();
-  }, [isOpen]);
+  useOverlayLifecycle(isOpen, onClose);
 
   useEffect(() => {
     if (isOpen || !isMounted) return undefined;
     const timer = setTimeout(() => setIsMounted(false), CLOSE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [isOpen, isMounted]);
-
-  useEffect(
-    () => (isOpen ? navigation?.addListener('blur', onClose) : undefined),
-    [isOpen, navigation, onClose],
-  );
 
   if (!isMounted) return null;
   return (

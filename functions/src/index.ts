@@ -30,7 +30,7 @@ const secrets = {
   pushGatewayToken: defineSecret('PUSH_GATEWAY_TOKEN'),
 };
 
-setGlobalOptions({ secrets: Object.values(secrets) });
+setGlobalOptions({ secrets: Object.values(secrets), vpcConnector: defineString('VPC_CONNECTOR') });
 
 export = createFunctions(() => ({
   signInCodeSecret: secrets.signInCodeSecret.value(),
