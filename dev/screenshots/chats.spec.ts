@@ -126,6 +126,8 @@ test('Group chat', async ({ adminContext, openPhone, users: { theo, jonas } }) =
   await captureContent(page, 'chats/send-to');
 
   await pressButton(page, 'Lena');
+  await expect(page.getByText('Sent to Lena')).toBeVisible();
+  await expect(page.getByText('Sent to Lena')).toBeHidden();
   await removeGroupMember(
     adminContext,
     { userId: jonas.id },

@@ -37,6 +37,7 @@ function ChatContent({ chatId }: { chatId: string }): ReactElement {
       )}
       {/* The keyboard covers the safe area, so the input keeps only a small gap above it. */}
       <KeyboardAvoidingView
+        automaticOffset
         behavior="padding"
         keyboardVerticalOffset={spacing.sm - bottomOffset}
         style={styles.body}

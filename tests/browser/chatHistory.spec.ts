@@ -7,12 +7,12 @@ import { createMessage, createTextContent } from '@/tests/support/messages';
 import { openChat, sendTextMessage } from './chatScreens';
 import { test } from './fixtures';
 
-const MESSAGE_COUNT = 45;
+const MESSAGE_COUNT = 40;
 
-let page;
+let chatId, page;
 
 test.beforeEach(async ({ adminContext, openPhone, users: { mara, jonas } }) => {
-  const chatId = getDirectChatId(mara.id, jonas.id);
+  chatId = getDirectChatId(mara.id, jonas.id);
   const startMs = Date.now() - MESSAGE_COUNT;
   await adminContext.firestore.runTransaction(async (transaction) => {
     for (let number = 1; number <= MESSAGE_COUNT; number += 1) {
@@ -42,17 +42,21 @@ async function scrollToTopOffline() {
     await expect(page.getByText('Earlier messages didn’t load.')).toBeInViewport({ timeout: 1000 });
   }).toPass();
   await page.evaluate(() => window.phone.setOnline(true));
+  await page.waitForFunction(
+    (id) => window.phone.session.messages.getFeed(id).store.getState().isLive,
+    chatId,
+  );
 }
 
 test('loading older messages leaves the visible ones where they are', async () => {
   await scrollToTopOffline();
   await page.getByRole('button', { name: 'Retry' }).hover();
-  const { y } = await getBubble(18).boundingBox();
+  const { y } = await getBubble(14).boundingBox();
 
   await page.getByRole('button', { name: 'Retry' }).click();
 
-  await expect(getBubble(15)).toBeAttached();
-  await expect.poll(async () => (await getBubble(18).boundingBox()).y).toBeCloseTo(y, -1);
+  await expect(getBubble(10)).toBeAttached();
+  await expect.poll(async () => (await getBubble(14).boundingBox()).y).toBeCloseTo(y, -1);
 });
 
 test('sending from the middle of the history scrolls to the new message', async () => {

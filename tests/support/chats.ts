@@ -19,7 +19,7 @@ export async function createGroup(users: { id: string }[], name = 'Coast weekend
 
 /** Creates the friends Theo and Mara. */
 export async function createDirectChat() {
-  const [theo, mara] = await Promise.all([createUser('Theo'), createUser('Mara')]);
+  const [theo, mara] = [await createUser('Theo'), await createUser('Mara')];
   await createFriendship(theo, mara);
   return { theo, mara, chatId: getDirectChatId(theo.id, mara.id) };
 }

@@ -43,7 +43,11 @@ export function MessageList({
   const [viewedMessageId, setViewedMessageId] = useState<string | null>(null);
   const [showsScrollButton, setShowsScrollButton] = useState(false);
   const nowMs = useNowMs(MINUTE_MS);
-  const rows = useMemo(() => createMessageRows(messages), [messages]);
+  // A row's height depends on the message before it, so the oldest row waits for the older page.
+  const rows = useMemo(
+    () => createMessageRows(messages).slice(hasOlderMessages ? 1 : 0),
+    [hasOlderMessages, messages],
+  );
   const imageMessages = messages.filter((message) => message.kind === 'image');
   const viewedIndex = imageMessages.findIndex(({ id }) => id === viewedMessageId);
   const lastSendingId = messages.filter(({ status }) => status === 'sending').at(-1)?.id;
@@ -81,7 +85,9 @@ export function MessageList({
         onStartReached={() => {
           if (hasOlderMessages && !olderPage.isPending) olderPage.mutate();
         }}
-        ListHeaderComponent={hasOlderMessages ? <OlderMessagesStatus olderPage={olderPage} /> : null}
+        ListHeaderComponent={
+          <OlderMessagesStatus hasOlderMessages={hasOlderMessages} olderPage={olderPage} />
+        }
         renderItem={({ item: row }) => (
           <View>
             {row.isFirstOfDay && (

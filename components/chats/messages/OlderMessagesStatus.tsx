@@ -7,8 +7,13 @@ import { Notice } from '@/components/ui/Notice';
 import type { ChatMessages } from '@/lib/hooks/chats/useChatMessages';
 
 /** Scrolling loads older messages by itself; the button serves screen readers and a list that does not scroll. */
-export function OlderMessagesStatus({ olderPage }: Pick<ChatMessages, 'olderPage'>): ReactElement {
+export function OlderMessagesStatus({
+  hasOlderMessages,
+  olderPage,
+}: Pick<ChatMessages, 'hasOlderMessages' | 'olderPage'>): ReactElement {
   const { t } = useTranslation(['chats', 'common']);
+  // FlashList does not compensate for a change in its header's height.
+  if (!hasOlderMessages) return <View style={styles.status} />;
   return (
     <View style={styles.status}>
       {olderPage.isError ? (

@@ -9,7 +9,7 @@ import { logError } from '@/functions/src/core/logError';
 import { sendPush } from '@/functions/src/push/sendPush';
 import type { ServerContext } from '@/functions/src/serverContext';
 
-async function fetchNickname({ firestore }: ServerContext, userId: string): Promise<string> {
+export async function fetchNickname({ firestore }: ServerContext, userId: string): Promise<string> {
   const profile = parseDocument(await firestore.doc(`users/${userId}`).get(), userProfileSchema);
   return profile?.nickname ?? i18n.t('unknownUser');
 }

@@ -18,7 +18,7 @@ import { FaultyFileStore } from '@/tests/support/FaultyFileStore';
 import { createMessage } from '@/tests/support/messages';
 import { startPhone } from '@/tests/support/phones';
 import { renderApps } from '@/tests/support/renderApps';
-import { findRegionPlace } from '@/tests/support/routePlanning';
+import { findRegionPlace, findRouteOptions, openRoutePreview } from '@/tests/support/routePlanning';
 import { createCaller } from '@/tests/support/serverContext';
 import { adminContext } from '@/tests/support/users';
 
@@ -121,6 +121,21 @@ describe('a direct chat', () => {
     await app.pressControl('Navigate to Marina');
 
     expect(await app.findByRole('button', { name: 'Start', disabled: false })).toBeOnTheScreen();
+  });
+
+  test('opens the alternative that was sent as a route card, not the fastest route', async () => {
+    const getLength = (option) => /[\d.]+ km/.exec(option.props.accessibilityLabel)[0];
+    const options = await openRoutePreview(app, 'Alder Lighthouse');
+    const [fastestLength, sentLength] = [getLength(options[0]), getLength(options.at(-1))];
+    fireEvent.press(options.at(-1));
+    await app.pressControl('Send route');
+    await app.pressControl('Mara');
+    await app.pressControl('Open chat');
+
+    await app.pressControl('Open route to Alder Lighthouse');
+
+    expect(getLength((await findRouteOptions(app))[0])).toBe(sentLength);
+    expect(sentLength).not.toBe(fastestLength);
   });
 
   test('becomes read-only when the friendship ends', async () => {
