@@ -10,6 +10,7 @@ import {
   removeGroupMemberContract,
   updateGroupContract,
 } from '@/domain/chats/contracts';
+import { hasErrorCode } from '@/domain/errors';
 import { idSchema } from '@/domain/id';
 import type { Unsubscribe } from '@/lib/utils/store';
 
@@ -71,6 +72,10 @@ export function removeGroupMember(
   return callFunction(backend, removeGroupMemberContract, request);
 }
 
+/** Also succeeds for a user who has already left, as on a retry after a lost response. */
 export function leaveGroup(backend: Backend, chatId: string): Promise<null> {
-  return callFunction(backend, leaveGroupContract, { chatId });
+  return callFunction(backend, leaveGroupContract, { chatId }).catch((error: unknown) => {
+    if (hasErrorCode(error, 'chats/NOT_MEMBER')) return null;
+    throw error;
+  });
 }

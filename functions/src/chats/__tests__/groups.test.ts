@@ -158,6 +158,15 @@ describe('removeGroupMember', () => {
     expect(Object.keys((await readStoredChat(chatId, context)).joinedAt).sort()).toEqual(['owner', 'third']);
   });
 
+  test('posts one system line when it is retried', async () => {
+    const chatId = await seedGroupOf();
+    await removeGroupMember(context, OWNER, { chatId, memberId: 'member' });
+
+    await removeGroupMember(context, OWNER, { chatId, memberId: 'member' });
+
+    expect(await readEvents(chatId)).toEqual(['groupCreated', 'memberRemoved']);
+  });
+
   test('refuses a caller who is not the owner', async () => {
     const request = { chatId: await seedGroupOf(), memberId: 'third' };
 

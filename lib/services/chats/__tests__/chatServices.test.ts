@@ -1,7 +1,8 @@
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { MESSAGE_PAGE_SIZE } from '@/domain/chats/limits';
 import { addGroupMembers, removeGroupMember } from '@/functions/src/chats/groups';
-import { createDirectChat, createGroup, storeMessages } from '@/tests/support/chats';
+import { leaveGroup } from '@/lib/api/chats';
+import { createDirectChat, createGroup, readStoredMessages, storeMessages } from '@/tests/support/chats';
 import { createMessage, createTextContent, getTexts } from '@/tests/support/messages';
 import { restartPhone, startPhone } from '@/tests/support/phones';
 import { createCaller } from '@/tests/support/serverContext';
@@ -169,6 +170,19 @@ test('the next user of the phone sees no chat or draft of the first', async () =
 
   expect(phone.session.chats.store.getState().chats).toEqual([]);
   expect(phone.session.messageDrafts.store.getState()).toEqual({});
+});
+
+test('a retry of leaving a group succeeds and posts no second system line', async () => {
+  chatId = await createGroup([mara, theo]);
+  const { backend } = (await startPhone(theo)).services;
+  await leaveGroup(backend, chatId);
+
+  await leaveGroup(backend, chatId);
+
+  expect((await readStoredMessages(chatId)).map(({ body }) => body.event)).toEqual([
+    'groupCreated',
+    'memberLeft',
+  ]);
 });
 
 test('a draft survives a restart', async () => {
