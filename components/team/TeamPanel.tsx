@@ -120,6 +120,7 @@ function MemberList({ header }: { header: ReactElement }): ReactElement {
           />
         )
       }
+      persistentScrollbar
       windowSize={3}
       style={styles.list}
     />

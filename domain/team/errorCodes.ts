@@ -5,4 +5,5 @@ export const TEAM_ERROR_CODES = [
   'team/JOIN_REFUSED',
   'team/NOT_FRIENDS',
   'team/NOT_LEADER',
+  'team/NOT_MEMBER',
 ] as const;

@@ -1,5 +1,6 @@
 import { doc } from 'firebase/firestore';
 
+import { hasErrorCode } from '@/domain/errors';
 import {
   changeTeamDestinationContract,
   joinTeamContract,
@@ -35,8 +36,13 @@ export function joinTeam(backend: Backend, teamSessionId: string): Promise<TeamS
   return callFunction(backend, joinTeamContract, { teamSessionId });
 }
 
+/** Also resolves if the user is no longer a member, as after a lost response or a removal. */
 export async function leaveTeam(backend: Backend, teamSessionId: string): Promise<void> {
-  await callFunction(backend, leaveTeamContract, { teamSessionId });
+  try {
+    await callFunction(backend, leaveTeamContract, { teamSessionId });
+  } catch (error) {
+    if (!hasErrorCode(error, 'team/NOT_MEMBER')) throw error;
+  }
 }
 
 export async function updateTeamViaPoints(backend: Backend, request: TeamRouteRequest): Promise<void> {

@@ -1,14 +1,18 @@
-import { livePositionSchema } from '@/domain/positions/livePosition';
 import { TEAM_IDLE_TIMEOUT_MS, type TeamSession, teamSessionSchema } from '@/domain/team/teamSession';
 
+import { dateSchema } from '@/domain/time';
 import { parseDocuments } from '@/functions/src/core/documents';
 import type { ServerContext } from '@/functions/src/serverContext';
 import { endTeam } from '@/functions/src/team/endTeam';
 import { getTeamReference, queryActiveTeams, readTeam } from '@/functions/src/team/teamDocuments';
 
 async function endTeamIfIdle(context: ServerContext, { id, lastActiveAt }: TeamSession): Promise<void> {
-  const snapshot = await context.firestore.collection('livePositions').where('teamSessionId', '==', id).get();
-  const positionTimesMs = parseDocuments(snapshot, livePositionSchema).map(({ at }) => at.getTime());
+  const snapshot = await context.firestore
+    .collection('livePositions')
+    .where('teamSessionId', '==', id)
+    .select('at')
+    .get();
+  const positionTimesMs = snapshot.docs.map((position) => dateSchema.parse(position.get('at')).getTime());
   const lastActiveAtMs = Math.max(lastActiveAt.getTime(), ...positionTimesMs);
 
   if (context.getNowMs() - lastActiveAtMs >= TEAM_IDLE_TIMEOUT_MS) {

@@ -1,3 +1,4 @@
+import { AppError } from '@/domain/errors';
 import type { TeamRequest } from '@/domain/team/contracts';
 import { type TeamSession, teamSessionSchema } from '@/domain/team/teamSession';
 
@@ -8,18 +9,23 @@ import type { ServerContext } from '@/functions/src/serverContext';
 import { endTeam } from './endTeam';
 import { getPositionReference, getTeamReference, queryActiveTeams, readTeam } from './teamDocuments';
 
-/** Ends the trip if `userId` leads it. Does nothing if the user is not in it. */
-function removeTeamMember(context: ServerContext, teamSessionId: string, userId: string): Promise<void> {
+/** Ends the trip if `userId` leads it. Resolves with whether the user was a member. */
+function removeTeamMember(context: ServerContext, teamSessionId: string, userId: string): Promise<boolean> {
   return context.firestore.runTransaction(async (transaction) => {
     const session = await readTeam(context, transaction, teamSessionId);
-    if (session?.state !== 'active' || !session.memberIds.includes(userId)) return;
-    if (session.leaderId === userId) return endTeam(context, transaction, session, 'teamEnded');
+    if (!session?.memberIds.includes(userId)) return false;
+    if (session.state === 'ended') return true;
+    if (session.leaderId === userId) {
+      await endTeam(context, transaction, session, 'teamEnded');
+      return true;
+    }
 
     const position = await transaction.get(getPositionReference(context, userId));
     if (position.get('teamSessionId') === teamSessionId) transaction.delete(position.ref);
     transaction.update(getTeamReference(context, teamSessionId), {
       memberIds: session.memberIds.filter((memberId) => memberId !== userId),
     });
+    return true;
   });
 }
 
@@ -33,7 +39,8 @@ export async function leaveTeam(
   caller: Caller,
   { teamSessionId }: TeamRequest,
 ): Promise<null> {
-  await removeTeamMember(context, teamSessionId, caller.userId);
+  const wasMember = await removeTeamMember(context, teamSessionId, caller.userId);
+  if (!wasMember) throw new AppError('team/NOT_MEMBER');
   return null;
 }
 

@@ -87,10 +87,10 @@ describe('leaveTeam', () => {
     expect(await readEvents()).toEqual(['teamStarted', 'teamEnded']);
   });
 
-  test('by a stranger changes nothing', async () => {
+  test('by a stranger is refused', async () => {
     const { callAs, readSession } = await createActiveTeamFixture();
 
-    await callAs('stranger', leaveTeam);
+    await expect(callAs('stranger', leaveTeam)).rejects.toMatchObject({ code: 'team/NOT_MEMBER' });
 
     expect(await readSession()).toMatchObject({ state: 'active', memberIds: ['theo', 'mara'] });
   });

@@ -121,6 +121,21 @@ test('a member who leaves and joins again at once stays in the team', async () =
   await waitUntil(() => expect(findTeamMember(mara, users[0]).position).not.toBeNull());
 });
 
+test('a departure that the server has already applied does not block the queue', async () => {
+  const {
+    users,
+    chatId,
+    phones: [, mara],
+  } = await startTeamTrip();
+  await mara.setOnline(false);
+  mara.session.team.leaveTeam();
+  await removeFromChatTeam(adminContext, chatId, users[1].id);
+
+  await mara.setOnline(true);
+
+  await waitUntil(() => expect(mara.session.teamDepartures.store.getState().teamSessionIds).toEqual([]));
+});
+
 test('a member whom the server removes stops travelling with the team', async () => {
   const {
     users,
