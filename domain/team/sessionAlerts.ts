@@ -8,8 +8,9 @@ export function getSessionAlert(
   previous: TeamSession,
   { routeDestination, regroupStop }: TeamSession,
 ): TeamAlert | null {
-  if (getDistanceM(previous.routeDestination, routeDestination) > 0)
+  if (getDistanceM(previous.routeDestination, routeDestination) > 0) {
     return { kind: 'destinationChanged', placeName: routeDestination.name };
+  }
   if (previous.regroupStop?.id === regroupStop?.id) return null;
   return regroupStop ? { kind: 'regroupSet', placeName: regroupStop.name } : { kind: 'regroupCleared' };
 }

@@ -1,6 +1,6 @@
 import { TEAM_IDLE_TIMEOUT_MS, type TeamSession, teamSessionSchema } from '@/domain/team/teamSession';
-
 import { dateSchema } from '@/domain/time';
+
 import { parseDocuments } from '@/functions/src/core/documents';
 import type { ServerContext } from '@/functions/src/serverContext';
 import { endTeam } from '@/functions/src/team/endTeam';

@@ -38,10 +38,12 @@ export async function joinTeam(
       await readChatAsMember(context, transaction, session.chatId, userId);
       if (session.memberIds.includes(userId)) return session;
 
-      if (session.memberIds.length >= MAX_TEAM_MEMBER_COUNT)
+      if (session.memberIds.length >= MAX_TEAM_MEMBER_COUNT) {
         throw new AppError('team/FULL', { count: MAX_TEAM_MEMBER_COUNT });
-      if (await hasBlockWithAnyMember(context, transaction, session, userId))
+      }
+      if (await hasBlockWithAnyMember(context, transaction, session, userId)) {
         throw new AppError('team/JOIN_REFUSED');
+      }
 
       const memberIds = [...session.memberIds, userId];
       transaction.update(getTeamReference(context, teamSessionId), { memberIds });

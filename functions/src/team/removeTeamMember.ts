@@ -76,7 +76,8 @@ export async function separateTeamMembers(
   blockedId: string,
 ): Promise<void> {
   for (const { id, leaderId, memberIds } of await fetchActiveTeams(context, blockerId)) {
-    if (memberIds.includes(blockedId))
+    if (memberIds.includes(blockedId)) {
       await removeTeamMember(context, id, leaderId === blockerId ? blockedId : blockerId);
+    }
   }
 }

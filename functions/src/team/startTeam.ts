@@ -49,8 +49,9 @@ async function readAvailableChat(
 ): Promise<Chat> {
   const chat = await readChatAsMember(context, transaction, chatId, userId);
   const peerId = getPeerId(chatId, userId);
-  if (peerId !== null && !(await areFriends(context.firestore, userId, peerId, transaction)))
+  if (peerId !== null && !(await areFriends(context.firestore, userId, peerId, transaction))) {
     throw new AppError('team/NOT_FRIENDS');
+  }
   if (chat.teamSessionId !== null) throw new AppError('team/ALREADY_ACTIVE');
   return chat;
 }
@@ -97,7 +98,8 @@ export async function startTeam(
   });
 
   await removeFromTeams(context, userId, session.id);
-  if (invitedChat !== null)
+  if (invitedChat !== null) {
     await sendInvitations(context, session, invitedChat).catch((error) => logError('startTeam push', error));
+  }
   return session;
 }

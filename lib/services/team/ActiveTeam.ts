@@ -98,8 +98,9 @@ export class ActiveTeam {
 
     this.isAwaitingJoin = false;
     const alert = getSessionAlert(this.membership.session, session);
-    if (alert && session.leaderId !== this.context.userId)
+    if (alert && session.leaderId !== this.context.userId) {
       this.dependencies.teamAnnouncer.announceAlert(alert);
+    }
     this.updateMembership({ session });
     this.planSynchronizer.synchronizePlan();
     this.rosterMonitor.requestRefresh();

@@ -26,15 +26,17 @@ interface ReaderDependencies {
 }
 
 function formatMessageSpeech(message: Message, name: string): string {
-  if (message.kind === 'voice' || message.kind === 'image')
+  if (message.kind === 'voice' || message.kind === 'image') {
     return i18n.t(`team:reading.${message.kind}`, { name });
+  }
   const characters = Array.from(getMessagePreview(message, () => name));
   const text = characters.slice(0, MAX_SPOKEN_CHARACTER_COUNT).join('');
-  if (message.kind === 'text' || message.kind === 'request')
+  if (message.kind === 'text' || message.kind === 'request') {
     return i18n.t(
       characters.length > MAX_SPOKEN_CHARACTER_COUNT ? 'team:reading.longText' : 'team:reading.text',
       { name, text },
     );
+  }
   return i18n.t('team:reading.card', { name, text });
 }
 
@@ -88,7 +90,8 @@ export class ChatReader implements SessionService {
     if (message.chatId !== this.chatId) return;
 
     void audioQueue.speakText(formatMessageSpeech(message, name), 'message');
-    if (message.kind === 'voice' && isStoreUrl(message.body.media.url, this.context.mediaStore.baseUrl))
+    if (message.kind === 'voice' && isStoreUrl(message.body.media.url, this.context.mediaStore.baseUrl)) {
       void audioQueue.playClip(message.body.media.url);
+    }
   }
 }

@@ -102,8 +102,9 @@ export class PlanSynchronizer {
       routeIndex,
       routedViaPoints: trip.plan.viaPoints,
     });
-    if (viaPoints)
+    if (viaPoints) {
       this.unsentDetour = { teamSessionId: session.id, destination: trip.plan.destination, viaPoints };
+    }
   }
 
   private needsReplan(): boolean {

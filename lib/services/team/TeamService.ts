@@ -73,8 +73,9 @@ export class TeamService implements SessionService {
 
   async prepareSignOut(): Promise<void> {
     this.leaveTeam();
-    if (this.context.deviceStatus.getState().isOnline)
+    if (this.context.deviceStatus.getState().isOnline) {
       await this.dependencies.teamDepartures.sendDepartures();
+    }
   }
 
   /** Starts guidance on `route` as the leader of a new team. If it rejects, no guidance has started. */
@@ -94,8 +95,9 @@ export class TeamService implements SessionService {
   async joinTeam(session: TeamSession, { isRecording }: Pick<TripOptions, 'isRecording'>): Promise<void> {
     const { guidance, teamDepartures } = this.dependencies;
     if (this.membership?.session.id === session.id) {
-      if (guidance.store.getState().interruptedTrip?.trip.id === this.membership.tripId)
+      if (guidance.store.getState().interruptedTrip?.trip.id === this.membership.tripId) {
         guidance.resumeTrip();
+      }
       if (this.activeTeam) return;
     }
 

@@ -75,8 +75,9 @@ describe('when the leader ends navigation', () => {
 
     theo.session.guidance.endTrip();
 
-    for (const { id } of users)
+    for (const { id } of users) {
       await waitUntil(async () => expect(await readStoredDocument(`livePositions/${id}`)).toBeNull());
+    }
   });
 });
 

@@ -80,8 +80,9 @@ test('a new destination reaches every phone', async () => {
 
   await phones[0].session.team.changeDestination(destination);
 
-  for (const phone of phones)
+  for (const phone of phones) {
     await waitUntil(() => expect(getGuidance(phone).trip.route.destination).toEqual(destination));
+  }
   await waitForSpeech(phones[1], 'The team’s new destination is Summit Viewpoint.');
 });
 
