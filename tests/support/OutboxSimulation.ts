@@ -37,6 +37,7 @@ export class OutboxSimulation {
       deviceStatus: this.deviceStatus,
       createId: () => crypto.randomUUID(),
       mediaStore: {
+        getUrl: ({ id }) => `https://media.test/${id}`,
         upload: ({ id, sizeBytes }) =>
           this.sendRequest(() => ({ url: `https://media.test/${id}`, sizeBytes })),
         remove: () => this.sendRequest(() => {}),
