@@ -4,6 +4,9 @@ service cloud.firestore {
   match /databases/{database}/documents {
     // Everything without a rule here is closed to clients; the functions use the Admin SDK.
     // Limits repeat the constants in domain/, and tests/rules checks both sides of each.
+    // A missing field or document, or an operand of the wrong type, is an error, which denies the request.
+    // A write may evaluate only 1,000 expressions, so a map with media is checked by its size() and each
+    // of its fields, which takes fewer than hasExactKeys().
 
     function isSignedIn() {
       return request.auth != null;
@@ -13,8 +16,11 @@ service cloud.firestore {
       return request.auth.uid == userId;
     }
 
+    // An ID token keeps its claims for up to an hour after a revocation or an account deletion.
     function isModerator() {
-      return request.auth.token.get('moderator', false) == true;
+      return request.auth.token.get('moderator', false) == true
+        && !exists(/databases/$(database)/documents/revokedModerators/$(request.auth.uid))
+        && !exists(/databases/$(database)/documents/accountDeletions/$(request.auth.uid));
     }
 
     function hasExactKeys(value, keys) {
@@ -28,19 +34,29 @@ service cloud.firestore {
     // Counts code points; size() alone counts an emoji twice.
     function isText(value, minLength, maxLength) {
       let length = value.replace('[\\x{10000}-\\x{10FFFF}]', '_').size();
-      return length >= minLength && length <= maxLength;
+      return length >= minLength
+        && length <= maxLength;
     }
 
-    function isUrl(value) {
-      return isText(value, 1, 1000);
+    function isDocumentId(value) {
+      return value.matches('[A-Za-z0-9][\\w-]{0,255}');
+    }
+
+    function isTravelMode(value) {
+      return value in ['drive', 'moto', 'transit', 'cycle', 'walk'];
     }
 
     function hasCoordinate(value) {
-      return math.abs(value.lat) <= 90 && math.abs(value.lon) <= 180;
+      return value.lat >= -90
+        && value.lat <= 90
+        && value.lon >= -180
+        && value.lon <= 180;
     }
 
     function isNamedCoordinate(value) {
-      return hasExactKeys(value, ['lat', 'lon', 'name']) && hasCoordinate(value) && isText(value.name, 1, 200);
+      return hasExactKeys(value, ['lat', 'lon', 'name'])
+        && hasCoordinate(value)
+        && isText(value.name, 1, 200);
     }
 
     // Users
@@ -50,17 +66,19 @@ service cloud.firestore {
       allow update: if isUser(userId)
         && changesOnly(['nickname', 'avatarUrl'])
         && isText(request.resource.data.nickname, 2, 20)
-        && (request.resource.data.avatarUrl == null || isUrl(request.resource.data.avatarUrl));
+        && (request.resource.data.avatarUrl == null || isText(request.resource.data.avatarUrl, 1, 1000));
     }
 
-    // Media. A request may evaluate only 1,000 expressions, so these checks are kept short.
+    // Media
 
     function isMediaRef(value) {
       return value.size() == 6
         && value.id.matches('[\\w-]{1,256}')
         && value.url.matches('.{1,1000}')
+        && value.sizeBytes >= 0
         && value.sizeBytes <= {'image': 10485760, 'audio': 10485760, 'video': 104857600}[value.kind]
-        && (value.durationS == null || value.durationS <= {'audio': 300, 'video': 60}[value.kind])
+        && (value.durationS == null
+          || (value.durationS >= 0 && value.durationS <= {'audio': 300, 'video': 60}[value.kind]))
         && (value.waveform == null || value.waveform.matches('\\d{1,32}'));
     }
 
@@ -83,10 +101,13 @@ service cloud.firestore {
 
     // Friends and Radar
 
+    function getPairId(userA, userB) {
+      return userA < userB ? userA + '_' + userB : userB + '_' + userA;
+    }
+
     // Without a friendship document this is an error, which denies like false but cannot be negated.
     function areFriends(userA, userB) {
-      let friendshipId = userA < userB ? userA + '_' + userB : userB + '_' + userA;
-      return get(/databases/$(database)/documents/friendships/$(friendshipId)).data.status == 'accepted';
+      return get(/databases/$(database)/documents/friendships/$(getPairId(userA, userB))).data.status == 'accepted';
     }
 
     match /friendships/{friendshipId} {
@@ -139,7 +160,7 @@ service cloud.firestore {
       return hasExactKeys(body, ['plan'])
         && hasExactKeys(body.plan, ['destination', 'mode', 'viaPoints', 'avoidsMotorways', 'avoidsTolls'])
         && isNamedCoordinate(body.plan.destination)
-        && body.plan.mode in ['drive', 'moto', 'transit', 'cycle', 'walk']
+        && isTravelMode(body.plan.mode)
         && body.plan.viaPoints is list
         && body.plan.viaPoints.size() <= 200
         && body.plan.avoidsMotorways is bool
@@ -148,7 +169,7 @@ service cloud.firestore {
 
     function isTrackBody(body) {
       return hasExactKeys(body, ['trackId', 'title'])
-        && isText(body.trackId, 1, 256)
+        && isDocumentId(body.trackId)
         && isText(body.title, 1, 200);
     }
 
@@ -265,16 +286,20 @@ service cloud.firestore {
       allow delete: if isUser(ownerId);
     }
 
+    function isLiveRoute(route) {
+      return hasExactKeys(route, ['routeId', 'mode', 'polyline', 'destination', 'at'])
+        && isText(route.routeId, 1, 256)
+        && isTravelMode(route.mode)
+        && isText(route.polyline, 1, 100000)
+        && isNamedCoordinate(route.destination)
+        && route.at == request.time;
+    }
+
     match /liveRoutes/{ownerId} {
       allow get: if isUser(ownerId)
         || isLocationViewer(ownerId);
       allow create, update: if isUser(ownerId)
-        && hasExactKeys(request.resource.data, ['routeId', 'mode', 'polyline', 'destination', 'at'])
-        && isText(request.resource.data.routeId, 1, 256)
-        && request.resource.data.mode in ['drive', 'moto', 'transit', 'cycle', 'walk']
-        && isText(request.resource.data.polyline, 1, 100000)
-        && isNamedCoordinate(request.resource.data.destination)
-        && request.resource.data.at == request.time;
+        && isLiveRoute(request.resource.data);
       allow delete: if isUser(ownerId);
     }
 
@@ -302,9 +327,7 @@ service cloud.firestore {
 
     // The same batch creates the card, so the recipient's chat shows every place that they are sent to.
     function hasGuideCard(requestId, guideRequest) {
-      let userA = request.auth.uid;
-      let userB = guideRequest.toUserId;
-      let chatId = 'direct_' + (userA < userB ? userA + '_' + userB : userB + '_' + userA);
+      let chatId = 'direct_' + getPairId(request.auth.uid, guideRequest.toUserId);
       let card = getAfter(/databases/$(database)/documents/chats/$(chatId)/messages/$(requestId)).data;
       return card.sentAt == request.time
         && card.body == {'place': guideRequest.destination, 'isGuide': true};
@@ -330,7 +353,7 @@ service cloud.firestore {
 
     function isTrackContent(track) {
       return isText(track.title, 1, 60)
-        && track.mode in ['drive', 'moto', 'transit', 'cycle', 'walk']
+        && isTravelMode(track.mode)
         && track.distanceM >= 0
         && isText(track.polyline, 0, 40000)
         && track.hidesEnds is bool
@@ -342,12 +365,15 @@ service cloud.firestore {
         && track.updatedAt == request.time;
     }
 
-    function isNewTrack(track) {
+    function isNewTrack(trackId, track) {
       return isUser(track.ownerId)
-        && track.size() == 19
+        && isDocumentId(trackId)
+        && track.size() == 20
         && track.source in ['recorded', 'manual', 'imported']
         && (track.durationS == null || track.durationS >= 0)
         && track.pointChunkCount is int
+        && track.hiddenZones is list
+        && track.hiddenZones.size() <= 4
         && track.createdAt is timestamp
         && track.revision == 1
         && track.status == 'draft'
@@ -358,6 +384,7 @@ service cloud.firestore {
     function isTrackPlace(place) {
       return place.size() == 6
         && place.order is int
+        && place.order >= 0
         && place.order < 50
         && hasCoordinate(place)
         && isText(place.name, 1, 200)
@@ -366,9 +393,10 @@ service cloud.firestore {
     }
 
     function isPointChunk(chunk) {
-      return chunk.size() == 3
+      return hasExactKeys(chunk, ['polyline', 'timeDeltas', 'elevations', 'segmentStarts'])
         && isText(chunk.polyline, 1, 60000)
         && isText(chunk.timeDeltas, 0, 90000)
+        && isText(chunk.elevations, 0, 45000)
         && chunk.segmentStarts is list;
     }
 
@@ -377,7 +405,8 @@ service cloud.firestore {
         return isUser(get(/databases/$(database)/documents/tracks/$(trackId)).data.ownerId);
       }
 
-      // A new track and its places arrive in one commit.
+      // A new track and its places arrive in one commit. Repeated look-ups of one document are cached,
+      // and count once towards the limit of 20 per commit.
       function canEditTrack() {
         let track = getAfter(/databases/$(database)/documents/tracks/$(trackId)).data;
         return isUser(track.ownerId)
@@ -388,7 +417,7 @@ service cloud.firestore {
       allow get: if isSignedIn()
         && resource == null;
       allow read: if isUser(resource.data.ownerId);
-      allow create: if isNewTrack(request.resource.data)
+      allow create: if isNewTrack(trackId, request.resource.data)
         && isTrackContent(request.resource.data);
       allow update: if isUser(resource.data.ownerId)
         && resource.data.deletedAt == null
@@ -400,6 +429,7 @@ service cloud.firestore {
       match /places/{placeId} {
         allow read: if ownsTrack();
         allow create, update: if canEditTrack()
+          && isDocumentId(placeId)
           && isTrackPlace(request.resource.data);
         allow delete: if canEditTrack();
       }
@@ -407,6 +437,7 @@ service cloud.firestore {
       match /pointChunks/{index} {
         allow read: if ownsTrack();
         allow create, update: if canEditTrack()
+          && index.matches('\\d{1,6}')
           && isPointChunk(request.resource.data);
       }
     }
@@ -430,10 +461,6 @@ service cloud.firestore {
 
     // Community
 
-    function isDocumentId(value) {
-      return value.matches('[A-Za-z0-9][\\w-]{0,255}');
-    }
-
     // Up to nine images, or one video.
     function isPostMedia(items) {
       let count = items.size();
@@ -450,7 +477,7 @@ service cloud.firestore {
         && (count < 9 || items[8].kind == 'image');
     }
 
-    function hasPostContent(post) {
+    function isPostContent(post) {
       return post.category in ['cars', 'tips', 'moto', 'travel', 'food']
         && isText(post.title, 1, 60)
         && isText(post.body, 0, 5000)
@@ -477,7 +504,7 @@ service cloud.firestore {
         && post.commentCount == 0
         && post.editedAt == null
         && !exists(/databases/$(database)/documents/deletedPosts/$(postId))
-        && hasPostContent(post);
+        && isPostContent(post);
     }
 
     match /posts/{postId} {
@@ -490,7 +517,7 @@ service cloud.firestore {
         && resource.data.status == 'visible'
         && changesOnly(['category', 'title', 'body', 'trackId', 'media', 'editedAt'])
         && request.resource.data.editedAt == request.time
-        && hasPostContent(request.resource.data);
+        && isPostContent(request.resource.data);
     }
 
     // Comments and likes, under a post or a work.
@@ -535,14 +562,15 @@ service cloud.firestore {
 
     // Moderation
 
+    // A comment's id is unique only under its item, so its targetId joins both ids.
     function isNewReport(reportId, report) {
       let segments = report.targetPath.split('/');
       let collectionPatterns = {'post': 'posts', 'track': 'works', 'comment': '(posts|works)/[\\w-]{1,256}/comments'};
       return isUser(report.reporterId)
-        && report.size() == 7
+        && hasExactKeys(report, ['targetType', 'targetId', 'targetPath', 'reporterId', 'reason', 'state', 'createdAt'])
         && reportId == [report.targetType, report.targetId, report.reporterId].join('_')
         && report.targetPath.matches(collectionPatterns[report.targetType] + '/[\\w-]{1,256}')
-        && report.targetId == segments[segments.size() - 1]
+        && report.targetId == (report.targetType == 'comment' ? segments[1] + '_' + segments[3] : segments[1])
         && report.reason in ['spam', 'harassment', 'dangerous', 'inappropriate', 'privacy', 'other']
         && report.state == 'open'
         && report.createdAt == request.time;

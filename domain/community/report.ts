@@ -64,7 +64,9 @@ interface OpenReport extends ReportRequest, Omit<ReportTarget, 'item'> {
 
 /** Returns what a reporter writes, apart from the time. The id allows one report per user and target. */
 export function createOpenReport(reporterId: string, { targetPath, reason }: ReportRequest): OpenReport {
-  const { targetType, targetId } = parseTargetPath(targetPath);
+  const { targetType, targetId: documentId, item } = parseTargetPath(targetPath);
+  // The author chooses a comment's id, and can repeat it under other items.
+  const targetId = targetType === 'comment' ? `${item.id}_${documentId}` : documentId;
   const id = `${targetType}_${targetId}_${reporterId}`;
   return { id, targetType, targetId, targetPath, reporterId, reason, state: 'open' };
 }

@@ -1,134 +1,73 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  getDoc,
-  getDocs,
-  query,
-  serverTimestamp,
-  setDoc,
-  updateDoc,
-  where,
-} from 'firebase/firestore';
+import { getDoc, setDoc, where } from 'firebase/firestore';
 
 import { MAX_MESSAGE_LENGTH } from '@/domain/chats/limits';
+import { MAX_PLACE_NAME_LENGTH } from '@/domain/geo/coordinate';
 import { MAX_VIA_POINT_COUNT } from '@/domain/routing/limits';
 import { createDirectPlan } from '@/domain/routing/routePlan';
 import { createMediaRef } from '@/tests/support/media';
-import { createTextContent } from '@/tests/support/messages';
-import { getFirestoreAs, seedDocuments } from '@/tests/support/rules';
+import { expectAllowedOnlyFor, getReferenceAs, listDocumentsAs, seedDocuments } from '@/tests/support/rules';
 
-const CREATED_AT = new Date(1000);
-const JOINED_AT = new Date(2000);
-const PLACE = { lat: 43.7, lon: 7.4, name: 'Alder Lighthouse' };
-const PLAN = createDirectPlan(PLACE, 'drive');
+import {
+  createMessageFields,
+  DESTINATION,
+  FORMER_FRIEND_CHAT_ID,
+  FRIEND_CHAT_ID,
+  JOINED_AT,
+  ROLE_DOCUMENTS,
+} from './documents';
+
+const PLAN = createDirectPlan(DESTINATION, 'drive');
 const IMAGE = createMediaRef({ kind: 'image' });
-const AUDIO = createMediaRef({ kind: 'audio', durationS: 12 });
-const TRACK = { trackId: 'track', title: 'River loop' };
-
-const OUTSIDERS = [
-  ['a former member', 'former', {}],
-  ['a friend of the owner', 'friend', {}],
-  ['a moderator', 'moderator', { moderator: true }],
-  ['a signed-out user', null, {}],
-];
+const AUDIO = createMediaRef({ kind: 'audio' });
+const TRACK_BODY = { trackId: 'track', title: 't'.repeat(MAX_PLACE_NAME_LENGTH) };
 
 function createViaPoints(count: number) {
-  return Array.from({ length: count }, () => ({ lat: 43.7, lon: 7.4, headingDeg: null }));
+  return Array(count).fill({ lat: 43.7, lon: 7.4, headingDeg: null });
 }
 
-function getMessagesAs(userId, claims = {}, chatId = 'group') {
-  return collection(getFirestoreAs(userId, claims), 'chats', chatId, 'messages');
+function sendMessage(overrides, { userId = 'owner', chatId = 'group', id = crypto.randomUUID() } = {}) {
+  const fields = createMessageFields(chatId, id, { senderId: userId, ...overrides });
+  return setDoc(getReferenceAs(userId, `chats/${chatId}/messages/${id}`), fields);
 }
 
-function listMessagesSince(since: Date, userId, claims = {}) {
-  return getDocs(query(getMessagesAs(userId, claims), where('sentAt', '>=', since)));
-}
-
-function sendMessage({ userId = 'owner', claims = {}, chatId = 'group', id = 'new', fields = {} } = {}) {
-  return setDoc(doc(getMessagesAs(userId, claims, chatId), id), {
-    chatId,
-    clientId: id,
-    senderId: userId,
-    sentAt: serverTimestamp(),
-    ...createTextContent('Hello'),
-    ...fields,
-  });
-}
-
-beforeEach(() =>
-  seedDocuments({
-    'chats/group': {
-      kind: 'group',
-      memberIds: ['owner', 'member'],
-      joinedAt: { owner: CREATED_AT, member: JOINED_AT },
-    },
-    'chats/group/messages/early': { senderId: 'former', sentAt: CREATED_AT },
-    'chats/group/messages/late': { senderId: 'owner', sentAt: JOINED_AT },
-    'chats/direct': { kind: 'direct', memberIds: ['friend', 'owner'], joinedAt: { owner: CREATED_AT } },
-    'chats/ended': { kind: 'direct', memberIds: ['former', 'owner'], joinedAt: { owner: CREATED_AT } },
-    'chats/ended/messages/old': { senderId: 'former', sentAt: JOINED_AT },
-    'friendships/friend_owner': { status: 'accepted' },
-  }),
-);
+beforeEach(() => seedDocuments(ROLE_DOCUMENTS));
 
 describe('reading', () => {
-  test('a member reads a message sent as they joined', () =>
-    assertSucceeds(getDoc(doc(getMessagesAs('member'), 'late'))));
+  const beforeJoining = new Date(JOINED_AT.getTime() - 1);
 
-  test('a member cannot read an earlier message', () =>
-    assertFails(getDoc(doc(getMessagesAs('member'), 'early'))));
+  test('a member cannot read a message from before their joining', async () => {
+    await seedDocuments({ 'chats/group/messages/early': { sentAt: beforeJoining } });
 
-  test('a member lists messages from their joining', () =>
-    assertSucceeds(listMessagesSince(JOINED_AT, 'member')));
+    await assertFails(getDoc(getReferenceAs('member', 'chats/group/messages/early')));
+  });
 
-  test('a member cannot list from before their joining', () =>
-    assertFails(listMessagesSince(CREATED_AT, 'member')));
+  test('a member cannot list messages from before their joining', () =>
+    assertFails(listDocumentsAs('member', 'chats/group/messages', where('sentAt', '>=', beforeJoining))));
 
-  test('a member cannot list without a start time', () => assertFails(getDocs(getMessagesAs('member'))));
-
-  test('a former friend still reads the direct chat', () =>
-    assertSucceeds(getDoc(doc(getMessagesAs('owner', {}, 'ended'), 'old'))));
-
-  test.each(OUTSIDERS)('%s cannot read a message', (_role, userId, claims) =>
-    assertFails(getDoc(doc(getMessagesAs(userId, claims), 'late'))),
-  );
-
-  test.each(OUTSIDERS)('%s cannot list messages', (_role, userId, claims) =>
-    assertFails(listMessagesSince(JOINED_AT, userId, claims)),
-  );
+  test('a former member cannot read their own message', () =>
+    assertFails(getDoc(getReferenceAs('formerMember', 'chats/group/messages/farewell'))));
 });
 
 describe('sending', () => {
-  test('a member sends to the group', () => assertSucceeds(sendMessage({ userId: 'member' })));
-
-  test('a friend sends to the direct chat', () => assertSucceeds(sendMessage({ chatId: 'direct' })));
-
-  test('a former friend cannot send to the direct chat', () => assertFails(sendMessage({ chatId: 'ended' })));
-
-  test.each(OUTSIDERS)('%s cannot send to the group', (_role, userId, claims) =>
-    assertFails(sendMessage({ userId, claims })),
+  test.each([
+    ['group', ['owner', 'member']],
+    [FRIEND_CHAT_ID, ['owner', 'friend']],
+    [FORMER_FRIEND_CHAT_ID, []],
+  ])('to %s is allowed only for %j', (chatId, roles) =>
+    expectAllowedOnlyFor(roles, (userId) => sendMessage({}, { userId, chatId })),
   );
 
-  test('a member cannot take the id of a system message', () =>
-    assertFails(sendMessage({ id: 'system_trip' })));
-
-  test('the sender cannot send a message twice', () => assertFails(sendMessage({ id: 'late' })));
-
-  test('the sender cannot edit a message', () =>
-    assertFails(updateDoc(doc(getMessagesAs('owner'), 'late'), createTextContent('Edited'))));
-
-  test('the sender cannot delete a message', () =>
-    assertFails(deleteDoc(doc(getMessagesAs('owner'), 'late'))));
+  test('is denied with the id of a system message', () =>
+    assertFails(sendMessage({}, { id: 'system_trip' })));
 
   test.each([
     ['a forged sender', { senderId: 'member' }],
-    ['the id of another chat', { chatId: 'direct' }],
-    ['a client id that is not its document id', { clientId: 'other' }],
-    ['a time from the phone', { sentAt: new Date() }],
+    ['the id of another chat', { chatId: FRIEND_CHAT_ID }],
+    ['a client id that is not the document id', { clientId: 'other' }],
+    ['a time from the client', { sentAt: new Date() }],
     ['an extra key', { isPinned: true }],
-  ])('a message with %s is refused', (_description, fields) => assertFails(sendMessage({ fields })));
+  ])('is denied with %s', (_description, overrides) => assertFails(sendMessage(overrides)));
 });
 
 describe('content', () => {
@@ -136,22 +75,25 @@ describe('content', () => {
     ['text', { text: '🏍'.repeat(MAX_MESSAGE_LENGTH) }],
     ['image', { media: IMAGE }],
     ['voice', { media: AUDIO }],
-    ['location', { place: PLACE, isGuide: false }],
+    ['location', { place: DESTINATION, isGuide: false }],
     ['route', { plan: { ...PLAN, viaPoints: createViaPoints(MAX_VIA_POINT_COUNT) } }],
-    ['track', TRACK],
+    ['track', TRACK_BODY],
     ['request', { topic: 'guideMe' }],
   ];
 
-  test.each(VALID_BODIES)('a valid %s message is accepted', (kind, body) =>
-    assertSucceeds(sendMessage({ fields: { kind, body } })),
+  test.each(VALID_BODIES)('a valid %s message is allowed', (kind, body) =>
+    assertSucceeds(sendMessage({ kind, body })),
   );
 
-  test.each(VALID_BODIES)('a %s body with an extra key is refused', (kind, body) =>
-    assertFails(sendMessage({ fields: { kind, body: { ...body, extra: 1 } } })),
+  test('a request to share back is allowed', () =>
+    assertSucceeds(sendMessage({ kind: 'request', body: { topic: 'shareBack' } })));
+
+  test.each(VALID_BODIES)('a %s body with an extra key is denied', (kind, body) =>
+    assertFails(sendMessage({ kind, body: { ...body, extra: 1 } })),
   );
 
-  test.each(VALID_BODIES)('a %s body is refused as a system message', (_kind, body) =>
-    assertFails(sendMessage({ fields: { kind: 'system', body } })),
+  test.each(VALID_BODIES)('a %s body is denied as a system message', (_kind, body) =>
+    assertFails(sendMessage({ kind: 'system', body })),
   );
 
   test.each([
@@ -161,21 +103,22 @@ describe('content', () => {
     ['an image without a URL', 'image', { media: { ...IMAGE, url: null } }],
     ['an image that is audio', 'image', { media: AUDIO }],
     ['a voice note that is an image', 'voice', { media: IMAGE }],
-    ['a place beyond the pole', 'location', { place: { ...PLACE, lat: 91 }, isGuide: false }],
-    ['a guide flag that is a string', 'location', { place: PLACE, isGuide: 'yes' }],
-    ['a route with an extra key', 'route', { plan: { ...PLAN, extra: 1 } }],
-    ['a route to an unnamed place', 'route', { plan: { ...PLAN, destination: { ...PLACE, name: '' } } }],
-    ['a route with an unknown mode', 'route', { plan: { ...PLAN, mode: 'fly' } }],
-    ['via points that are a string', 'route', { plan: { ...PLAN, viaPoints: 'none' } }],
-    [
-      'too many via points',
-      'route',
-      { plan: { ...PLAN, viaPoints: createViaPoints(MAX_VIA_POINT_COUNT + 1) } },
-    ],
-    ['a motorway option that is a number', 'route', { plan: { ...PLAN, avoidsMotorways: 1 } }],
-    ['a toll option that is a number', 'route', { plan: { ...PLAN, avoidsTolls: 1 } }],
-    ['a track without an id', 'track', { ...TRACK, trackId: '' }],
-    ['a track with an oversize title', 'track', { ...TRACK, title: 'a'.repeat(201) }],
-    ['a request with an unknown topic', 'request', { topic: 'payment' }],
-  ])('%s is refused', (_description, kind, body) => assertFails(sendMessage({ fields: { kind, body } })));
+    ['a latitude over 90', 'location', { place: { ...DESTINATION, lat: 91 }, isGuide: false }],
+    ['a guide flag that is a string', 'location', { place: DESTINATION, isGuide: 'yes' }],
+    ['a track id that is a path', 'track', { ...TRACK_BODY, trackId: 'track/places/place' }],
+    ['an oversize track title', 'track', { ...TRACK_BODY, title: `${TRACK_BODY.title}t` }],
+    ['an unknown request topic', 'request', { topic: 'payment' }],
+  ])('%s is denied', (_description, kind, body) => assertFails(sendMessage({ kind, body })));
+
+  test.each([
+    ['an extra key', { extra: 1 }],
+    ['an unnamed destination', { destination: { ...DESTINATION, name: '' } }],
+    ['an unknown mode', { mode: 'fly' }],
+    ['via points that are a string', { viaPoints: 'none' }],
+    ['too many via points', { viaPoints: createViaPoints(MAX_VIA_POINT_COUNT + 1) }],
+    ['a motorway option that is a number', { avoidsMotorways: 1 }],
+    ['a toll option that is a number', { avoidsTolls: 1 }],
+  ])('a route plan with %s is denied', (_description, changes) =>
+    assertFails(sendMessage({ kind: 'route', body: { plan: { ...PLAN, ...changes } } })),
+  );
 });

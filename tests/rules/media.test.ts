@@ -1,5 +1,5 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { doc, setDoc } from 'firebase/firestore';
+import { setDoc } from 'firebase/firestore';
 
 import {
   MAX_AUDIO_DURATION_S,
@@ -9,7 +9,9 @@ import {
   WAVEFORM_BAR_COUNT,
 } from '@/domain/media/limits';
 import { createMediaRef } from '@/tests/support/media';
-import { getFirestoreAs, seedDocuments } from '@/tests/support/rules';
+import { getReferenceAs, seedDocuments } from '@/tests/support/rules';
+
+import { PLACE, TRACK } from './documents';
 
 const IMAGE = createMediaRef({ sizeBytes: MAX_SIZE_BYTES.image });
 const VIDEO = createMediaRef({
@@ -27,22 +29,21 @@ const FULL_LIST = [...Array(MAX_IMAGE_COUNT).fill(IMAGE), AUDIO];
 
 /** A track's place stands for every document that holds media. */
 function writeMedia(media) {
-  const place = { order: 0, name: 'Marina', lat: 47.1, lon: 9.5, text: '', media };
-  return setDoc(doc(getFirestoreAs('owner'), 'tracks/track/places/place'), place);
+  return setDoc(getReferenceAs('owner', 'tracks/track/places/place'), { ...PLACE, media });
 }
 
-beforeEach(() => seedDocuments({ 'tracks/track': { ownerId: 'owner', deletedAt: null } }));
+beforeEach(() => seedDocuments({ 'tracks/track': TRACK }));
 
-test('nine images and an audio clip at their limits are accepted', () =>
+test('nine images and an audio clip at their limits are allowed', () =>
   assertSucceeds(writeMedia(FULL_LIST)));
 
-test('a video at its limits is accepted', () => assertSucceeds(writeMedia([VIDEO])));
+test('a video at its limits is allowed', () => assertSucceeds(writeMedia([VIDEO])));
 
-test.each([IMAGE, AUDIO, VIDEO])('an oversize $kind is refused', (mediaRef) =>
+test.each([IMAGE, AUDIO, VIDEO])('an oversize $kind is denied', (mediaRef) =>
   assertFails(writeMedia([{ ...mediaRef, sizeBytes: mediaRef.sizeBytes + 1 }])),
 );
 
-test.each([IMAGE, AUDIO, VIDEO])('an overlong $kind is refused', (mediaRef) =>
+test.each([IMAGE, AUDIO, VIDEO])('an overlong $kind is denied', (mediaRef) =>
   assertFails(writeMedia([{ ...mediaRef, durationS: mediaRef.durationS + 1 }])),
 );
 
@@ -51,15 +52,18 @@ test.each([
   ['an id that is a number', { id: 1 }],
   ['an unknown kind', { kind: 'document' }],
   ['an oversize URL', { url: 'u'.repeat(1001) }],
+  ['a size of -Infinity', { sizeBytes: -Infinity }],
+  ['a size of NaN', { sizeBytes: NaN }],
+  ['a duration of -Infinity', { kind: 'audio', durationS: -Infinity }],
   ['an oversize waveform', { waveform: '9'.repeat(WAVEFORM_BAR_COUNT + 1) }],
-])('media with %s is refused', (_description, overrides) =>
+])('media with %s is denied', (_description, overrides) =>
   assertFails(writeMedia([{ ...IMAGE, ...overrides }])),
 );
 
-test.each([...FULL_LIST.keys()])('a malformed item at index %d is refused', (index) =>
+test.each([...FULL_LIST.keys()])('a malformed item at index %d is denied', (index) =>
   assertFails(writeMedia(FULL_LIST.with(index, {}))),
 );
 
-test('an eleventh item is refused', () => assertFails(writeMedia([...FULL_LIST, IMAGE])));
+test('an eleventh item is denied', () => assertFails(writeMedia([...FULL_LIST, IMAGE])));
 
-test('media that is not a list is refused', () => assertFails(writeMedia({})));
+test('media that is not a list is denied', () => assertFails(writeMedia({})));

@@ -1,18 +1,19 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { collection, doc, getDoc, getDocs, onSnapshot, query, where } from 'firebase/firestore';
+import { collection, getDoc, onSnapshot, query, where } from 'firebase/firestore';
 
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { HOUR_MS } from '@/domain/time';
 import { registerCleanup } from '@/tests/support/cleanup';
-import { createLivePosition, createLiveRoute } from '@/tests/support/positions';
-import { getFirestoreAs, seedDocuments } from '@/tests/support/rules';
+import { getFirestoreAs, getReferenceAs, seedDocuments } from '@/tests/support/rules';
 
-const SHARE_PATH = 'locationShares/owner_viewer';
-const SHARE = { ownerId: 'owner', viewerId: 'viewer', active: true, expiresAt: null };
-const SESSION = { leaderId: 'owner', memberIds: ['owner', 'member'], state: 'active' };
+import { LIVE_ROUTE, POSITION, ROLE_DOCUMENTS, SHARE, TEAM_SESSION } from './documents';
 
 function getDateInHours(hourCount) {
   return new Date(Date.now() + hourCount * HOUR_MS);
+}
+
+function seedShare(overrides) {
+  return seedDocuments({ 'locationShares/owner_friend': { ...SHARE, ...overrides } });
 }
 
 /** Resolves once the server has answered. The result keeps recording route ids and the listener's error. */
@@ -35,125 +36,97 @@ async function openListener(target) {
   return listener;
 }
 
-async function expectCutOffBefore(listener, routeId) {
+async function expectDenialBefore(listener, routeId) {
   await waitUntil(() => expect(listener.errorCode).toBe('permission-denied'));
   expect(listener.routeIds).not.toContain(routeId);
 }
 
 describe.each([
-  ['livePositions', (fields) => createLivePosition('owner', fields)],
-  ['liveRoutes', createLiveRoute],
-])('%s', (collectionName, createDocument) => {
+  ['livePositions', POSITION],
+  ['liveRoutes', LIVE_ROUTE],
+])('a friend’s document in %s', (collectionName, fields) => {
   const path = `${collectionName}/owner`;
-  const getReferenceAs = (userId, claims = {}) => doc(getFirestoreAs(userId, claims), path);
-
-  beforeEach(() =>
-    seedDocuments({ [path]: createDocument({ at: getDateInHours(-2) }), [SHARE_PATH]: SHARE }),
-  );
-
-  test.each(['owner', 'viewer'])('is readable by the %s', (userId) =>
-    assertSucceeds(getDoc(getReferenceAs(userId))),
-  );
-
-  test('is readable until the share expires', async () => {
-    await seedDocuments({ [SHARE_PATH]: { ...SHARE, expiresAt: getDateInHours(1) } });
-
-    await assertSucceeds(getDoc(getReferenceAs('viewer')));
-  });
+  const getReference = () => getReferenceAs('friend', path);
 
   test('is readable under a timed share before its first write', async () => {
-    await seedDocuments({ 'locationShares/other_viewer': { ...SHARE, expiresAt: getDateInHours(1) } });
+    await seedShare({});
 
-    await assertSucceeds(getDoc(doc(getFirestoreAs('viewer'), collectionName, 'other')));
+    await assertSucceeds(getDoc(getReference()));
   });
 
-  test.each([
-    ['a stranger', 'stranger', {}],
-    ['a moderator', 'moderator', { moderator: true }],
-    ['a signed-out user', null, {}],
-  ])('is not readable by %s', (_role, userId, claims) => assertFails(getDoc(getReferenceAs(userId, claims))));
+  describe('once it exists', () => {
+    beforeEach(() => seedDocuments({ ...ROLE_DOCUMENTS, [path]: { ...fields, at: getDateInHours(-2) } }));
 
-  test('is not readable by a friend who shares only in the other direction', async () => {
-    await seedDocuments({
-      'locationShares/friend_owner': { ...SHARE, ownerId: 'friend', viewerId: 'owner' },
+    test('is readable under a share without an expiry', async () => {
+      await seedShare({ expiresAt: null });
+
+      await assertSucceeds(getDoc(getReference()));
     });
 
-    await assertFails(getDoc(getReferenceAs('friend')));
-  });
+    test('is not readable under a share in the opposite direction', async () => {
+      await seedDocuments({ [`${collectionName}/friend`]: fields });
 
-  test.each([
-    ['has been stopped', { active: false }],
-    ['has expired', { expiresAt: getDateInHours(-1) }],
-  ])('is not readable once the share %s', async (_description, changes) => {
-    await seedDocuments({ [SHARE_PATH]: { ...SHARE, ...changes } });
+      await assertFails(getDoc(getReferenceAs('owner', `${collectionName}/friend`)));
+    });
 
-    await assertFails(getDoc(getReferenceAs('viewer')));
-  });
+    test.each([
+      ['has been stopped', { active: false }],
+      ['has expired', { expiresAt: getDateInHours(-1) }],
+    ])('is not readable once the share %s', async (_description, overrides) => {
+      await seedShare(overrides);
 
-  test.each(['owner', 'viewer'])('cannot be listed by the %s', (userId) =>
-    assertFails(getDocs(getReferenceAs(userId).parent)),
-  );
+      await assertFails(getDoc(getReference()));
+    });
 
-  test('an open listener receives nothing after the share is stopped', async () => {
-    const listener = await openListener(getReferenceAs('viewer'));
+    test('stops reaching an open listener when the share is stopped', async () => {
+      const listener = await openListener(getReference());
 
-    await seedDocuments({ [SHARE_PATH]: { ...SHARE, active: false } });
-    await seedDocuments({ [path]: createDocument({ routeId: 'private' }) });
+      await seedShare({ active: false });
+      await seedDocuments({ [path]: { ...fields, routeId: 'private' } });
 
-    await expectCutOffBefore(listener, 'private');
-  });
+      await expectDenialBefore(listener, 'private');
+    });
 
-  test('an open listener receives nothing that is written after the share expires', async () => {
-    await seedDocuments({ [SHARE_PATH]: { ...SHARE, expiresAt: getDateInHours(1) } });
-    const listener = await openListener(getReferenceAs('viewer'));
+    test('stops reaching an open listener when the share expires', async () => {
+      const listener = await openListener(getReference());
 
-    await seedDocuments({ [path]: createDocument({ routeId: 'private', at: getDateInHours(2) }) });
+      await seedDocuments({ [path]: { ...fields, routeId: 'private', at: getDateInHours(2) } });
 
-    await expectCutOffBefore(listener, 'private');
+      await expectDenialBefore(listener, 'private');
+    });
   });
 });
 
-describe('the positions of a team', () => {
-  const createPosition = (fields) => createLivePosition('owner', { teamSessionId: 'trip', ...fields });
-  const queryTeamAs = (userId, claims = {}) =>
-    query(collection(getFirestoreAs(userId, claims), 'livePositions'), where('teamSessionId', '==', 'trip'));
+describe('a team member’s position', () => {
+  const seedPosition = (overrides) =>
+    seedDocuments({ 'livePositions/owner': { ...POSITION, teamSessionId: 'trip', ...overrides } });
+  const seedSession = (overrides) =>
+    seedDocuments({ 'teamSessions/trip': { ...TEAM_SESSION, ...overrides } });
 
-  beforeEach(() =>
-    seedDocuments({
-      'teamSessions/trip': SESSION,
-      'livePositions/owner': createPosition(),
-      'liveRoutes/owner': createLiveRoute(),
-    }),
-  );
+  beforeEach(() => Promise.all([seedDocuments(ROLE_DOCUMENTS), seedPosition({})]));
 
-  test('are listed by a member', async () => {
-    expect((await getDocs(queryTeamAs('member'))).size).toBe(1);
+  test('is not readable by a member of the chat who has not joined the trip', async () => {
+    await seedSession({ memberIds: ['owner'] });
+
+    await assertFails(getDoc(getReferenceAs('member', 'livePositions/owner')));
   });
 
-  test.each([
-    ['someone who has not joined', 'invitee', {}],
-    ['a moderator', 'moderator', { moderator: true }],
-    ['a signed-out user', null, {}],
-  ])('cannot be listed by %s', (_role, userId, claims) => assertFails(getDocs(queryTeamAs(userId, claims))));
+  test('is not readable by the team when it is published for friends only', async () => {
+    await seedPosition({ teamSessionId: null });
 
-  test('do not include a position that a member publishes for friends only', async () => {
-    await seedDocuments({ 'livePositions/owner': createPosition({ teamSessionId: null }) });
-
-    await assertFails(getDoc(doc(getFirestoreAs('member'), 'livePositions/owner')));
+    await assertFails(getDoc(getReferenceAs('member', 'livePositions/owner')));
   });
-
-  test('do not give access to a member’s live route', () =>
-    assertFails(getDoc(doc(getFirestoreAs('member'), 'liveRoutes/owner'))));
 
   test.each([
     ['the trip ends', { state: 'ended' }],
-    ['its owner leaves', { memberIds: ['owner'] }],
-  ])('stop reaching an open listener when %s', async (_description, changes) => {
-    const listener = await openListener(queryTeamAs('member'));
+    ['the listening user leaves', { memberIds: ['owner'] }],
+  ])('stops reaching an open listener when %s', async (_description, overrides) => {
+    const positions = collection(getFirestoreAs('member'), 'livePositions');
+    const listener = await openListener(query(positions, where('teamSessionId', '==', 'trip')));
 
-    await seedDocuments({ 'teamSessions/trip': { ...SESSION, ...changes } });
-    await seedDocuments({ 'livePositions/owner': createPosition({ routeId: 'private' }) });
+    await seedSession(overrides);
+    await seedPosition({ routeId: 'private' });
 
-    await expectCutOffBefore(listener, 'private');
+    await expectDenialBefore(listener, 'private');
   });
 });

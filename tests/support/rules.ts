@@ -1,12 +1,25 @@
 import { readFileSync } from 'node:fs';
 
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, type Firestore, setLogLevel, writeBatch } from 'firebase/firestore';
+import { collection, doc, type Firestore, getDocs, query, setLogLevel, writeBatch } from 'firebase/firestore';
 
 import { getPort, LOOPBACK_HOST } from '@/dev/backend/addresses';
 
+/** Each role is also the id of the user who has it. */
+export const SIGNED_IN_ROLES = [
+  'owner',
+  'friend',
+  'formerFriend',
+  'member',
+  'formerMember',
+  'stranger',
+  'moderator',
+];
+const ROLES = [...SIGNED_IN_ROLES, 'signedOut'];
+const CLAIMS_BY_USER_ID = { moderator: { moderator: true }, formerModerator: { moderator: false } };
+
 let environment: RulesTestEnvironment;
-const clients = new Map<string, Firestore>();
+const clientsByUserId = new Map<string, Firestore>();
 
 beforeAll(async () => {
   // The SDK logs every denied write, and these tests expect many.
@@ -25,17 +38,24 @@ beforeEach(() => environment.clearFirestore());
 
 afterAll(() => environment.cleanup());
 
-/** Returns a client under the rules, signed in as `userId` with custom `claims`, or signed out for null. */
-export function getFirestoreAs(userId: string | null, claims = {}): Firestore {
-  const key = JSON.stringify([userId, claims]);
-  if (!clients.has(key)) {
+/** Returns a client under the rules. It is signed in as `userId`, unless that is `signedOut`. */
+export function getFirestoreAs(userId: string): Firestore {
+  if (!clientsByUserId.has(userId)) {
     const context =
-      userId === null
+      userId === 'signedOut'
         ? environment.unauthenticatedContext()
-        : environment.authenticatedContext(userId, claims);
-    clients.set(key, context.firestore());
+        : environment.authenticatedContext(userId, CLAIMS_BY_USER_ID[userId]);
+    clientsByUserId.set(userId, context.firestore());
   }
-  return clients.get(key);
+  return clientsByUserId.get(userId);
+}
+
+export function getReferenceAs(userId: string, path: string) {
+  return doc(getFirestoreAs(userId), path);
+}
+
+export function listDocumentsAs(userId: string, path: string, ...filters) {
+  return getDocs(query(collection(getFirestoreAs(userId), path), ...filters));
 }
 
 /** Writes documents as the server would, bypassing the rules. */
@@ -46,4 +66,22 @@ export function seedDocuments(documentsByPath: Record<string, object>) {
     Object.entries(documentsByPath).forEach(([path, data]) => batch.set(doc(firestore, path), data));
     await batch.commit();
   });
+}
+
+type Operation = (role: string) => Promise<unknown>;
+
+async function expectOutcome(roles: string[], runOperation: Operation, expectedOutcome: string) {
+  const results = await Promise.allSettled(roles.map((role) => runOperation(role)));
+  const outcomes = results.map(({ status, reason }) => (status === 'fulfilled' ? 'allowed' : reason.code));
+
+  expect(roles.map((role, index) => `${role}: ${outcomes[index]}`)).toEqual(
+    roles.map((role) => `${role}: ${expectedOutcome}`),
+  );
+}
+
+/** Runs the operation in every role. The denied roles run first, because an allowed write changes the data. */
+export async function expectAllowedOnlyFor(allowedRoles: string[], runOperation: Operation) {
+  const deniedRoles = ROLES.filter((role) => !allowedRoles.includes(role));
+  await expectOutcome(deniedRoles, runOperation, 'permission-denied');
+  await expectOutcome(allowedRoles, runOperation, 'allowed');
 }
