@@ -5,6 +5,7 @@ import type { AppServices } from '@/lib/platform/appServices';
 import { SerialQueue } from '@/lib/utils/SerialQueue';
 import type { ReadableStore, Unsubscribe } from '@/lib/utils/store';
 
+import { revokePushWhileSignedOut } from './push/revokePushWhileSignedOut';
 import { UserSession } from './UserSession';
 import { forwardFixesToSession } from './location/forwardFixes';
 
@@ -19,15 +20,15 @@ type RuntimeState =
 export class AppRuntime {
   private readonly state = createStore<RuntimeState>(() => ({ status: 'loading', session: null }));
   private readonly transitions = new SerialQueue();
-  private readonly unsubscribeFromUserId: Unsubscribe;
+  private readonly subscriptions: Unsubscribe[];
   readonly store: ReadableStore<RuntimeState> = this.state;
 
   constructor(readonly services: AppServices) {
     forwardFixesToSession(services.locationProvider, this.state);
-    this.unsubscribeFromUserId = subscribeToUserId(
-      services.backend,
-      (userId) => void this.switchUser(userId),
-    );
+    this.subscriptions = [
+      subscribeToUserId(services.backend, (userId) => void this.switchUser(userId)),
+      revokePushWhileSignedOut(services),
+    ];
   }
 
   async signOut(): Promise<void> {
@@ -38,7 +39,7 @@ export class AppRuntime {
 
   /** Stops the session without signing out. */
   stop(): Promise<void> {
-    this.unsubscribeFromUserId();
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
     return this.switchUser(null);
   }
 

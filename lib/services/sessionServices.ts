@@ -8,6 +8,7 @@ import { MessageDrafts } from './chats/MessageDrafts';
 import { MessageFeeds } from './chats/MessageFeeds';
 import { MessageOutbox } from './chats/MessageOutbox';
 import { UnreadCounter } from './chats/UnreadCounter';
+import { CommentOutbox } from './community/CommentOutbox';
 import { FeedCache } from './community/FeedCache';
 import { PostDrafts } from './community/PostDrafts';
 import { ReactionStore } from './community/ReactionStore';
@@ -64,6 +65,7 @@ export interface SessionServices {
   recorder: TrackRecorder;
   feedCache: FeedCache;
   reactions: ReactionStore;
+  commentOutbox: CommentOutbox;
   postDrafts: PostDrafts;
 }
 
@@ -113,6 +115,7 @@ export function createSessionServices(context: SessionContext): SessionServices 
   const recorder = new TrackRecorder(context, { guidance, location, tracks });
   const feedCache = new FeedCache(context);
   const reactions = new ReactionStore(context);
+  const commentOutbox = new CommentOutbox(context);
   const postDrafts = new PostDrafts(context, { uploads });
 
   return {
@@ -147,6 +150,7 @@ export function createSessionServices(context: SessionContext): SessionServices 
     recorder,
     feedCache,
     reactions,
+    commentOutbox,
     postDrafts,
   };
 }
