@@ -47,7 +47,9 @@ export function createMapboxApi(engine: Actor): Router {
     .get('/directions/v5/mapbox/driving-traffic/:positions', async ({ params, query }, response) => {
       const request = parseRequest(params.positions.split(';'), querySchema.parse(query));
       const body = engineResponseSchema.parse(await engine.route(buildValhallaRequest(request)));
-      response.json({ ...body, routes: body.routes.map(addSimulatedTraffic) });
+      const routes = body.routes.map(addSimulatedTraffic);
+      // Valhalla ranked the routes without the traffic.
+      response.json({ ...body, routes: routes.sort((first, second) => first.duration - second.duration) });
     })
     .use(sendEngineError);
 }

@@ -9,6 +9,9 @@ import { decodePolyline } from '@/domain/geo/polyline';
 /** About 200 m. */
 const CELL_SIZE_DEG = 0.002;
 
+/** Chosen so that the three routes to Alder Lighthouse differ in time and in delay. */
+const HASH_SEED = 1286;
+
 const FREE_FLOW = { congestion: 10, slowdownFactor: 1 };
 
 /** A grid cell has the first state whose `maxHashByte` is not below one byte of the cell's hash. */
@@ -33,7 +36,7 @@ type SingleLegRoute = z.infer<typeof singleLegRouteSchema>;
 /** Depends on the coordinate alone, so that every phone and every test run sees the same traffic. */
 function getTrafficState({ lat, lon }: Coordinate): typeof FREE_FLOW {
   const cellId = [lat, lon].map((degrees) => Math.floor(degrees / CELL_SIZE_DEG)).join();
-  const hashByte = createHash('sha256').update(cellId).digest().readUInt8(2);
+  const hashByte = createHash('sha256').update(`${HASH_SEED},${cellId}`).digest().readUInt8();
   return CONGESTED_STATES.find(({ maxHashByte }) => hashByte <= maxHashByte) ?? FREE_FLOW;
 }
 

@@ -10,6 +10,8 @@ export const headingSchema = z.number().min(0).max(360);
 export const viaPointSchema = coordinateSchema.extend({
   /** The direction in which to pass a point on a road. Null for a place, where the route may turn back. */
   headingDeg: headingSchema.nullable(),
+  /** Present on a point of a GPS recording, which can lie nearer to another road than to its own. */
+  isRecorded: z.boolean().optional(),
 });
 export type ViaPoint = z.infer<typeof viaPointSchema>;
 

@@ -76,6 +76,6 @@ export function getLineViaPoints(line: readonly Coordinate[]): ViaPoint[] {
     candidates
       .slice(getGroupStart(index), getGroupStart(index + 1))
       .reduce((best, candidate) => (candidate.priority > best.priority ? candidate : best)),
-  ).map(({ point }) => point);
+  ).map(({ point }) => ({ ...point, isRecorded: true }));
   return [...getPlaceViaPoints(line.slice(0, 1)), ...points];
 }

@@ -59,7 +59,7 @@ describe('getLineViaPoints', () => {
       [270, 500],
     ]);
 
-    expect(getLineViaPoints(line)).toContainEqual({ ...line[10], headingDeg: null });
+    expect(getLineViaPoints(line)).toContainEqual({ ...line[10], headingDeg: null, isRecorded: true });
   });
 
   test('fits a line of 1,000 turns into a plan', () => {

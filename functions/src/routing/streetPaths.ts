@@ -5,7 +5,7 @@ import { MAX_SECTION_VIA_POINT_COUNT } from '@/domain/routing/limits';
 import type { RoutePath } from '@/domain/routing/route';
 
 import { joinSections } from './paths/joinSections';
-import { addDrivingTraffic } from './paths/motorcycleTraffic';
+import { addDrivingTraffic } from './paths/drivingTraffic';
 import type { StreetRouter, StreetRouteRequest } from './providers/streetRouter';
 import type { RoutingProviders } from './routingProviders';
 
@@ -24,6 +24,7 @@ async function fetchInSections(router: StreetRouter, request: StreetRouteRequest
   const start = {
     ...getElementAt(waypoints, waypoints.length - 1),
     ...decodePolyline(section.polyline).at(-1),
+    isRecorded: false,
   };
   const nextPaths = await fetchInSections(router, { ...request, waypoints: [start, ...remainingWaypoints] });
   return [joinSections(section, getElementAt(nextPaths, 0))];
@@ -46,7 +47,8 @@ async function fetchDrivingPaths(
   }
 }
 
-async function fetchMotorcyclePaths(
+/** Returns the paths of `streetRouter`, with the traffic that `trafficRouter` reports on the same roads. */
+async function fetchPathsWithDrivingTraffic(
   { trafficRouter, streetRouter }: RoutingProviders,
   request: StreetRouteRequest,
 ): Promise<RoutePath[]> {
@@ -62,7 +64,11 @@ export function fetchStreetPaths(
   providers: RoutingProviders,
   request: StreetRouteRequest,
 ): Promise<RoutePath[]> {
-  if (request.mode === 'drive') return fetchDrivingPaths(providers, request);
-  if (request.mode === 'moto') return fetchMotorcyclePaths(providers, request);
-  return fetchInSections(providers.streetRouter, request);
+  if (request.mode === 'moto') return fetchPathsWithDrivingTraffic(providers, request);
+  if (request.mode !== 'drive') return fetchInSections(providers.streetRouter, request);
+
+  // Mapbox matches each point to its nearest road, so it follows a recording only where Valhalla cannot.
+  return request.waypoints.some(({ isRecorded }) => isRecorded)
+    ? fetchPathsWithDrivingTraffic(providers, request).catch(() => fetchDrivingPaths(providers, request))
+    : fetchDrivingPaths(providers, request);
 }

@@ -20,7 +20,9 @@ function getUnvisitedViaPoints({ origin, plan: { viaPoints } }: RouteRequest): V
 }
 
 export function createStreetRequest(request: RouteRequest, mode: StreetMode): StreetRouteRequest {
-  const { origin, headingDeg, plan, units } = request;
+  const { origin, plan, units } = request;
+  // A pedestrian can turn round anywhere, so a heading would only lengthen the route.
+  const headingDeg = mode === 'walk' ? null : request.headingDeg;
   return {
     mode,
     waypoints: [

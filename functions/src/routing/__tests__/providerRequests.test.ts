@@ -152,3 +152,29 @@ describe('the MOTIS request', () => {
     expect(parseFirstRequest(motis).query.place).toBe('51.500000,0.000000');
   });
 });
+
+describe('a drive along a recording', () => {
+  const plan = { viaPoints: [{ ...ROAD_POINT, isRecorded: true }] };
+
+  test('lets Valhalla choose among the roads near each point', async () => {
+    const { valhalla } = await sendRequest(plan);
+
+    const { locations } = JSON.parse(valhalla.requests[0].body);
+    expect(locations[1]).toMatchObject({ type: 'via', heading: 90, radius: 15, rank_candidates: false });
+  });
+
+  test('is planned by Mapbox outside Valhalla’s region', async () => {
+    const { context } = await startProviders({
+      mapbox: { body: createDirectionsResponse() },
+      valhalla: { status: 400, body: { code: 'NoSegment' } },
+    });
+
+    expect(await findRoutes(context, createRouteRequest(plan))).toMatchObject({ didDropViaPoints: false });
+  });
+});
+
+test('a walk can start against the user’s heading', async () => {
+  const { valhalla } = await sendRequest({ mode: 'walk' }, { headingDeg: 90 });
+
+  expect(JSON.parse(valhalla.requests[0].body).locations[0]).not.toHaveProperty('heading');
+});

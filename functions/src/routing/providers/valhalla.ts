@@ -19,19 +19,29 @@ const COSTING_BY_MODE: Record<StreetMode, string> = {
 
 const SHAPE_ATTRIBUTES = ['length', 'time', 'speed', 'speed_limit'].map((name) => `shape_attributes.${name}`);
 
-/** A recorded point can lie nearer to a parallel road than to its own, so all roads this close are candidates. */
-const CANDIDATE_RADIUS_M = 20;
-
 /** `via` allows a U-turn and `through` does not. Valhalla ignores `type` on the first and last location. */
 const PLACE_OPTIONS = { type: 'via', node_snap_tolerance: 0 };
-const ROAD_POINT_OPTIONS = { type: 'through', node_snap_tolerance: 0, radius: CANDIDATE_RADIUS_M };
 
-function buildLocation({ lat, lon, headingDeg, snapRadiusM, isViaPoint }: Waypoint): object {
-  const location = { lat, lon, search_cutoff: snapRadiusM };
-  if (headingDeg === null) return { ...location, ...(isViaPoint && PLACE_OPTIONS) };
+/** The point can come from another provider's line, so every road within `radius` metres is a candidate. */
+const ROAD_POINT_OPTIONS = { type: 'through', node_snap_tolerance: 0, radius: 20 };
 
-  const heading = { heading: Math.round(headingDeg), heading_tolerance: HEADING_TOLERANCE_DEG };
-  return { ...location, ...heading, ...(isViaPoint && ROAD_POINT_OPTIONS) };
+/** Preferring the nearest candidate would add a detour wherever that is a tunnel or a slip road. */
+const RECORDED_POINT_OPTIONS = { type: 'via', node_snap_tolerance: 0, radius: 15, rank_candidates: false };
+
+function getViaPointOptions({ headingDeg, isRecorded }: Waypoint): object {
+  if (isRecorded) return RECORDED_POINT_OPTIONS;
+  return headingDeg === null ? PLACE_OPTIONS : ROAD_POINT_OPTIONS;
+}
+
+function buildLocation(waypoint: Waypoint): object {
+  const { lat, lon, headingDeg, snapRadiusM, isViaPoint } = waypoint;
+  return {
+    lat,
+    lon,
+    search_cutoff: snapRadiusM,
+    ...(headingDeg !== null && { heading: Math.round(headingDeg), heading_tolerance: HEADING_TOLERANCE_DEG }),
+    ...(isViaPoint && getViaPointOptions(waypoint)),
+  };
 }
 
 export function buildValhallaRequest(request: StreetRouteRequest): object {

@@ -1,7 +1,7 @@
 import { offsetCoordinate } from '@/domain/geo/spherical';
 import { createLine, createRoute } from '@/tests/support/routes';
 
-import { addDrivingTraffic } from '../motorcycleTraffic';
+import { addDrivingTraffic } from '../drivingTraffic';
 
 const ROAD = createLine([[90, 1000]]);
 const CONGESTED_DRIVE = createRoute({
