@@ -61,7 +61,7 @@ async function seedReport(
 
 /** Seeds content that every user sees, so it runs once, after the works. Lena becomes the moderator. */
 export async function seedCommunity(context: ServerContext, users: SeedUsers): Promise<void> {
-  await setModeratorRole(context.auth, users.lena.id, true);
+  await setModeratorRole(context, users.lena.id, true);
   await Promise.all(SAMPLE_POSTS.map((sample) => seedPost(context, users, sample)));
   for (const { author, trackKey, ...reactions } of SAMPLE_WORK_REACTIONS) {
     await seedReactions(context, users, `works/${getSeedTrackId(users[author].id, trackKey)}`, reactions);

@@ -1,6 +1,7 @@
 // Grants or revokes the moderator role, with the operator's Application Default Credentials.
 import { initializeApp } from 'firebase-admin/app';
 import { type Auth, getAuth, type UserRecord } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
 
 import { setModeratorRole } from '@/functions/src/moderation/moderatorRole';
 
@@ -15,9 +16,10 @@ function findUser(auth: Auth, identifier: string): Promise<UserRecord> {
 async function changeRole([action, projectId, identifier]: string[]): Promise<void> {
   if ((action !== 'grant' && action !== 'revoke') || !projectId || !identifier) throw new Error(USAGE);
 
-  const auth = getAuth(initializeApp({ projectId }));
+  const app = initializeApp({ projectId });
+  const auth = getAuth(app);
   const { uid } = await findUser(auth, identifier);
-  await setModeratorRole(auth, uid, action === 'grant');
+  await setModeratorRole({ auth, firestore: getFirestore(app) }, uid, action === 'grant');
   process.stdout.write(`User ${uid} is ${action === 'grant' ? 'now' : 'no longer'} a moderator.\n`);
 }
 

@@ -11,7 +11,7 @@ test('a reported post that the moderator hides disappears from the feed, and its
   const [author, reporter, moderator] = await Promise.all(
     ['Noor', 'Theo', 'Lena'].map((name) => createUser(name)),
   );
-  await setModeratorRole(adminContext.auth, moderator.id, true);
+  await setModeratorRole(adminContext, moderator.id, true);
   const post = await storePost(adminContext, author.id, { category: 'food' });
   const [reporterApp, moderatorApp] = renderApps(await startPhone(reporter), await startPhone(moderator));
   await openFeed(reporterApp, 'Sights and food');

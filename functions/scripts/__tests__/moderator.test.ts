@@ -6,7 +6,7 @@ import { adminContext, createUser } from '@/tests/support/users';
 
 import { hasModeratorRole, setModeratorRole } from '@/functions/src/moderation/moderatorRole';
 
-/** The script inherits the address of the Auth emulator from `adminContext`. */
+/** The script inherits the addresses of the emulators from `adminContext`. */
 function runScript(...args) {
   return promisify(execFile)('node_modules/.bin/tsx', ['functions/scripts/moderator.ts', ...args], {
     env: process.env,
@@ -23,7 +23,7 @@ test('grants the role by e-mail address', async () => {
 
 test('revokes the role by uid', async () => {
   const user = await createUser('Lena');
-  await setModeratorRole(adminContext.auth, user.id, true);
+  await setModeratorRole(adminContext, user.id, true);
 
   await runScript('revoke', PROJECT_ID, user.id);
 

@@ -1,15 +1,26 @@
-import { commentSchema } from '@/domain/community/comment';
-import { postSchema } from '@/domain/community/post';
 import { parseTargetPath, type ReportedContent, reportSchema } from '@/domain/community/report';
+import { idSchema } from '@/domain/id';
+import { mediaRefSchema } from '@/domain/media/media';
 import { placeDocumentSchema, workSchema } from '@/domain/tracks/work';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { z } from 'zod';
 
 import { parseDocument, parseDocuments } from '@/functions/src/core/documents';
 import type { ServerContext } from '@/functions/src/serverContext';
 
-async function copyWork(target: DocumentSnapshot): Promise<ReportedContent | null> {
-  const work = parseDocument(target, workSchema);
-  if (work === null) return null;
+/** A work holds up to 510 files, whose copies could exceed the 1 MiB limit of a document. */
+export const MAX_COPIED_MEDIA_COUNT = 100;
+
+/** A post or comment. Its author writes it, so a malformed field must not keep it out of the queue. */
+const contributionSchema = z.object({
+  authorId: idSchema,
+  title: z.string().nullable().catch(null),
+  body: z.string().catch(''),
+  media: z.array(mediaRefSchema).catch([]),
+});
+
+async function copyWork(target: DocumentSnapshot): Promise<ReportedContent> {
+  const work = workSchema.parse({ ...target.data(), id: target.id });
   const places = parseDocuments(
     await target.ref.collection('places').orderBy('order').get(),
     placeDocumentSchema,
@@ -22,23 +33,13 @@ async function copyWork(target: DocumentSnapshot): Promise<ReportedContent | nul
     authorId: work.ownerId,
     title: work.title,
     body: paragraphs.join('\n').trim(),
-    media: [work, ...places].flatMap(({ media }) => media),
+    media: [work, ...places].flatMap(({ media }) => media).slice(0, MAX_COPIED_MEDIA_COUNT),
   };
 }
 
-async function copyContent(target: DocumentSnapshot): Promise<ReportedContent | null> {
-  switch (parseTargetPath(target.ref.path).targetType) {
-    case 'track':
-      return copyWork(target);
-    case 'post': {
-      const post = parseDocument(target, postSchema);
-      return post && { authorId: post.authorId, title: post.title, body: post.body, media: post.media };
-    }
-    case 'comment': {
-      const comment = parseDocument(target, commentSchema);
-      return comment && { authorId: comment.authorId, title: null, body: comment.body, media: [] };
-    }
-  }
+async function copyContent(target: DocumentSnapshot): Promise<ReportedContent> {
+  const { targetType } = parseTargetPath(target.ref.path);
+  return targetType === 'track' ? copyWork(target) : contributionSchema.parse(target.data());
 }
 
 /** Copies the target into a new report. A report about a deleted or hidden target needs no review and is deleted. */

@@ -1,9 +1,10 @@
 import { readFields, storeComment, storePost, storeReport } from '@/tests/support/community';
+import { createMediaRef } from '@/tests/support/media';
 import { createCaller, createIsolatedContext } from '@/tests/support/serverContext';
 import { createUser } from '@/tests/support/users';
 import { createWork } from '@/tests/support/works';
 
-import { attachReportedContent } from '../attachReportedContent';
+import { attachReportedContent, MAX_COPIED_MEDIA_COUNT } from '../attachReportedContent';
 import { setModeratorRole } from '../moderatorRole';
 import { resolveReports } from '../resolveReports';
 
@@ -25,13 +26,13 @@ async function reportTarget(targetPath, reporterId = 'reporter') {
 }
 
 function resolveTarget(targetPath, state) {
-  return resolveReports(context, createCaller(moderator.id, { isModerator: true }), { targetPath, state });
+  return resolveReports(context, createCaller(moderator.id), { targetPath, state });
 }
 
 beforeEach(async () => {
   context = createIsolatedContext();
   moderator = await createUser('Lena', context);
-  await setModeratorRole(context.auth, moderator.id, true);
+  await setModeratorRole(context, moderator.id, true);
   post = await storePost(context, 'author');
 });
 
@@ -55,6 +56,24 @@ test('a repeated trigger keeps the copy from before an edit', async () => {
   await attachReportedContent(context, context.firestore.doc(reportPath).id);
 
   expect(await readFields(context, reportPath)).toHaveProperty('content.title', post.title);
+});
+
+test('a post with malformed media is copied without it', async () => {
+  await context.firestore.doc(post.path).update({ media: [{ kind: 'image' }] });
+
+  const reportPath = await reportTarget(post.path);
+
+  expect((await readFields(context, reportPath)).content).toMatchObject({ title: post.title, media: [] });
+});
+
+test('the copy of a work holds a bounded number of files', async () => {
+  const workPath = await TARGET_BUILDERS.track();
+  const media = Array.from({ length: MAX_COPIED_MEDIA_COUNT + 1 }, () => createMediaRef());
+  await context.firestore.doc(workPath).update({ media });
+
+  const reportPath = await reportTarget(workPath);
+
+  expect((await readFields(context, reportPath)).content.media).toHaveLength(MAX_COPIED_MEDIA_COUNT);
 });
 
 test('a report about an absent item is discarded', async () => {
@@ -97,8 +116,8 @@ test('Hide closes the report of an item that its author has deleted', async () =
   expect(await readFields(context, reportPath)).toHaveProperty('state', 'hidden');
 });
 
-test('a revoked moderator is refused while their token still has the claim', async () => {
-  await setModeratorRole(context.auth, moderator.id, false);
+test('a revoked moderator cannot resolve reports', async () => {
+  await setModeratorRole(context, moderator.id, false);
 
   await expect(resolveTarget(post.path, 'hidden')).rejects.toThrow('common/FORBIDDEN');
 });
