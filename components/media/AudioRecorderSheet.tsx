@@ -1,14 +1,17 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/constants/theme';
+import { hasErrorCode } from '@/domain/errors';
 import { MAX_AUDIO_DURATION_S } from '@/domain/media/limits';
 import type { LocalMedia } from '@/domain/media/media';
 import { useAudioRecorder } from '@/lib/hooks/media/useAudioRecorder';
+import { getErrorMessage } from '@/lib/i18n/errorMessage';
 
 import { RecordingMeter } from './RecordingMeter';
 import { Waveform } from './Waveform';
@@ -21,47 +24,72 @@ interface AudioRecorderSheetProps {
 
 export function AudioRecorderSheet({ isOpen, onRecorded, onClose }: AudioRecorderSheetProps): ReactElement {
   const { t } = useTranslation(['media', 'common']);
+  const [startError, setStartError] = useState<unknown>(null);
   const recorder = useAudioRecorder((media) => {
     // A recording that reaches the duration limit ends while the sheet is open.
     onClose();
     onRecorded(media);
-  });
+  }, setStartError);
+  const settingsAction = {
+    label: t('common:actions.openSettings'),
+    onPress: () => void Linking.openSettings(),
+  };
 
-  function saveAndClose(): void {
-    recorder.stopRecording();
+  function startRecording(): void {
+    setStartError(null);
+    recorder.startRecording();
+  }
+
+  function closeSheet(): void {
+    setStartError(null);
     onClose();
   }
 
-  function discardAndClose(): void {
+  function saveRecording(): void {
+    recorder.stopRecording();
+    closeSheet();
+  }
+
+  function discardRecording(): void {
     recorder.cancelRecording();
-    onClose();
+    closeSheet();
   }
 
   // Dismissing the sheet saves, so that a stray tap outside it cannot lose a long recording.
   return (
     <Sheet
       isOpen={isOpen}
-      onClose={saveAndClose}
+      onClose={saveRecording}
       title={t('recordAudio')}
       subtitle={t('recorder.subtitle', { minutes: MAX_AUDIO_DURATION_S / 60 })}
     >
-      <Card color="surfaceVariant" style={styles.meter}>
-        {recorder.isRecording ? (
-          <RecordingMeter durationS={recorder.durationS} levels={recorder.levels} />
-        ) : (
-          <Waveform levels={recorder.levels} progress={0} color="primaryForeground" />
-        )}
-      </Card>
-      {recorder.isRecording ? (
-        <Button icon="stop" label={t('recorder.stop')} onPress={saveAndClose} />
+      {startError ? (
+        <Notice
+          icon="microphone-off"
+          color="warningContainer"
+          message={getErrorMessage(startError)}
+          action={hasErrorCode(startError, 'media/MICROPHONE_DENIED') ? settingsAction : undefined}
+          style={styles.meter}
+        />
       ) : (
-        <Button icon="microphone" label={t('recorder.start')} onPress={recorder.startRecording} />
+        <Card color="surfaceVariant" style={styles.meter}>
+          {recorder.isRecording ? (
+            <RecordingMeter durationS={recorder.durationS} levels={recorder.levels} />
+          ) : (
+            <Waveform levels={recorder.levels} progress={0} color="primaryForeground" />
+          )}
+        </Card>
+      )}
+      {recorder.isRecording ? (
+        <Button icon="stop" label={t('recorder.stop')} onPress={saveRecording} />
+      ) : (
+        <Button icon="microphone" label={t('recorder.start')} onPress={startRecording} />
       )}
       <Button
         variant="plain"
         size="medium"
         label={recorder.isRecording ? t('recorder.discard') : t('common:actions.cancel')}
-        onPress={discardAndClose}
+        onPress={discardRecording}
       />
     </Sheet>
   );

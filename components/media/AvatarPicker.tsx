@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useToast } from '@/contexts/ToastContext';
 import type { LocalMedia } from '@/domain/media/media';
 import { useOwnProfile } from '@/lib/hooks/account/useOwnProfile';
-import { useChangeAvatar } from '@/lib/hooks/media/useChangeAvatar';
-import { useDiscardAttachment } from '@/lib/hooks/media/useDiscardAttachment';
+import { useCancelAvatarChange, useChangeAvatar } from '@/lib/hooks/media/useChangeAvatar';
 
 import { AvatarField } from './AvatarField';
 
@@ -13,12 +12,12 @@ export function AvatarPicker({ nickname, size }: { nickname: string; size?: numb
   const { showError } = useToast();
   const { profile } = useOwnProfile();
   const change = useChangeAvatar();
-  const discardAttachment = useDiscardAttachment();
+  const cancelChange = useCancelAvatarChange();
 
   function saveAvatar(image: LocalMedia | null): void {
     change.mutateAsync({ image }).catch((error: unknown) => {
       showError(error);
-      if (image) discardAttachment(image);
+      if (image) cancelChange(image);
     });
   }
 

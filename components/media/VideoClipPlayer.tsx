@@ -1,7 +1,6 @@
-import { NavigationContext } from '@react-navigation/native';
 import { useEvent } from 'expo';
-import { useVideoPlayer, VideoView } from 'expo-video';
-import { type ReactElement, use, useEffect, useState } from 'react';
+import { VideoView } from 'expo-video';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,27 +11,20 @@ import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Attachment } from '@/domain/media/media';
 import { useMediaUri } from '@/lib/hooks/media/useMediaUri';
+import { useVideoClip } from '@/lib/hooks/media/useVideoClip';
 import { formatMinutesAndSeconds } from '@/lib/i18n/measurements';
 
 import { MediaBadge } from './MediaBadge';
 
-/** Limits the mobile data that a video uses when the user only scrolls past it. */
-const FORWARD_BUFFER_S = 3;
-
 export function VideoClipPlayer({ media }: { media: Attachment }): ReactElement {
   const { t } = useTranslation(['media', 'common']);
   const { colors } = useTheme();
-  const navigation = use(NavigationContext);
   const uri = useMediaUri(media);
-  const player = useVideoPlayer(uri, (createdPlayer) => {
-    createdPlayer.bufferOptions = { preferredForwardBufferDuration: FORWARD_BUFFER_S };
-  });
+  const player = useVideoClip(uri);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const [hasStarted, setHasStarted] = useState(false);
   const duration = formatMinutesAndSeconds(media.durationS ?? 0);
   const frameStyle = [styles.frame, { backgroundColor: colors.mediaBackground }];
-
-  useEffect(() => navigation?.addListener('blur', () => player.pause()), [navigation, player]);
 
   function startPlayback(): void {
     setHasStarted(true);

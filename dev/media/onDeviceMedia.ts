@@ -1,5 +1,5 @@
 import { AppError } from '@/domain/errors';
-import { MEDIA_FORMATS } from '@/domain/media/media';
+import { type LocalMedia, MEDIA_FORMATS } from '@/domain/media/media';
 import type { FileStore } from '@/lib/platform/files/fileStore';
 import type { MediaFiles, MediaStore } from '@/lib/platform/media/mediaServices';
 
@@ -19,14 +19,19 @@ export function createSimulatedMediaFiles(fileStore: FileStore): MediaFiles {
   };
 }
 
+function getStorePath({ id, kind, contentType }: LocalMedia): string {
+  return `${STORE_DIRECTORY}/${kind}/${id}.${MEDIA_FORMATS[contentType].extension}`;
+}
+
 /** A MediaStore that copies each file within `fileStore`, and returns file URLs. */
 export function createOnDeviceMediaStore(fileStore: FileStore): MediaStore {
   return {
     baseUrl: FILE_SCHEME + STORE_DIRECTORY,
-    async upload(file, kind) {
+    getUrl: (file) => FILE_SCHEME + getStorePath(file),
+    async upload(file) {
       const content = await fileStore.readText(file.path);
       if (content === null) throw new Error(`file.path ${file.path} does not exist`);
-      const path = `${STORE_DIRECTORY}/${kind}/${file.id}.${MEDIA_FORMATS[file.contentType].extension}`;
+      const path = getStorePath(file);
       await fileStore.writeText(path, content);
       return { url: FILE_SCHEME + path, sizeBytes: file.sizeBytes };
     },

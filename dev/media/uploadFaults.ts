@@ -29,7 +29,7 @@ export function injectUploadFaults(
   }
 
   return {
-    baseUrl: mediaStore.baseUrl,
+    ...mediaStore,
     async upload(file, kind, options) {
       await delayTransfer(options);
       assertOnline();

@@ -51,14 +51,17 @@ export function isMediaRef(attachment: Attachment): attachment is MediaRef {
 
 /** Throws an AppError whose message names the limit, if `sizeBytes` exceeds that of `kind`. */
 export function assertSizeLimit(kind: MediaKind, sizeBytes: number): void {
-  if (sizeBytes > MAX_SIZE_BYTES[kind])
+  if (sizeBytes > MAX_SIZE_BYTES[kind]) {
     throw new AppError('media/TOO_LARGE', { context: kind, megabytes: MAX_SIZE_BYTES[kind] / MEGABYTE });
+  }
 }
 
 /** Throws an AppError whose message names the limit, if `durationS` exceeds that of `kind`. */
 export function assertDurationLimit(kind: MediaKind, durationS: number): void {
-  if (kind === 'audio' && durationS > MAX_AUDIO_DURATION_S)
+  if (kind === 'audio' && durationS > MAX_AUDIO_DURATION_S) {
     throw new AppError('media/AUDIO_TOO_LONG', { minutes: MAX_AUDIO_DURATION_S / 60 });
-  if (kind === 'video' && durationS > MAX_VIDEO_DURATION_S)
+  }
+  if (kind === 'video' && durationS > MAX_VIDEO_DURATION_S) {
     throw new AppError('media/VIDEO_TOO_LONG', { seconds: MAX_VIDEO_DURATION_S });
+  }
 }

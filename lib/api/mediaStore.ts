@@ -1,5 +1,6 @@
 import { AppError } from '@/domain/errors';
 import { deleteMediaContract, presignUploadContract } from '@/domain/media/contracts';
+import { createObjectKey, getObjectUrl } from '@/domain/media/mediaUrl';
 import type { MediaStore, PutFile } from '@/lib/platform/media/mediaServices';
 
 import type { Backend } from './backend';
@@ -9,6 +10,8 @@ import { callFunction } from './callFunction';
 export function createPresignedMediaStore(backend: Backend, baseUrl: string, putFile: PutFile): MediaStore {
   return {
     baseUrl,
+    getUrl: ({ id, contentType }, ownerId) =>
+      getObjectUrl(createObjectKey(ownerId, id, contentType), baseUrl),
     async upload(file, _kind, options) {
       const { id: mediaId, contentType, sizeBytes } = file;
       // A presigned URL expires, so each attempt requests its own.

@@ -21,6 +21,7 @@ export function createMediaContext(fileStore = new FaultyFileStore()) {
   return {
     ...createSimulatedMediaServices(device, fileStore, {}),
     ...device,
+    userId: 'theo',
     storage: new UserStorage(device, 'theo'),
   };
 }

@@ -16,6 +16,7 @@ const PLAYBACK_FILE_BOXES = ['ftyp', 'moov', 'mdat', 'moof', 'mfra', 'sidx'];
 const PLAYBACK_MOVIE_BOXES = ['mvhd', 'mvex', 'trak'];
 /** `tkhd` holds the rotation. */
 const PLAYBACK_TRACK_BOXES = ['tkhd', 'tapt', 'edts', 'mdia'];
+const PLAYBACK_MEDIA_BOXES = ['mdhd', 'hdlr', 'minf'];
 const PLAYBACK_HANDLERS = ['vide', 'soun'];
 const HANDLER_TYPE_OFFSET = 8;
 
@@ -23,15 +24,19 @@ function eraseOtherBoxes(file: RandomAccessFile, boxes: readonly Box[], keptType
   boxes.filter(({ type }) => !keptTypes.includes(type)).forEach((box) => eraseBox(file, box));
 }
 
-function eraseTrackMetadata(file: RandomAccessFile, track: Box): void {
-  const handler = findBox(file, track, ['mdia', 'hdlr']);
-  if (!handler) throw new AppError('media/UNSUPPORTED_FILE');
+function eraseTrackMetadata(file: RandomAccessFile, track: Box, isFragmented: boolean): void {
+  const media = findBox(file, track, ['mdia']);
+  const handler = media && findBox(file, media, ['hdlr']);
+  if (!media || !handler) throw new AppError('media/UNSUPPORTED_FILE');
   const payload = readView(file, handler.payloadStart, handler.end);
 
   if (PLAYBACK_HANDLERS.includes(getFourCharacterCode(payload, HANDLER_TYPE_OFFSET))) {
     eraseOtherBoxes(file, readChildBoxes(file, track), PLAYBACK_TRACK_BOXES);
+    eraseOtherBoxes(file, readChildBoxes(file, media), PLAYBACK_MEDIA_BOXES);
   } else {
-    // Action cameras and dashcams log their position in a metadata or subtitle track.
+    // Action cameras and dashcams log their position in a metadata or subtitle track. The sample tables of
+    // a fragmented file do not list its samples, which would therefore keep the position.
+    if (isFragmented) throw new AppError('media/UNSUPPORTED_FILE');
     eraseSamples(file, track);
     eraseBox(file, track);
   }
@@ -48,7 +53,10 @@ export function eraseVideoMetadata(file: RandomAccessFile): void {
     if (!movie) throw new AppError('media/UNSUPPORTED_FILE');
 
     const movieBoxes = readChildBoxes(file, movie);
-    movieBoxes.filter(({ type }) => type === 'trak').forEach((track) => eraseTrackMetadata(file, track));
+    const isFragmented = movieBoxes.some(({ type }) => type === 'mvex');
+    movieBoxes
+      .filter(({ type }) => type === 'trak')
+      .forEach((track) => eraseTrackMetadata(file, track, isFragmented));
     eraseOtherBoxes(file, movieBoxes, PLAYBACK_MOVIE_BOXES);
     eraseOtherBoxes(file, fileBoxes, PLAYBACK_FILE_BOXES);
   } catch (error) {

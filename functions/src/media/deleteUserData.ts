@@ -1,6 +1,6 @@
-import type { ServerContext } from '@/functions/src/serverContext';
+import { getUserKeyPrefix } from '@/domain/media/mediaUrl';
 
-import { getUserKeyPrefix } from './mediaObjects';
+import type { ServerContext } from '@/functions/src/serverContext';
 
 /** Deletes every object that the user uploaded, including those that no document refers to. */
 export async function deleteUserMediaData({ objectStorage }: ServerContext, userId: string): Promise<void> {

@@ -2,7 +2,7 @@ import type { RequestOf, ResponseOf } from '@/domain/callable';
 import { AppError } from '@/domain/errors';
 import type { deleteMediaContract, presignUploadContract } from '@/domain/media/contracts';
 import { assertSizeLimit, MEDIA_FORMATS } from '@/domain/media/media';
-import { getObjectKey, getObjectUrl } from '@/domain/media/mediaUrl';
+import { createObjectKey, getObjectKey, getObjectUrl, getUserKeyPrefix } from '@/domain/media/mediaUrl';
 import { HOUR_MS } from '@/domain/time';
 
 import type { Caller } from '@/functions/src/core/callable';
@@ -11,10 +11,6 @@ import type { ServerContext } from '@/functions/src/serverContext';
 
 /** Above the 510 files of a full track that was edited offline. */
 const UPLOAD_RATE_LIMIT: RateLimit = { name: 'presignUpload', maxCount: 600, windowMs: HOUR_MS };
-
-export function getUserKeyPrefix(userId: string): string {
-  return `${userId}/`;
-}
 
 function getOwnedKey({ objectStorage }: ServerContext, ownerId: string, url: string): string | null {
   const key = getObjectKey(url, objectStorage.publicBaseUrl);
@@ -26,11 +22,10 @@ export async function presignUpload(
   { userId }: Caller,
   { mediaId, contentType, sizeBytes }: RequestOf<typeof presignUploadContract>,
 ): Promise<ResponseOf<typeof presignUploadContract>> {
-  const { kind, extension } = MEDIA_FORMATS[contentType];
-  assertSizeLimit(kind, sizeBytes);
+  assertSizeLimit(MEDIA_FORMATS[contentType].kind, sizeBytes);
   await enforceRateLimit(context, UPLOAD_RATE_LIMIT, userId);
 
-  const key = `${getUserKeyPrefix(userId)}${mediaId}.${extension}`;
+  const key = createObjectKey(userId, mediaId, contentType);
   return {
     uploadUrl: await context.objectStorage.presignUpload(key, { contentType, sizeBytes }),
     url: getObjectUrl(key, context.objectStorage.publicBaseUrl),

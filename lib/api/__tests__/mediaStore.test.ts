@@ -6,14 +6,29 @@ import { createUser } from '@/tests/support/users';
 
 import { createPresignedMediaStore } from '../mediaStore';
 
+let user;
+
 async function createMediaStore(putFile = (_file, uploadUrl) => putObject(uploadUrl)) {
-  const phone = await startPhone(await createUser('Theo'));
+  const phone = await startPhone(user);
   return createPresignedMediaStore(phone.services.backend, getDevMediaBaseUrl(), putFile);
 }
 
 function uploadImage(mediaStore) {
   return mediaStore.upload(createLocalMedia({ sizeBytes: IMAGE_CONTENT.length }), 'image', {});
 }
+
+beforeEach(async () => {
+  user = await createUser('Theo');
+});
+
+test('getUrl returns the URL that the upload receives', async () => {
+  const mediaStore = await createMediaStore();
+  const image = createLocalMedia({ sizeBytes: IMAGE_CONTENT.length });
+
+  const { url } = await mediaStore.upload(image, 'image', {});
+
+  expect(mediaStore.getUrl(image, user.id)).toBe(url);
+});
 
 test('an uploaded file is readable at its URL', async () => {
   const { url } = await uploadImage(await createMediaStore());

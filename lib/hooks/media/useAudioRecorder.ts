@@ -13,8 +13,14 @@ export interface AudioRecorderControls extends RecorderState {
   cancelRecording: () => void;
 }
 
-/** Calls `onRecorded` after `stopRecording` or at the duration limit. Unmounting cancels the recording. */
-export function useAudioRecorder(onRecorded: (media: LocalMedia) => void): AudioRecorderControls {
+/**
+ * Calls `onRecorded` after `stopRecording` or at the duration limit. Unmounting cancels the recording.
+ * An error appears as a toast, unless `onStartError` takes it.
+ */
+export function useAudioRecorder(
+  onRecorded: (media: LocalMedia) => void,
+  onStartError?: (error: unknown) => void,
+): AudioRecorderControls {
   const { context, services } = useUserSession();
   const showMediaError = useShowMediaError();
   const [recorder] = useState(() => new ClipRecorder(context, services));
@@ -36,7 +42,7 @@ export function useAudioRecorder(onRecorded: (media: LocalMedia) => void): Audio
 
   return {
     ...state,
-    startRecording: () => void recorder.startRecording().catch(showMediaError),
+    startRecording: () => void recorder.startRecording().catch(onStartError ?? showMediaError),
     stopRecording,
     cancelRecording: () => void recorder.cancelRecording().catch(showMediaError),
   };

@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { useSessionServices } from '@/contexts/RuntimeContext';
+import { useSessionServices, useUserSession } from '@/contexts/RuntimeContext';
 import type { LocalMedia } from '@/domain/media/media';
 
 interface AvatarChange {
@@ -23,4 +23,18 @@ export function useChangeAvatar(): UseMutationResult<void, Error, AvatarChange> 
       if (previousUrl && previousUrl !== avatarUrl) await uploads.discardUrl(previousUrl);
     },
   });
+}
+
+/** Returns a function that drops the image of a failed change that will not be repeated. */
+export function useCancelAvatarChange(): (image: LocalMedia) => void {
+  const { context, services } = useUserSession();
+  const { uploads } = services;
+
+  return (image) => {
+    // The SDK still applies a profile write that timed out, so a completed upload must stay in the store.
+    const cleanup = uploads.getMediaRef(image.id)
+      ? uploads.releaseUpload(image.id)
+      : uploads.discardAttachment(image);
+    cleanup.catch(context.errorReporter.reportError);
+  };
 }

@@ -62,8 +62,9 @@ export class ExpoClipPlayer implements ClipPlayer {
     const status = this.state.getState().playback?.status;
     if (error) this.failPlayback();
     else if (didJustFinish) this.stopClip();
-    else if (playing && status !== 'paused')
+    else if (playing && status !== 'paused') {
       this.updatePlayback({ status: 'playing', positionS: currentTime });
+    }
     // A phone call or unplugged headphones paused the player.
     else if (!playing && !isBuffering && status === 'playing') this.pauseClip();
   }

@@ -17,6 +17,8 @@ export interface TransferOptions {
 export interface MediaStore {
   /** Every URL that `upload` returns begins with this and a slash. The app loads media from no other address. */
   readonly baseUrl: string;
+  /** The URL that `upload` returns for `file`. An upload whose response was lost has left an object there. */
+  getUrl(file: LocalMedia, ownerId: string): string;
   upload(
     file: LocalMedia,
     kind: MediaKind,

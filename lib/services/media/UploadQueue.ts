@@ -9,12 +9,12 @@ import type { PersistedState } from '@/lib/storage/PersistedState';
 import { SerialQueue } from '@/lib/utils/SerialQueue';
 import type { ReadableStore, Unsubscribe } from '@/lib/utils/store';
 
-/** More than one, so that a voice note does not wait for a video. */
-const MAX_CONCURRENT_UPLOAD_COUNT = 3;
+/** Audio has one more slot, so that a voice note does not wait for the photos and videos of a track. */
+const MAX_TRANSFER_COUNTS = { image: 3, video: 3, audio: 4 };
 
 type UploadContext = Pick<
   SessionContext,
-  'storage' | 'fileStore' | 'mediaStore' | 'deviceStatus' | 'errorReporter'
+  'userId' | 'storage' | 'fileStore' | 'mediaStore' | 'deviceStatus' | 'errorReporter'
 >;
 
 /**
@@ -24,7 +24,7 @@ type UploadContext = Pick<
 export class UploadQueue implements SessionService {
   private readonly state = createStore<UploadStatesById>(() => ({}));
   private readonly stored: PersistedState<StoredUploads>;
-  private readonly transfers = new Map<string, AbortController>();
+  private readonly transfersByUrl = new Map<string, AbortController>();
   private readonly removals = new SerialQueue();
   /** Null while the queue is stopped. */
   private unsubscribe: Unsubscribe | null = null;
@@ -44,7 +44,7 @@ export class UploadQueue implements SessionService {
   stop(): void {
     this.unsubscribe?.();
     this.unsubscribe = null;
-    this.transfers.forEach((transfer) => transfer.abort());
+    this.transfersByUrl.forEach((transfer) => transfer.abort());
   }
 
   countUnsentItems(): number {
@@ -103,14 +103,14 @@ export class UploadQueue implements SessionService {
       await this.discardUrl(attachment.url);
       return this.releaseUpload(attachment.id);
     }
-    await this.stored.updateValue(({ uploads, discardedUrls }) => {
-      const url = uploads.find(({ media }) => media.id === attachment.id)?.mediaRef?.url;
-      return {
-        uploads: uploads.filter(({ media }) => media.id !== attachment.id),
-        discardedUrls: url === undefined ? discardedUrls : [...discardedUrls, url],
-      };
+    // A failed or aborted transfer can have stored the object, so its removal is queued in any state.
+    const url = this.getUrl(attachment);
+    await this.stored.updateValue((stored) => {
+      const uploads = stored.uploads.filter(({ media }) => media.id !== attachment.id);
+      const wasEnqueued = uploads.length < stored.uploads.length;
+      return wasEnqueued ? { uploads, discardedUrls: [...stored.discardedUrls, url] } : stored;
     });
-    this.transfers.get(attachment.id)?.abort();
+    this.transfersByUrl.get(url)?.abort();
     this.removeDiscardedUrls();
     await this.context.fileStore.deleteFile(attachment.path);
   }
@@ -119,6 +119,10 @@ export class UploadQueue implements SessionService {
   async discardUrl(url: string): Promise<void> {
     await this.stored.updateValue((stored) => ({ ...stored, discardedUrls: [...stored.discardedUrls, url] }));
     this.removeDiscardedUrls();
+  }
+
+  private getUrl(media: LocalMedia): string {
+    return this.context.mediaStore.getUrl(media, this.context.userId);
   }
 
   private canTransfer(): boolean {
@@ -149,17 +153,19 @@ export class UploadQueue implements SessionService {
   }
 
   private startTransfers(): void {
+    if (!this.canTransfer()) return;
     for (const { media } of this.stored.store.getState().uploads) {
-      if (!this.canTransfer() || this.transfers.size >= MAX_CONCURRENT_UPLOAD_COUNT) return;
       const isWaiting = this.state.getState()[media.id]?.status === 'waiting';
-      if (isWaiting && !this.transfers.has(media.id)) void this.transferMedia(media);
+      const hasFreeSlot = this.transfersByUrl.size < MAX_TRANSFER_COUNTS[media.kind];
+      if (isWaiting && hasFreeSlot && !this.transfersByUrl.has(this.getUrl(media)))
+        void this.transferMedia(media);
     }
   }
 
   private async transferMedia(media: LocalMedia): Promise<void> {
     const { id, kind, durationS, waveform } = media;
     const transfer = new AbortController();
-    this.transfers.set(id, transfer);
+    this.transfersByUrl.set(this.getUrl(media), transfer);
     this.setTransferState(id, { status: 'uploading', progress: 0 });
     try {
       const { url, sizeBytes } = await this.context.mediaStore.upload(media, kind, {
@@ -170,21 +176,18 @@ export class UploadQueue implements SessionService {
     } catch {
       this.setTransferState(id, { status: 'retry' });
     }
-    this.transfers.delete(id);
+    this.transfersByUrl.delete(this.getUrl(media));
     this.startTransfers();
     this.removeDiscardedUrls();
   }
 
   private storeMediaRef(mediaRef: MediaRef): Promise<void> {
-    return this.stored.updateValue(({ uploads, discardedUrls }) => {
-      const wasDiscarded = !uploads.some(({ media }) => media.id === mediaRef.id);
-      return {
-        uploads: uploads.map((upload) =>
-          upload.media.id === mediaRef.id ? { ...upload, mediaRef } : upload,
-        ),
-        discardedUrls: wasDiscarded ? [...discardedUrls, mediaRef.url] : discardedUrls,
-      };
-    });
+    return this.stored.updateValue((stored) => ({
+      ...stored,
+      uploads: stored.uploads.map((upload) =>
+        upload.media.id === mediaRef.id ? { ...upload, mediaRef } : upload,
+      ),
+    }));
   }
 
   /** A URL whose removal fails stays in the file, for the next launch or change of connectivity. */
@@ -192,6 +195,8 @@ export class UploadQueue implements SessionService {
     void this.removals.runTask(async () => {
       for (const url of this.stored.store.getState().discardedUrls) {
         if (!this.canTransfer()) return;
+        // A running transfer could store the object after its removal.
+        if (this.transfersByUrl.has(url)) continue;
         await this.removeUrl(url).catch((error: unknown) => {
           if (!hasErrorCode(error, 'common/UNREACHABLE')) this.context.errorReporter.reportError(error);
         });

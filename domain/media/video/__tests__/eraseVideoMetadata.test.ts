@@ -63,6 +63,14 @@ test.each([
   expect(() => eraseCopy(bytes)).toThrow('media/UNSUPPORTED_FILE');
 });
 
+test('refuses a fragmented file with a subtitle track', () => {
+  const bytes = readFixture('subtitle-track-location.mp4');
+  // An `mvex` box among the movie's children declares fragments.
+  bytes.write('mvex', bytes.indexOf('mvhd'));
+
+  expect(() => eraseCopy(bytes)).toThrow('media/UNSUPPORTED_FILE');
+});
+
 test('a damaged file is processed or refused with a typed error', () => {
   const original = readFixture('subtitle-track-location.mp4');
   const damage = fc.array(fc.tuple(fc.nat(original.length - 1), fc.nat(255)), { maxLength: 40, size: 'max' });

@@ -100,6 +100,17 @@ test('waiting for an upload ends when the phone goes offline', async () => {
   await expect(result).rejects.toThrow('common/UNREACHABLE');
 });
 
+test('a voice note does not wait for earlier videos', async () => {
+  const { upload } = context.mediaStore;
+  context.mediaStore.upload = (file, kind, options) =>
+    kind === 'video' ? new Promise(() => {}) : upload(file, kind, options);
+  for (let index = 0; index < 5; index += 1)
+    await queue.enqueueUpload(await importMedia(context, SAMPLE_FILES.video));
+  const voiceNote = await importMedia(context, SAMPLE_FILES.audio);
+
+  await expect(queue.waitForUpload(voiceNote)).resolves.toHaveProperty('id', voiceNote.id);
+});
+
 test('enqueueing twice uploads once', async () => {
   const upload = jest.spyOn(context.mediaStore, 'upload');
 
@@ -142,6 +153,16 @@ test('media that is discarded offline leaves the store after a restart', async (
   await waitForObjectCount(1);
 
   context.deviceStatus.setState({ isOnline: true });
+
+  await waitForObjectCount(0);
+});
+
+test('media whose upload lost its acknowledgement leaves the store when it is discarded', async () => {
+  await failUpload();
+  await context.mediaStore.upload(media, media.kind, {});
+  await waitForObjectCount(1);
+
+  await queue.discardAttachment(media);
 
   await waitForObjectCount(0);
 });
