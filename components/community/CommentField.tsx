@@ -1,6 +1,6 @@
 import { type ReactElement, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextInput as NativeTextInput, StyleSheet, View } from 'react-native';
+import { Keyboard, type TextInput as NativeTextInput, StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '@/components/ui/ActionBar';
 import { FieldMessage } from '@/components/ui/FieldMessage';
@@ -11,6 +11,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { useToast } from '@/contexts/ToastContext';
 import { commentBodySchema, MAX_COMMENT_LENGTH } from '@/domain/community/comment';
 import { countCharacters } from '@/domain/text';
+import { useConfirmDiscard } from '@/lib/hooks/useConfirmDiscard';
 
 interface CommentFieldProps {
   inputRef: Ref<NativeTextInput>;
@@ -25,9 +26,16 @@ export function CommentField({ inputRef, onSend }: CommentFieldProps): ReactElem
   const body = commentBodySchema.safeParse(text).data;
   const length = countCharacters(text.trim());
 
+  useConfirmDiscard(length > 0, {
+    title: t('comments.discard.title'),
+    message: t('comments.discard.message'),
+    confirmLabel: t('comments.discard.confirm'),
+  });
+
   function sendComment(): void {
     if (body === undefined) return;
     setText('');
+    Keyboard.dismiss();
     onSend(body).catch((error: unknown) => {
       setText((laterText) => `${body} ${laterText}`.trim());
       showError(error);

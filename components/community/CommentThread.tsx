@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type Ref, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollViewProps, StyleSheet, type TextInput } from 'react-native';
+import { type ScrollViewProps, StyleSheet, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ListCell } from '@/components/ui/ListCell';
@@ -11,17 +11,21 @@ import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { spacing } from '@/constants/theme';
 import type { Comment } from '@/domain/community/comment';
 import { type FeedItem, getItemPath } from '@/domain/community/feedItem';
-import { useComments, useSendComment } from '@/lib/hooks/community/useComments';
+import { useComments } from '@/lib/hooks/community/useComments';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
 
 import { CommentField } from './CommentField';
 import { CommentRow } from './CommentRow';
 import { RetryNotice } from './RetryNotice';
 
+const NEWEST_COMMENT_POSITION = { index: 0, viewPosition: 0.5, animated: true };
+
 interface CommentThreadProps extends Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'> {
   item: FeedItem;
   /** Scrolls with the comments, above them. */
   header?: ReactElement;
+  /** Scrolls past `header` once there are comments. */
+  startsAtComments?: boolean;
   inputRef?: Ref<TextInput>;
 }
 
@@ -29,6 +33,7 @@ interface CommentThreadProps extends Pick<ScrollViewProps, 'onScroll' | 'scrollE
 export function CommentThread({
   item,
   header,
+  startsAtComments = false,
   inputRef = null,
   ...scrollProps
 }: CommentThreadProps): ReactElement {
@@ -36,23 +41,33 @@ export function CommentThread({
   const { bottom } = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const itemPath = getItemPath(item);
-  const { comments, error, loadEarlierComments, reloadComments } = useComments(itemPath);
-  const { sendComment, pendingIds } = useSendComment(itemPath);
+  const { comments, pendingIds, hasLoaded, error, sendComment, loadEarlierComments, reloadComments } =
+    useComments(itemPath);
   const listRef = useRef<FlashListRef<Comment>>(null);
-  const sentCommentId = pendingIds.find((id) => id === comments?.[0]?.id);
+  const newestPendingId = pendingIds.at(-1);
+  const hasComments = comments.length > 0;
   const canComment = item.status === 'visible';
 
   useEffect(() => {
-    if (sentCommentId === undefined) return;
-    Keyboard.dismiss();
-    void listRef.current?.scrollToIndex({ index: 0, viewPosition: 0.5, animated: true });
-  }, [sentCommentId]);
+    if (newestPendingId !== undefined) void listRef.current?.scrollToIndex(NEWEST_COMMENT_POSITION);
+  }, [newestPendingId]);
 
-  function renderPlaceholder(): ReactElement {
-    if (comments)
-      return <Notice icon="comment-outline" iconColor="onSurfaceVariant" message={t('comments.empty')} />;
+  useEffect(() => {
+    if (startsAtComments && hasComments) void listRef.current?.scrollToIndex(NEWEST_COMMENT_POSITION);
+  }, [startsAtComments, hasComments]);
+
+  function renderStatus(): ReactElement | null {
     if (error) return <RetryNotice message={t('comments.failed')} onRetry={reloadComments} />;
-    return isOnline ? <ListSkeleton rowCount={2} /> : <OfflineNotice message={t('comments.offline')} />;
+    if (!hasLoaded)
+      return isOnline ? <ListSkeleton rowCount={2} /> : <OfflineNotice message={t('comments.offline')} />;
+    if (hasComments) return null;
+    return (
+      <Notice
+        icon="comment-outline"
+        iconColor="onSurfaceVariant"
+        message={t(canComment ? 'comments.empty' : 'comments.closed')}
+      />
+    );
   }
 
   return (
@@ -63,13 +78,15 @@ export function CommentThread({
         data={comments}
         keyExtractor={({ id }) => id}
         renderItem={({ item: comment, index }) => (
-          <ListCell index={index} itemCount={comments?.length ?? 0}>
+          <ListCell index={index} itemCount={comments.length}>
             <CommentRow itemPath={itemPath} comment={comment} isPending={pendingIds.includes(comment.id)} />
           </ListCell>
         )}
         ListHeaderComponent={header}
-        ListEmptyComponent={renderPlaceholder()}
+        ListFooterComponent={renderStatus()}
+        ListFooterComponentStyle={hasComments && styles.status}
         onEndReached={loadEarlierComments}
+        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, !canComment && { paddingBottom: bottom + spacing.lg }]}
@@ -81,4 +98,5 @@ export function CommentThread({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  status: { paddingTop: spacing.md },
 });

@@ -1,12 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollViewProps, StyleSheet } from 'react-native';
 
 import { ErrorState } from '@/components/ui/ErrorState';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { spacing } from '@/constants/theme';
-import type { FeedFilter } from '@/domain/community/feedItem';
+import { useUserId } from '@/contexts/RuntimeContext';
+import { type FeedFilter, type FeedItem, getAuthorId } from '@/domain/community/feedItem';
 import { useFeed } from '@/lib/hooks/community/useFeed';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
 
@@ -33,6 +34,14 @@ export function FeedList({
   const { items, error, isNextPageError, hasNextPage, isRefreshing, loadNextPage, refreshFeed } =
     useFeed(filter);
   const hasItems = items !== undefined && items.length > 0;
+  const userId = useUserId();
+  const listRef = useRef<FlashListRef<FeedItem>>(null);
+  const ownFirstItemId = items?.[0] && getAuthorId(items[0]) === userId ? items[0].id : null;
+
+  // Shows the user what they have just published, wherever they had scrolled to.
+  useEffect(() => {
+    if (ownFirstItemId !== null) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [ownFirstItemId]);
 
   // A page that holds only blocked authors adds no rows, so the list never reaches its end.
   useEffect(() => {
@@ -53,6 +62,7 @@ export function FeedList({
   return (
     <FlashList
       {...scrollProps}
+      ref={listRef}
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <FeedCard item={item} />}
@@ -71,8 +81,8 @@ export function FeedList({
       onRefresh={refreshFeed}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
-      // New items appear in view at the top of the list; further down they do not move what is being read.
-      maintainVisibleContentPosition={{ autoscrollToTopThreshold: spacing.xxl }}
+      // By default, FlashList inserts newer items above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottomPadding }}
     />
   );

@@ -13,7 +13,7 @@ import { ShareButton } from './ShareButton';
 
 interface ItemCardProps {
   item: FeedItem;
-  onCommentsPress: () => void;
+  onCommentsPress?: () => void;
   children: ReactNode;
 }
 

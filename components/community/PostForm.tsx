@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +22,7 @@ import { type Post, type PostFields, postFormSchema } from '@/domain/community/p
 import { usePostDraft } from '@/lib/hooks/community/usePostDraft';
 import { useScreenScroll } from '@/lib/hooks/useScreenScroll';
 import { getErrorMessage } from '@/lib/i18n/errorMessage';
-import { useMainNavigation } from '@/navigation/useMainNavigation';
+import type { MainScreenProps } from '@/navigation/types';
 
 import { ComposerSection } from './ComposerSection';
 import { PostCategoryField } from './PostCategoryField';
@@ -37,9 +38,9 @@ interface PostFormProps {
 /** The composer. It stores every change as a draft, so leaving it loses nothing. */
 export function PostForm({ post, initialCategory }: PostFormProps): ReactElement {
   const { t } = useTranslation('community');
-  const navigation = useMainNavigation();
+  const navigation = useNavigation<MainScreenProps<'PostComposer'>['navigation']>();
   const requestConfirmation = useConfirmation();
-  const { showToast } = useToast();
+  const { showToast, showError } = useToast();
   const { scrollOffset, scrollProps } = useScreenScroll();
   const { draft, hasChanges, saveFields, addAttachments, removeAttachment, discardDraft, publication } =
     usePostDraft(post, initialCategory);
@@ -57,15 +58,24 @@ export function PostForm({ post, initialCategory }: PostFormProps): ReactElement
     [subscribe, saveFields],
   );
 
-  function handlePublished({ category }: PostFields): void {
-    showToast(post ? t('composer.saved') : t('composer.published'));
-    if (post) navigation.goBack();
-    else navigation.navigate('Tabs', { screen: 'Community', params: { tab: category } }, { pop: true });
+  function closeComposer(category: PostCategory): void {
+    if (post === null && navigation.isFocused()) {
+      navigation.navigate('Tabs', { screen: 'Community', params: { tab: category } }, { pop: true });
+    } else {
+      // With `target`, only this screen closes, not one that has opened above it during the upload.
+      navigation.dispatch({ ...StackActions.pop(), target: navigation.getState().key });
+    }
   }
 
-  function publishPost(fields: PostFields): void {
+  async function publishPost(fields: PostFields): Promise<void> {
     Keyboard.dismiss();
-    publication.mutate(fields, { onSuccess: () => handlePublished(fields) });
+    try {
+      await publication.mutateAsync(fields);
+      showToast(post ? t('composer.saved') : t('composer.published'));
+      closeComposer(fields.category);
+    } catch (error) {
+      if (!navigation.isFocused()) showError(error);
+    }
   }
 
   async function confirmDiscard(): Promise<void> {

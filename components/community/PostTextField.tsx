@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { TextField } from '@/components/ui/TextField';
 import { MAX_POST_BODY_LENGTH, MAX_POST_TITLE_LENGTH, type PostFields } from '@/domain/community/post';
@@ -20,15 +21,20 @@ export function PostTextField({ control, name }: PostTextFieldProps): ReactEleme
   const { t } = useTranslation('community');
   const { field, fieldState } = useController({ control, name });
   const lengths = { length: countCharacters(field.value.trim()), max: MAX_LENGTHS[name] };
+  const isTitle = name === 'title';
   const missingTitleError = fieldState.invalid && lengths.length === 0 ? t('composer.titleMissing') : null;
 
   return (
     <TextField
       label={t(`composer.${name}`)}
       placeholder={t(`composer.${name}Placeholder`)}
-      multiline={name === 'body'}
+      multiline
+      submitBehavior={isTitle ? 'blurAndSubmit' : 'newline'}
+      returnKeyType={isTitle ? 'done' : 'default'}
+      style={isTitle && styles.title}
       value={field.value}
-      onChangeText={field.onChange}
+      // A long title wraps, but holds no line break.
+      onChangeText={(text) => field.onChange(isTitle ? text.replace(/[\r\n]+/g, ' ') : text)}
       hint={
         lengths.length >= lengths.max * COUNTER_THRESHOLD_RATIO ? t('composer.length', lengths) : undefined
       }
@@ -36,3 +42,7 @@ export function PostTextField({ control, name }: PostTextFieldProps): ReactEleme
     />
   );
 }
+
+const styles = StyleSheet.create({
+  title: { minHeight: 52 },
+});

@@ -12,7 +12,8 @@ import { useReactions } from '@/lib/hooks/community/useReactions';
 
 interface ReactionButtonsProps {
   item: FeedItem;
-  onCommentsPress: () => void;
+  /** Without it the comment button is disabled. */
+  onCommentsPress?: () => void;
 }
 
 /** The like and comment buttons of a post or work. They fill the free width of a row. */
@@ -31,15 +32,16 @@ export function ReactionButtons({ item, onCommentsPress }: ReactionButtonsProps)
           void selectionAsync();
           toggleLike();
         }}
-        style={styles.button}
+        style={[styles.button, item.status === 'hidden' && styles.disabled]}
       >
         <Icon name={isLiked ? 'heart' : 'heart-outline'} color={isLiked ? 'error' : 'onSurfaceVariant'} />
         <Count value={likeCount} />
       </PressTarget>
       <PressTarget
         label={t('commentCount', { count: commentCount })}
+        disabled={!onCommentsPress}
         onPress={onCommentsPress}
-        style={styles.button}
+        style={[styles.button, !onCommentsPress && styles.disabled]}
       >
         <Icon name="comment-outline" color="onSurfaceVariant" />
         <Count value={commentCount} />
@@ -69,4 +71,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.full,
   },
+  disabled: { opacity: 0.45 },
 });

@@ -3,15 +3,13 @@ import { expect, type Page } from '@playwright/test';
 import { seedCommunity } from '@/dev/seed/seedCommunity';
 import { getSeedImage } from '@/dev/seed/seedMedia';
 import { SEED_USERS } from '@/dev/seed/testLogins';
+import { formatLink } from '@/domain/links/appLink';
 import { openFeed } from '@/tests/browser/communityScreens';
+import { getButton, pressButton } from '@/tests/browser/controls';
 import { test } from '@/tests/browser/fixtures';
 import { storeComment, storePost } from '@/tests/support/community';
 
 import { captureContent, captureState } from './capture';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
 
 async function scrollDown(page: Page, distance: number) {
   await page.mouse.move(8, 500);
@@ -24,7 +22,7 @@ test('Feed and post', async ({ openPhone }) => {
   await expect(page.getByRole('button', { name: /places$/ })).toBeVisible();
   await captureContent(page, 'community/feed');
 
-  await pressButton(page, 'Photo 1 of 4');
+  await getButton(page, 'Photo 1 of 4').first().click();
   await captureState(page, 'community/photo-viewer');
   await pressButton(page, 'Close');
 
@@ -41,6 +39,38 @@ test('Feed and post', async ({ openPhone }) => {
   await pressButton(page, 'Options for the comment by Lena');
   await pressButton(page, 'Report');
   await captureState(page, 'community/report');
+});
+
+test('Comments offline', async ({ openPhone, users }) => {
+  const page = await openPhone(users.theo);
+  await openFeed(page, 'Moto touring');
+  await getButton(page, '2 comments').first().click();
+  await expect(page.getByText(/^Saving it for the next/)).toBeInViewport();
+  await pressButton(page, 'Back');
+  await page.evaluate(() => window.phone.setOnline(false));
+
+  await pressButton(page, 'The quiet way up to Summit Viewpoint');
+  await page.getByLabel('Add a comment').fill('Just reached the top. No signal, but what a view.');
+  await pressButton(page, 'Send comment');
+  await expect(page.getByText('Sending…')).toBeInViewport();
+  await captureState(page, 'community/post-offline');
+});
+
+test('Work offline, and a blocked author', async ({ openPhone, users }) => {
+  const page = await openPhone(users.noor);
+  await openFeed(page, 'Published tracks');
+  await expect(page.getByRole('link', { name: /^Mara/ })).toBeAttached();
+  await page.evaluate(() => window.phone.setOnline(false));
+  await pressButton(page, /^A slow morning/);
+  await expect(page.getByText('Couldn’t load the places.')).toBeVisible();
+  await captureState(page, 'community/work-offline');
+
+  await page.evaluate(() => window.phone.setOnline(true));
+  await page.getByRole('link', { name: /^Mara/ }).click();
+  await pressButton(page, 'Block');
+  await pressButton(page.getByRole('alertdialog'), /^Block/);
+  await expect(page.getByText('You blocked this traveller').last()).toBeVisible();
+  await captureState(page, 'community/author-blocked');
 });
 
 test('Published tracks', async ({ openPhone }) => {
@@ -90,6 +120,10 @@ test('Composer', async ({ openPhone, users }) => {
   await expect(page.getByText(/^A photo or video didn’t upload/)).toBeVisible();
   await scrollDown(page, 600);
   await captureState(page, 'community/composer-error');
+
+  await page.evaluate(() => window.phone.setOnline(false));
+  await page.getByText(/^You’re offline. Your draft/).scrollIntoViewIfNeeded();
+  await captureState(page, 'community/composer-offline');
 });
 
 test('Feed states', async ({ openPhone, users, adminContext }) => {
@@ -132,13 +166,27 @@ test('Feed states', async ({ openPhone, users, adminContext }) => {
   await captureState(page, 'community/post-unavailable');
 });
 
-test('Feed loading', async ({ openPhone }) => {
+test('Feed loading, and a link to an unpublished work', async ({ openPhone }) => {
   const page = await openPhone(SEED_USERS.noor);
   await page.evaluate(() => {
     window.phone.session.reactions.loadReactions = () => new Promise(() => {});
   });
   await openFeed(page, 'Cars');
   await captureState(page, 'community/feed-loading');
+
+  await page.evaluate(
+    async (url) => {
+      await window.phone.setOnline(false);
+      window.phone.openLink(url);
+    },
+    formatLink({ kind: 'work', trackId: 'unpublished' }),
+  );
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureState(page, 'community/work-error');
+
+  await page.evaluate(() => window.phone.setOnline(true));
+  await expect(page.getByText('This track isn’t available')).toBeVisible();
+  await captureState(page, 'community/work-unavailable');
 });
 
 test('Moderation queue', async ({ openPhone, adminContext }) => {
@@ -147,6 +195,10 @@ test('Moderation queue', async ({ openPhone, adminContext }) => {
   await pressButton(page, /^Moderation queue/);
   await expect(page.getByText('Spam or advertising × 2')).toBeVisible();
   await captureContent(page, 'community/moderation');
+
+  await page.evaluate(() => window.phone.setOnline(false));
+  await captureState(page, 'community/moderation-offline');
+  await page.evaluate(() => window.phone.setOnline(true));
 
   await pressButton(page, /^Hide: /);
   await captureState(page, 'community/moderation-confirm');

@@ -17,3 +17,21 @@ export const commentSchema = z.object({
   createdAt: dateSchema,
 });
 export type Comment = z.infer<typeof commentSchema>;
+
+/** A comment of the signed-in user that the server has not acknowledged. */
+export const pendingCommentSchema = commentSchema
+  .pick({ id: true, body: true, createdAt: true })
+  .extend({ itemPath: z.string() });
+export type PendingComment = z.infer<typeof pendingCommentSchema>;
+
+/** Prepends to `comments` (newest first) those of `pendingComments` (oldest first) that it lacks. */
+export function addPendingComments(
+  comments: readonly Comment[],
+  pendingComments: readonly PendingComment[],
+  authorId: string,
+): Comment[] {
+  const missingComments = pendingComments
+    .filter(({ id }) => !comments.some((comment) => comment.id === id))
+    .map(({ id, body, createdAt }): Comment => ({ id, authorId, body, createdAt, status: 'visible' }));
+  return [...missingComments.reverse(), ...comments];
+}

@@ -12,9 +12,11 @@ import {
 } from 'firebase/firestore';
 
 import { type Comment, commentSchema } from '@/domain/community/comment';
+import { AppError, hasErrorCode } from '@/domain/errors';
 import type { Unsubscribe } from '@/lib/utils/store';
 
 import type { Backend } from './backend';
+import { fetchDocument } from './documents';
 import { throwAppError } from './firebaseErrors';
 import { type Observer, subscribeToQuery } from './listeners';
 
@@ -33,14 +35,23 @@ export function subscribeToComments(
   return subscribeToQuery(commentsQuery, commentSchema, observer);
 }
 
-/** The listener shows the comment at once. The promise stays pending until the server has answered. */
-export function createComment(
+/** Safe to repeat. It stays pending for as long as the server is unreachable, while the SDK retries. */
+export async function createComment(
   backend: Backend,
   itemPath: string,
   { id, ...fields }: Pick<Comment, 'id' | 'authorId' | 'body'>,
 ): Promise<void> {
-  const comment = { ...fields, status: 'visible', createdAt: serverTimestamp() };
-  return setDoc(doc(backend.firestore, itemPath, 'comments', id), comment).catch(throwAppError);
+  const reference = doc(backend.firestore, itemPath, 'comments', id);
+  try {
+    await setDoc(reference, { ...fields, status: 'visible', createdAt: serverTimestamp() }).catch(
+      throwAppError,
+    );
+  } catch (error) {
+    if (!hasErrorCode(error, 'common/FORBIDDEN')) throw error;
+    // After a lost acknowledgement the repeated write is an update, which the rules refuse.
+    const storedComment = await fetchDocument(reference, commentSchema).catch(() => null);
+    if (storedComment === null) throw new AppError('community/COMMENTS_CLOSED');
+  }
 }
 
 export function deleteComment(backend: Backend, commentPath: string): Promise<void> {

@@ -1,7 +1,7 @@
 import type { FeedTab, PostCategory } from '@/domain/community/feedTab';
 
 export type CommunityParamList = {
-  Post: { postId: string };
+  Post: { postId: string; startsAtComments?: boolean };
   Work: { trackId: string };
   WorkComments: { trackId: string };
   WorkMap: { trackId: string };

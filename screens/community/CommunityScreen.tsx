@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useTabBarClearance } from '@/contexts/TabBarContext';
+import { VisibilityContext } from '@/contexts/VisibilityContext';
 import { getTabFilter } from '@/domain/community/feedItem';
 import { FEED_TABS } from '@/domain/community/feedTab';
 import { useScreenScroll } from '@/lib/hooks/useScreenScroll';
@@ -47,12 +48,14 @@ export function CommunityScreen({ route, navigation }: TabScreenProps<'Community
               aria-hidden={tab !== selectedTab}
               style={[StyleSheet.absoluteFill, tab !== selectedTab && styles.inactiveList]}
             >
-              <FeedList
-                {...scrollProps}
-                filter={getTabFilter(tab)}
-                emptyState={<EmptyFeed filter={getTabFilter(tab)} />}
-                bottomPadding={bottomPadding}
-              />
+              <VisibilityContext value={tab === selectedTab}>
+                <FeedList
+                  {...scrollProps}
+                  filter={getTabFilter(tab)}
+                  emptyState={<EmptyFeed filter={getTabFilter(tab)} />}
+                  bottomPadding={bottomPadding}
+                />
+              </VisibilityContext>
             </View>
           ))}
         </ContentActionsProvider>

@@ -23,7 +23,7 @@ export function ModerationQueueScreen(): ReactElement {
   const { data: groups, error, resubscribe } = useReportGroups();
 
   function renderPlaceholder(): ReactElement {
-    if (hasErrorCode(error, 'common/FORBIDDEN'))
+    if (hasErrorCode(error, 'common/FORBIDDEN')) {
       return (
         <EmptyState
           icon="shield-lock-outline"
@@ -31,6 +31,7 @@ export function ModerationQueueScreen(): ReactElement {
           message={t('queue.forbidden.message')}
         />
       );
+    }
     if (error) return <ErrorState error={error} onRetry={resubscribe} />;
     if (groups === undefined) return <FeedSkeleton />;
     return (
@@ -57,6 +58,7 @@ export function ModerationQueueScreen(): ReactElement {
         renderItem={({ item }) => <ReportCard key={item.targetPath} group={item} />}
         ListHeaderComponent={<OfflineNotice message={t('queue.offline')} style={styles.notice} />}
         ListEmptyComponent={renderPlaceholder()}
+        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
       />
     </Screen>

@@ -15,19 +15,27 @@ import { useScreenScroll } from '@/lib/hooks/useScreenScroll';
 import type { MainScreenProps } from '@/navigation/types';
 
 export function PostScreen({ route }: MainScreenProps<'Post'>): ReactElement {
+  const { postId, startsAtComments = false } = route.params;
   return (
-    <ItemScreen type="post" id={route.params.postId} renderContent={(post) => <PostDetail post={post} />} />
+    <ItemScreen
+      type="post"
+      id={postId}
+      renderContent={(post) => <PostDetail post={post} startsAtComments={startsAtComments} />}
+    />
   );
 }
 
-function PostDetail({ post }: { post: PostItem }): ReactElement {
+function PostDetail({ post, startsAtComments }: { post: PostItem; startsAtComments: boolean }): ReactElement {
   const { t } = useTranslation('community');
   const { scrollOffset, scrollProps } = useScreenScroll();
   const inputRef = useRef<TextInput>(null);
 
   const header = (
     <>
-      <ItemCard item={post} onCommentsPress={() => inputRef.current?.focus()}>
+      <ItemCard
+        item={post}
+        onCommentsPress={post.status === 'visible' ? () => inputRef.current?.focus() : undefined}
+      >
         <Text role="heading" variant="sheetTitle" selectable>
           {post.title}
         </Text>
@@ -42,7 +50,13 @@ function PostDetail({ post }: { post: PostItem }): ReactElement {
   return (
     <>
       <ScreenHeader title={t(`tabs.${post.category}`)} scrollOffset={scrollOffset} />
-      <CommentThread {...scrollProps} item={post} header={header} inputRef={inputRef} />
+      <CommentThread
+        {...scrollProps}
+        item={post}
+        header={header}
+        startsAtComments={startsAtComments}
+        inputRef={inputRef}
+      />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { SEED_USERS } from '@/dev/seed/testLogins';
 import { deleteUserCommunityData } from '@/functions/src/community/deleteUserData';
 
 import { openFeed } from './communityScreens';
+import { getButton, pressButton } from './controls';
 import { test } from './fixtures';
 
 test('a photo that one user posts loads on another user’s phone', async ({
@@ -13,12 +14,12 @@ test('a photo that one user posts loads on another user’s phone', async ({
 }) => {
   const authorPage = await openPhone(users.mara);
   await openFeed(authorPage, 'Tips');
-  await authorPage.getByRole('button', { name: 'New post' }).click();
+  await pressButton(authorPage, 'New post');
   await authorPage.getByLabel('Title').fill('The view from the sea wall');
-  await authorPage.getByRole('button', { name: 'Add media' }).click();
-  await authorPage.getByRole('button', { name: 'Choose photos' }).click();
+  await pressButton(authorPage, 'Add media');
+  await pressButton(authorPage, 'Choose photos');
   await authorPage.getByLabel('Remove photo 1').waitFor();
-  await authorPage.getByRole('button', { name: 'Publish post' }).click();
+  await pressButton(authorPage, 'Publish post');
   await authorPage.getByText('Your post is published').waitFor();
 
   const readerPage = await openPhone(users.theo);
@@ -28,6 +29,19 @@ test('a photo that one user posts loads on another user’s phone', async ({
     'naturalWidth',
     1200,
   );
+  await deleteUserCommunityData(adminContext, users.mara.id);
+});
+
+test('a new post is in view once it is published', async ({ openPhone, users, adminContext }) => {
+  const page = await openPhone(users.mara);
+  await openFeed(page, 'Sights and food');
+  await getButton(page, 'Share').last().scrollIntoViewIfNeeded();
+  await pressButton(page, 'New post');
+  await page.getByLabel('Title').fill('Lunch on the sea wall');
+
+  await pressButton(page, 'Publish post');
+
+  await expect(getButton(page, 'Lunch on the sea wall')).toBeInViewport();
   await deleteUserCommunityData(adminContext, users.mara.id);
 });
 
@@ -46,9 +60,9 @@ test('a tab keeps its scroll position', async ({ openPhone }) => {
 test('the audio clip of a published track plays', async ({ openPhone }) => {
   const page = await openPhone(SEED_USERS.noor);
   await openFeed(page, 'Travel notes');
-  await page.getByRole('button', { name: /^A slow morning/ }).click();
+  await pressButton(page, /^A slow morning/);
 
-  await page.getByRole('button', { name: 'Play audio, 0:30' }).click();
+  await pressButton(page, 'Play audio, 0:30');
 
   await expect(page.getByRole('button', { name: 'Pause audio' })).toContainText(/0:[0-2]\d/);
 });

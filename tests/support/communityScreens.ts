@@ -1,13 +1,43 @@
-import { fireEvent } from '@testing-library/react-native';
+import { fireEvent, waitFor } from '@testing-library/react-native';
 
-import type { AppDriver } from './renderApps';
+import type { SimulatedPhone } from '@/dev/simulated/SimulatedPhone';
+import type { Post } from '@/domain/community/post';
+
+import { registerCleanup } from './cleanup';
+import { storePost } from './community';
+import { type AppDriver, renderApps } from './renderApps';
+import { adminContext } from './users';
+
+/** Stores a post under Cars until the test ends, which keeps the shared feed short. */
+export async function createPost(author: { id: string }, overrides: Partial<Post> = {}) {
+  const post = await storePost(adminContext, author.id, overrides);
+  registerCleanup(() => adminContext.firestore.doc(post.path).delete());
+  return post;
+}
 
 export async function openFeed(app: AppDriver, tabName: string) {
   await app.pressControl('Community', 'tab');
   await app.pressControl(tabName, 'tab');
 }
 
+export async function renderFeed(phone: SimulatedPhone, tabName = 'Cars') {
+  const [app] = renderApps(phone);
+  await openFeed(app, tabName);
+  return app;
+}
+
+export async function renderItem(phone: SimulatedPhone, { title }: { title: string }, tabName = 'Cars') {
+  const app = await renderFeed(phone, tabName);
+  await app.pressControl(title);
+  await app.findByRole('heading', { name: title });
+  return app;
+}
+
 /** Pulls down the list that shows `title`. */
 export function refreshFeed(app: AppDriver, title: string) {
   fireEvent(app.getByText(title), 'refresh');
+}
+
+export function waitForRemoval(app: AppDriver, text: string) {
+  return waitFor(() => expect(app.queryAllByText(text).length).toBe(0));
 }

@@ -1,21 +1,27 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useUserSession } from '@/contexts/RuntimeContext';
-import type { Comment } from '@/domain/community/comment';
+import { addPendingComments, type Comment } from '@/domain/community/comment';
 import type { AppError } from '@/domain/errors';
-import { createComment, subscribeToComments } from '@/lib/api/comments';
+import { subscribeToComments } from '@/lib/api/comments';
 import type { Observer } from '@/lib/api/listeners';
 import { useBlockedUserIds } from '@/lib/hooks/friends/useBlockedUserIds';
 import { useLastPresentValue } from '@/lib/hooks/useLastPresentValue';
 import { useSubscription } from '@/lib/hooks/useSubscription';
-import { assertOnline } from '@/lib/utils/assertOnline';
 
 const COMMENT_PAGE_SIZE = 50;
 
 interface CommentsResult {
-  /** Newest first, without those of blocked users. Undefined until the server has answered. */
-  comments: Comment[] | undefined;
+  /** Newest first, with the user's unsent comments and without those of blocked users. */
+  comments: Comment[];
+  /** The comments that the server has not acknowledged. */
+  pendingIds: string[];
+  /** The server has answered. */
+  hasLoaded: boolean;
   error: AppError | null;
+  sendComment: (body: string) => Promise<void>;
   loadEarlierComments: () => void;
   reloadComments: () => void;
 }
@@ -34,6 +40,10 @@ export function useComments(itemPath: string): CommentsResult {
   );
   // A larger `maxCount` is a new subscription, and the list keeps its rows until that has answered.
   const loadedComments = useLastPresentValue(data ?? null);
+  const pendingComments = useStore(
+    services.commentOutbox.store,
+    useShallow((comments) => comments.filter((comment) => comment.itemPath === itemPath)),
+  );
 
   useEffect(() => {
     if (data === undefined || data.length === maxCount) return;
@@ -42,36 +52,19 @@ export function useComments(itemPath: string): CommentsResult {
 
   return {
     comments: useMemo(
-      () => loadedComments?.filter(({ authorId }) => !blockedUserIds.includes(authorId)),
-      [loadedComments, blockedUserIds],
+      () =>
+        addPendingComments(loadedComments ?? [], pendingComments, userId).filter(
+          ({ authorId }) => !blockedUserIds.includes(authorId),
+        ),
+      [loadedComments, pendingComments, userId, blockedUserIds],
     ),
+    pendingIds: pendingComments.map(({ id }) => id),
+    hasLoaded: loadedComments !== null,
     error,
+    sendComment: (body) => services.commentOutbox.sendComment(itemPath, body),
     loadEarlierComments() {
       if (data?.length === maxCount) setMaxCount(maxCount + COMMENT_PAGE_SIZE);
     },
     reloadComments: resubscribe,
   };
-}
-
-interface CommentSender {
-  /** Rejects at once while offline, and later if the server refuses. */
-  sendComment: (body: string) => Promise<void>;
-  /** Comments that are in the list and that the server has not acknowledged. */
-  pendingIds: string[];
-}
-
-export function useSendComment(itemPath: string): CommentSender {
-  const { backend, userId, createId, deviceStatus } = useUserSession().context;
-  const [pendingIds, setPendingIds] = useState<string[]>([]);
-
-  async function sendComment(body: string): Promise<void> {
-    assertOnline(deviceStatus);
-    const id = createId();
-    setPendingIds((ids) => [...ids, id]);
-    await createComment(backend, itemPath, { id, authorId: userId, body }).finally(() =>
-      setPendingIds((ids) => ids.filter((pendingId) => pendingId !== id)),
-    );
-  }
-
-  return { sendComment, pendingIds };
 }

@@ -26,7 +26,7 @@ export function useDeleteContent(onPostDeleted?: () => void): (path: string) => 
     await removeFeedItem({ type: 'post', id: postId });
     onPostDeleted?.();
     void queryClient.invalidateQueries({ queryKey: feedKeys.all('post') });
-    const draft = services.postDrafts.store.getState().find(({ id }) => id === postId);
+    const draft = services.postDrafts.findDraft(postId);
     if (draft) await services.postDrafts.discardDraft(draft);
   }
 

@@ -36,14 +36,15 @@ export function usePostDraft(post: Post | null, category: PostCategory): PostDra
   const { showError } = useToast();
 
   const [initialDraft] = useState(() => {
-    const drafts = postDrafts.store.getState();
-    if (post) return drafts.find(({ id }) => id === post.id) ?? createEditDraft(post);
-    const draft = drafts.find(({ isNew }) => isNew);
+    if (post) return postDrafts.findDraft(post.id) ?? createEditDraft(post);
+    const draft = postDrafts.findNewDraft();
     return draft && !isDraftEmpty(draft)
       ? draft
       : createEmptyDraft(draft?.id ?? context.createId(), category);
   });
-  const storedDraft = useStore(postDrafts.store, (drafts) => drafts.find(({ id }) => id === initialDraft.id));
+  const storedDraft = useStore(postDrafts.store, ({ drafts }) =>
+    drafts.find(({ id }) => id === initialDraft.id),
+  );
 
   return {
     draft: storedDraft ?? initialDraft,

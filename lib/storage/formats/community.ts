@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import { type PendingComment, pendingCommentSchema } from '@/domain/community/comment';
 import { feedItemSchema } from '@/domain/community/feedItem';
 import { FEED_TABS } from '@/domain/community/feedTab';
-import { type PostDraft, postDraftSchema } from '@/domain/community/post';
+import { postDraftSchema } from '@/domain/community/post';
 import type { FileFormat } from '@/lib/storage/JsonFile';
 
 const cachedFeedsSchema = z.partialRecord(z.enum(FEED_TABS), z.array(feedItemSchema));
@@ -30,8 +31,21 @@ export const reactionsFormat: FileFormat<ReactionsByPath> = {
   schema: z.record(z.string(), reactionsSchema),
 };
 
-export const postDraftsFormat: FileFormat<PostDraft[]> = {
+export const commentOutboxFormat: FileFormat<PendingComment[]> = {
+  name: 'commentOutbox',
+  version: 1,
+  schema: z.array(pendingCommentSchema),
+};
+
+const storedDraftsSchema = z.object({
+  drafts: z.array(postDraftSchema),
+  /** Uploaded media that has left a draft. It is deleted unless the saved post uses it. */
+  detachedMedia: z.array(z.object({ postId: z.string(), url: z.string() })),
+});
+export type StoredDrafts = z.infer<typeof storedDraftsSchema>;
+
+export const postDraftsFormat: FileFormat<StoredDrafts> = {
   name: 'postDrafts',
   version: 1,
-  schema: z.array(postDraftSchema),
+  schema: storedDraftsSchema,
 };

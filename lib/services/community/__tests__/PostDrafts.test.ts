@@ -1,9 +1,15 @@
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { createEditDraft, createEmptyDraft } from '@/domain/community/post';
+import { savePost } from '@/lib/api/posts';
 import { readFields } from '@/tests/support/community';
 import { importSampleMedia } from '@/tests/support/media';
 import { restartPhone, startPhone } from '@/tests/support/phones';
 import { adminContext, createUser } from '@/tests/support/users';
+
+jest.mock('@/lib/api/posts', () => {
+  const posts = jest.requireActual('@/lib/api/posts');
+  return { ...posts, savePost: jest.fn(posts.savePost) };
+});
 
 const FIELDS = { category: 'tips', title: 'The quiet way up', body: 'Leave before eight.', trackId: null };
 
@@ -19,6 +25,19 @@ function readPost() {
 async function publishAndEdit() {
   await drafts.publishDraft(draft, FIELDS);
   return createEditDraft({ ...(await readPost()), id: draft.id });
+}
+
+/** Publishes the draft over a connection that fails at the save, which reaches the server if `isStored`. */
+async function failPublication({ isStored }) {
+  savePost.mockImplementationOnce(async (...parameters) => {
+    if (isStored) await savePost(...parameters);
+    throw new Error('Connection lost');
+  });
+  await expect(drafts.publishDraft(draft, FIELDS)).rejects.toThrow('Connection lost');
+}
+
+function waitForCleanup() {
+  return waitUntil(() => expect(drafts.store.getState().detachedMedia).toEqual([]));
 }
 
 function listStoredImages() {
@@ -40,7 +59,7 @@ test('a draft survives a failed upload and a restart', async () => {
 
   const restartedPhone = await restartPhone(phone);
 
-  expect(restartedPhone.session.postDrafts.store.getState()).toEqual([
+  expect(restartedPhone.session.postDrafts.store.getState().drafts).toEqual([
     { ...draft, fields: FIELDS, attachments: [image] },
   ]);
 });
@@ -74,12 +93,47 @@ describe('a draft with an image', () => {
     expect(await readPost()).toHaveProperty('title', 'Second attempt');
   });
 
-  test('takes its upload with it when it is discarded', async () => {
+  test('deletes its upload when it is discarded', async () => {
     await phone.session.uploads.waitForUpload(image);
 
     await drafts.discardDraft(draft);
 
     await waitUntil(async () => expect(await listStoredImages()).toEqual([]));
+  });
+
+  test('deletes its upload when it is discarded offline after a failed save', async () => {
+    await failPublication({ isStored: false });
+    await phone.setOnline(false);
+    await drafts.discardDraft(draft);
+
+    phone = await restartPhone(phone);
+
+    await waitUntil(async () => expect(await listStoredImages()).toEqual([]));
+  });
+
+  test('deletes an upload that is removed between a failed save and the next', async () => {
+    await failPublication({ isStored: false });
+    await drafts.removeAttachment(draft, drafts.findDraft(draft.id).attachments[0]);
+
+    await drafts.publishDraft(draft, FIELDS);
+
+    await waitUntil(async () => expect(await listStoredImages()).toEqual([]));
+  });
+
+  test('keeps its upload when it is discarded after a save whose acknowledgement was lost', async () => {
+    await failPublication({ isStored: true });
+
+    await drafts.discardDraft(draft);
+
+    await waitForCleanup();
+    expect(await listStoredImages()).toHaveLength(1);
+  });
+
+  test('is not resumed by a second composer while it is being published', async () => {
+    const publication = drafts.publishDraft(draft, FIELDS);
+
+    expect(drafts.findNewDraft()).toBeUndefined();
+    await publication;
   });
 
   test('keeps its published image when an edit that removed it is discarded', async () => {
@@ -88,6 +142,7 @@ describe('a draft with an image', () => {
 
     await drafts.discardDraft(editDraft);
 
+    await waitForCleanup();
     expect(await listStoredImages()).toHaveLength(1);
   });
 
