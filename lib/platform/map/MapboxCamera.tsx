@@ -36,9 +36,11 @@ export function MapboxCamera({ move }: { move: CameraMove }): ReactElement {
   const [firstMove] = useState(move);
   const defaultSettings = useMemo(() => toCameraStop({ ...firstMove, durationMs: 0 }), [firstMove]);
 
+  // The first move is sent too: iOS applies `defaultSettings` only in a layout pass of the map, and a camera
+  // that has waited for the first fix mounts without one.
   useEffect(() => {
-    if (move !== firstMove) cameraRef.current?.setCamera(toCameraStop(move));
-  }, [move, firstMove]);
+    cameraRef.current?.setCamera(move === firstMove ? defaultSettings : toCameraStop(move));
+  }, [move, firstMove, defaultSettings]);
 
   return <Camera ref={cameraRef} defaultSettings={defaultSettings} />;
 }

@@ -1,11 +1,18 @@
 import { CircleLayer, LineLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import type { Feature } from 'geojson';
 import { createContext, type ReactElement, use, useCallback, useMemo } from 'react';
+import { PixelRatio, Platform } from 'react-native';
 
 import type { MapLayer, MapLevel, MapSourceProps } from './mapProvider';
 
 /** Fonts that Mapbox serves for each of its styles; the second covers non-Latin scripts. */
 const TEXT_FONT = ['DIN Pro Bold', 'Arial Unicode MS Bold'];
+
+const HITBOX_SIZE = 44;
+// The library reads the hitbox as points on iOS, and as physical pixels on Android.
+const nativeHitboxSize =
+  Platform.OS === 'ios' ? HITBOX_SIZE : PixelRatio.getPixelSizeForLayoutSize(HITBOX_SIZE);
+const hitbox = { width: nativeHitboxSize, height: nativeHitboxSize };
 
 // ShapeSource serializes its shape on every render, and a change of its children renders it. Its one
 // child is therefore a constant element, which receives the layers through this context.
@@ -53,7 +60,13 @@ export function MapboxSource({
 
   return (
     <LayerElementsContext value={layerElements}>
-      <ShapeSource id={id} shape={data} lineMetrics={hasLineMetrics} onPress={onPress && handlePress}>
+      <ShapeSource
+        id={id}
+        shape={data}
+        lineMetrics={hasLineMetrics}
+        hitbox={hitbox}
+        onPress={onPress && handlePress}
+      >
         {layerElementsOutlet}
       </ShapeSource>
     </LayerElementsContext>

@@ -1,5 +1,5 @@
 import { setAccessToken, setTelemetryEnabled, snapshotManager } from '@rnmapbox/maps';
-import { Platform } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
 
 import { MapboxCamera } from './MapboxCamera';
 import { MapboxCanvas } from './MapboxCanvas';
@@ -7,14 +7,21 @@ import { MapboxSource } from './MapboxSource';
 import { getMapboxStyleUrl } from './mapboxStyles';
 import type { MapProvider, SnapshotRequest } from './mapProvider';
 
+/** Returns what gives a sharp snapshot the area that its size in points has at its zoom level. */
+function getSnapshotScaling(): { sizeFactor: number; zoomOffset: number } {
+  // iOS renders at a pixel ratio of 1. Android takes physical pixels, and renders at its truncated density.
+  return Platform.OS === 'ios'
+    ? { sizeFactor: 2, zoomOffset: 1 }
+    : { sizeFactor: Math.floor(PixelRatio.get()), zoomOffset: 0 };
+}
+
 function takeSnapshot({ center, zoom, width, height, ...appearance }: SnapshotRequest): Promise<string> {
-  // iOS renders at a pixel ratio of 1. Twice the size at the next zoom level shows the same area, sharper.
-  const scale = Platform.OS === 'ios' ? 2 : 1;
+  const { sizeFactor, zoomOffset } = getSnapshotScaling();
   return snapshotManager.takeSnap({
     centerCoordinate: [center.lon, center.lat],
-    zoomLevel: zoom + Math.log2(scale),
-    width: width * scale,
-    height: height * scale,
+    zoomLevel: zoom + zoomOffset,
+    width: width * sizeFactor,
+    height: height * sizeFactor,
     styleURL: getMapboxStyleUrl(appearance),
     writeToDisk: true,
   });

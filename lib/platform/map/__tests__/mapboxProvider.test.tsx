@@ -1,6 +1,6 @@
 import * as Mapbox from '@rnmapbox/maps';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
 
 import { createMapboxProvider } from '../mapboxProvider';
 
@@ -29,6 +29,7 @@ jest.mock('@rnmapbox/maps', () => {
 
 const { Canvas, Camera, Source, takeSnapshot } = createMapboxProvider('pk.test');
 
+const PIXEL_RATIO = PixelRatio.get();
 const CENTER = { lat: 43.7, lon: 7.4 };
 const MOVE = {
   center: CENTER,
@@ -66,7 +67,9 @@ it('sets the access token and turns telemetry off', async () => {
   await waitFor(() => expect(Mapbox.setTelemetryEnabled).toHaveBeenCalledWith(false));
 });
 
-it('requests a snapshot of the same area at twice the size only on iOS', async () => {
+it('scales a snapshot to the pixel ratio at which the platform renders it', async () => {
+  jest.spyOn(PixelRatio, 'get').mockReturnValue(3.5);
+
   await takeSnapshot({
     center: CENTER,
     zoom: 12,
@@ -78,7 +81,7 @@ it('requests a snapshot of the same area at twice the size only on iOS', async (
 
   const expectedSize = Platform.select({
     ios: { zoomLevel: 13, width: 160, height: 120 },
-    android: { zoomLevel: 12, width: 80, height: 60 },
+    android: { zoomLevel: 12, width: 240, height: 180 },
   });
   expect(Mapbox.snapshotManager.takeSnap).toHaveBeenCalledWith(
     expect.objectContaining({ centerCoordinate: [7.4, 43.7], ...expectedSize }),
@@ -144,13 +147,21 @@ describe('Camera', () => {
     });
   });
 
+  it('also sends its first move as a command, for a map that is already laid out', () => {
+    render(<Camera move={MOVE} />);
+
+    expect(mockSetCamera.mock.calls).toMatchObject([
+      [{ centerCoordinate: [7.4, 43.7], animationMode: 'none' }],
+    ]);
+  });
+
   it('animates a later move, even to the same position', () => {
     render(<Camera move={MOVE} />);
 
     screen.rerender(<Camera move={{ ...MOVE }} />);
 
-    expect(mockSetCamera.mock.calls).toMatchObject([
-      [{ animationMode: 'linearTo', animationDuration: 1000 }],
+    expect(mockSetCamera.mock.lastCall).toMatchObject([
+      { animationMode: 'linearTo', animationDuration: 1000 },
     ]);
   });
 });
@@ -173,6 +184,13 @@ describe('Source', () => {
 
     expect(screen.UNSAFE_getByType('LineLayer').props.style).toEqual({ lineColor: 'grey' });
     expect(mockSerializeShape).toHaveBeenCalledTimes(1);
+  });
+
+  it('gives its hitbox in points on iOS and in pixels on Android', () => {
+    render(<Source {...SOURCE_PROPS} />);
+
+    const size = Platform.select({ ios: 44, android: 44 * PIXEL_RATIO });
+    expect(screen.UNSAFE_getByType('ShapeSource').props.hitbox).toEqual({ width: size, height: size });
   });
 
   it('reports the id of a pressed feature', () => {
