@@ -29,7 +29,15 @@ textarea {
 .status-bar,
 .home-indicator {
   position: fixed;
+  filter: invert(1);
   pointer-events: none;
+}
+
+@media (prefers-color-scheme: dark) {
+  .status-bar,
+  .home-indicator {
+    filter: none;
+  }
 }
 
 .status-bar {

@@ -19,6 +19,6 @@ export function createIsolatedContext(overrides: Partial<ServerContext> = {}) {
   };
 }
 
-export function createCaller(userId: string, { isModerator = false } = {}) {
-  return { userId, isModerator };
+export function createCaller(userId: string) {
+  return { userId };
 }

@@ -14,7 +14,6 @@ import { logError } from './logError';
 
 export interface Caller {
   userId: string;
-  isModerator: boolean;
 }
 
 export interface AnonymousCaller {
@@ -50,7 +49,7 @@ function toHttpsError({ code, values }: AppError): HttpsError {
 
 function identifyUser({ auth }: CallableRequest): Caller {
   if (!auth) throw new AppError('common/UNAUTHENTICATED');
-  return { userId: auth.uid, isModerator: auth.token.moderator === true };
+  return { userId: auth.uid };
 }
 
 function identifyAnonymousCaller({ rawRequest }: CallableRequest): AnonymousCaller {
