@@ -83,10 +83,9 @@ service cloud.firestore {
     }
 
     // Up to nine images and one clip. The language has no loops.
-    function isMediaList(items) {
+    function areMediaRefs(items) {
       let count = items.size();
-      return items is list
-        && count <= 10
+      return count <= 10
         && (count < 1 || isMediaRef(items[0]))
         && (count < 2 || isMediaRef(items[1]))
         && (count < 3 || isMediaRef(items[2]))
@@ -97,6 +96,11 @@ service cloud.firestore {
         && (count < 8 || isMediaRef(items[7]))
         && (count < 9 || isMediaRef(items[8]))
         && (count < 10 || isMediaRef(items[9]));
+    }
+
+    // Unlike &&, the conditional stops at an error in `items`, instead of exhausting the expression limit.
+    function isMediaList(items) {
+      return items is list ? areMediaRefs(items) : false;
     }
 
     // Friends and Radar

@@ -22,7 +22,7 @@ export function GuideNotice(): ReactElement | null {
 function GuidePill({ request }: { request: GuideRequest }): ReactElement {
   const { t } = useTranslation(['sharing', 'common']);
   const friend = useUserProfile(request.fromFriendId);
-  const { cancelGuidedTrip, isCancelling } = useCancelGuidedTrip();
+  const cancelGuidedTrip = useCancelGuidedTrip();
 
   return (
     <FloatingSurface borderRadius={radius.banner} style={styles.pill}>
@@ -40,7 +40,6 @@ function GuidePill({ request }: { request: GuideRequest }): ReactElement {
         size="medium"
         label={t('common:actions.cancel')}
         accessibilityLabel={t('guide.cancel', { name: friend.nickname })}
-        isBusy={isCancelling}
         onPress={cancelGuidedTrip}
       />
     </FloatingSurface>

@@ -14,11 +14,13 @@ const CHIPS_BY_STATE = {
 /** The state of the request that was sent with a delivered guide card. */
 export function GuideStatus({ message }: { message: { id: string } }): ReactElement | null {
   const { t } = useTranslation('sharing');
-  const state = useGuideRequestState(message.id);
-  if (state === null) return null;
+  const loadedState = useGuideRequestState(message.id);
+  const isLoading = loadedState === null;
+  const state = loadedState ?? 'sent';
 
+  // The hidden chip keeps the card's height constant, so the list does not shift when the state arrives.
   return (
-    <View style={styles.row}>
+    <View aria-hidden={isLoading} style={[styles.row, isLoading && styles.hidden]}>
       <StatusChip {...CHIPS_BY_STATE[state]} label={t(`guide.state.${state}`)} />
     </View>
   );
@@ -26,4 +28,5 @@ export function GuideStatus({ message }: { message: { id: string } }): ReactElem
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  hidden: { opacity: 0 },
 });

@@ -1,6 +1,6 @@
 import { collection, doc, query, serverTimestamp, where, type WriteBatch } from 'firebase/firestore';
 
-import { markGuideRequestStartedContract } from '@/domain/sharing/contracts';
+import { claimGuideRequestContract, markGuideRequestStartedContract } from '@/domain/sharing/contracts';
 import { type GuideRequest, guideRequestSchema } from '@/domain/sharing/guideRequest';
 import type { Unsubscribe } from '@/lib/utils/store';
 
@@ -53,6 +53,11 @@ export function subscribeToSentGuideRequests(
   const requests = collection(backend.firestore, REQUESTS_PATH);
   const sentQuery = query(requests, where('toUserId', '==', userId), where('state', '==', 'sent'));
   return subscribeToQuery(sentQuery, guideRequestSchema, observer);
+}
+
+/** Rejects with `sharing/GUIDE_REQUEST_EXPIRED` if the request has expired or has another `claimId`. */
+export async function claimGuideRequest(backend: Backend, requestId: string, claimId: string): Promise<void> {
+  await callFunction(backend, claimGuideRequestContract, { requestId, claimId });
 }
 
 export async function markGuideRequestStarted(backend: Backend, requestId: string): Promise<void> {

@@ -1,6 +1,10 @@
 import { hasErrorCode } from '@/domain/errors';
 import { getGuideRequestState, type GuideRequest } from '@/domain/sharing/guideRequest';
-import { markGuideRequestStarted, subscribeToSentGuideRequests } from '@/lib/api/guideRequests';
+import {
+  claimGuideRequest,
+  markGuideRequestStarted,
+  subscribeToSentGuideRequests,
+} from '@/lib/api/guideRequests';
 import type { SessionContext } from '@/lib/services/sessionService';
 import { type GuideAnswer, guideAnswersFormat } from '@/lib/storage/formats/sharing';
 import type { JsonFile } from '@/lib/storage/JsonFile';
@@ -12,11 +16,13 @@ import type { Unsubscribe } from '@/lib/utils/store';
  */
 export class GuideInbox {
   private readonly file: JsonFile<GuideAnswer[]>;
+  private readonly claimId: string;
   private sentRequests: GuideRequest[] = [];
   private answers: GuideAnswer[] = [];
 
   constructor(private readonly context: SessionContext) {
     this.file = context.storage.openFile(guideAnswersFormat);
+    this.claimId = context.createId();
   }
 
   async loadAnswers(): Promise<void> {
@@ -44,8 +50,15 @@ export class GuideInbox {
     );
   }
 
-  hasStarted(request: GuideRequest): boolean {
-    return this.answers.some(({ requestId, isStarted }) => requestId === request.id && isStarted);
+  /** True also for a request that the user has declined. */
+  isStartable(request: GuideRequest): boolean {
+    const hasStarted = this.answers.some(({ requestId, isStarted }) => requestId === request.id && isStarted);
+    return !hasStarted && getGuideRequestState(request, Date.now()) === 'sent';
+  }
+
+  /** Rejects if `request` has expired, or if another phone of the user has claimed it. */
+  claimRequest(request: GuideRequest): Promise<void> {
+    return claimGuideRequest(this.context.backend, request.id, this.claimId);
   }
 
   /** Also declines the earlier open requests, which `request` has superseded. */

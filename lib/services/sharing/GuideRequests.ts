@@ -1,14 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 
-import { AppError } from '@/domain/errors';
-import { createDirectPlan, type RoutePlan } from '@/domain/routing/routePlan';
-import { getGuideRequestState, type GuideRequest } from '@/domain/sharing/guideRequest';
+import { AppError, hasErrorCode } from '@/domain/errors';
+import type { PlannedTrip } from '@/domain/guidance/trip';
+import { createDirectPlan } from '@/domain/routing/routePlan';
+import type { GuideRequest } from '@/domain/sharing/guideRequest';
 import { isSharingWith } from '@/domain/sharing/viewers';
 import { fetchGuideRequest } from '@/lib/api/guideRequests';
 import type { ProfileCache } from '@/lib/services/account/ProfileCache';
 import type { SettingsStore } from '@/lib/services/account/SettingsStore';
 import type { AudioQueue } from '@/lib/services/audio/AudioQueue';
 import type { GuidanceSession } from '@/lib/services/guidance/GuidanceSession';
+import type { StoredTrip } from '@/lib/services/guidance/TripStorage';
 import type { SessionContext, SessionService } from '@/lib/services/sessionService';
 import type { TeamService } from '@/lib/services/team/TeamService';
 import type { ReadableStore, Unsubscribe } from '@/lib/utils/store';
@@ -24,8 +26,8 @@ export type GuidePrompt = { request: GuideRequest; senderName: string } & (
 
 export interface GuidedTrip {
   request: GuideRequest;
-  /** Where the user was going before, if anywhere. */
-  previousPlan: RoutePlan | null;
+  /** The route that the user was following before, if any. */
+  previousTrip: StoredTrip | null;
 }
 
 interface GuideState {
@@ -37,7 +39,7 @@ interface Dependencies {
   settings: Pick<SettingsStore, 'store'>;
   profiles: Pick<ProfileCache, 'getProfile'>;
   audioQueue: Pick<AudioQueue, 'speakText'>;
-  guidance: Pick<GuidanceSession, 'store' | 'planRoute' | 'startTrip' | 'changePlan' | 'endTrip'>;
+  guidance: Pick<GuidanceSession, 'store' | 'planRoute' | 'startTrip' | 'switchRoute' | 'endTrip'>;
   team: Pick<TeamService, 'store' | 'leaveTeam'>;
   sharing: Pick<LocationSharing, 'store'>;
 }
@@ -84,33 +86,28 @@ export class GuideRequests implements SessionService {
   async openRequest(requestId: string): Promise<void> {
     const request = await fetchGuideRequest(this.context.backend, requestId);
     if (this.currentRequest || this.state.getState().guidedTrip?.request.id === requestId) return;
-    if (!request || !this.isStartable(request)) throw new AppError('sharing/GUIDE_REQUEST_EXPIRED');
+    if (!request || !this.inbox.isStartable(request)) throw new AppError('sharing/GUIDE_REQUEST_EXPIRED');
     await this.handleRequest(request);
   }
 
-  /** Rejects if an accepted request has expired while the prompt was shown. */
+  /** Rejects if an accepted request has expired, or started on another phone, while the prompt was shown. */
   async answerPrompt(isAccepted: boolean): Promise<void> {
     const request = this.state.getState().prompt?.request;
     if (!request) return;
     this.state.setState({ prompt: null });
-    if (isAccepted && this.isStartable(request)) return this.startRequest(request);
-
-    this.finishRequest(request, { isStarted: false });
-    if (isAccepted) throw new AppError('sharing/GUIDE_REQUEST_EXPIRED');
+    if (isAccepted) await this.startRequest(request);
+    else this.finishRequest(request, { isStarted: false });
   }
 
-  /** Returns to the previous destination, or ends navigation if there was none. */
-  async cancelGuidedTrip(): Promise<void> {
+  /** Returns to the previous route, or ends navigation if there was none. It needs no connection. */
+  cancelGuidedTrip(): void {
     const { guidance } = this.dependencies;
     const { guidedTrip } = this.state.getState();
     if (!guidedTrip) return;
-    if (guidedTrip.previousPlan) await guidance.changePlan(guidedTrip.previousPlan);
+    const { previousTrip } = guidedTrip;
+    if (previousTrip) guidance.switchRoute(previousTrip.trip, previousTrip.progressM);
     else guidance.endTrip();
     this.state.setState({ guidedTrip: null });
-  }
-
-  private isStartable(request: GuideRequest): boolean {
-    return getGuideRequestState(request, Date.now()) === 'sent' && !this.inbox.hasStarted(request);
   }
 
   private handleNextRequest(): void {
@@ -119,7 +116,11 @@ export class GuideRequests implements SessionService {
     const request = this.inbox
       .getOpenRequests()
       .find(({ fromFriendId }) => isSharingWith(viewers, fromFriendId));
-    if (request) this.handleRequest(request).catch(this.context.errorReporter.reportError);
+    if (!request) return;
+    this.handleRequest(request).catch((error: unknown) => {
+      if (!hasErrorCode(error, 'sharing/GUIDE_REQUEST_EXPIRED'))
+        this.context.errorReporter.reportError(error);
+    });
   }
 
   private async handleRequest(request: GuideRequest): Promise<void> {
@@ -131,32 +132,40 @@ export class GuideRequests implements SessionService {
     this.state.setState({ prompt: { request, reason, senderName: await this.getSenderName(request) } });
   }
 
+  /** Changes nothing, the team included, until the server has granted the claim and planned the route. */
   private async startRequest(request: GuideRequest): Promise<void> {
+    const { guidance, settings, team } = this.dependencies;
+    const { defaultMode, avoidsMotorways, avoidsTolls } = settings.store.getState();
+    const plan = { ...createDirectPlan(request.destination, defaultMode), avoidsMotorways, avoidsTolls };
+    const wasInTeam = team.store.getState().session !== null;
+
     try {
-      this.dependencies.team.leaveTeam();
-      await this.navigateToDestination(request);
+      const [plannedTrip] = await Promise.all([guidance.planRoute(plan), this.inbox.claimRequest(request)]);
+      if (this.isStopped) return;
+      const hasJoinedTeam = !wasInTeam && team.store.getState().session !== null;
+      if (hasJoinedTeam) await this.handleRequest(request);
+      else this.startGuidedTrip(request, plannedTrip);
     } catch (error) {
+      if (hasErrorCode(error, 'sharing/GUIDE_REQUEST_EXPIRED')) {
+        this.finishRequest(request, { isStarted: false });
+        throw error;
+      }
       const senderName = await this.getSenderName(request);
       this.state.setState({ prompt: { request, senderName, reason: 'failure', error } });
     }
   }
 
-  private async navigateToDestination(request: GuideRequest): Promise<void> {
-    const { guidance, settings } = this.dependencies;
-    const { defaultMode, avoidsMotorways, avoidsTolls } = settings.store.getState();
-    const plan = { ...createDirectPlan(request.destination, defaultMode), avoidsMotorways, avoidsTolls };
+  private startGuidedTrip(request: GuideRequest, plannedTrip: PlannedTrip): void {
+    const { guidance, team } = this.dependencies;
+    team.leaveTeam();
     const { trip, progress } = guidance.store.getState();
-    const previousPlan = trip && !progress?.hasArrived ? trip.plan : null;
+    const previousTrip =
+      trip && progress && !progress.hasArrived ? { trip, progressM: progress.progressM } : null;
 
-    // A trip continues with a new plan, and its recording and attached chat with it.
-    if (trip) await guidance.changePlan(plan);
-    const newTrip = trip ? null : await guidance.planRoute(plan);
-    if (this.isStopped) return;
-    // The user started or ended a trip, possibly with a team, while the route was being planned.
-    if (guidance.store.getState().trip?.id !== trip?.id) return this.handleRequest(request);
-
-    if (newTrip) guidance.startTrip({ ...newTrip, isRecording: false });
-    this.state.setState({ guidedTrip: { request, previousPlan } });
+    // A trip continues on the new route, and its recording and attached chat with it.
+    if (trip) guidance.switchRoute(plannedTrip);
+    else guidance.startTrip({ ...plannedTrip, isRecording: false });
+    this.state.setState({ guidedTrip: { request, previousTrip } });
     this.finishRequest(request, { isStarted: true });
     this.announceSender(request).catch(this.context.errorReporter.reportError);
   }

@@ -6,7 +6,7 @@ import { registerPushToken } from '@/functions/src/push/pushTokens';
 
 import { deleteUserSharingData } from '../deleteUserData';
 import { endSharesBetween } from '../endShares';
-import { markGuideRequestStarted, notifyGuideRecipient } from '../guideRequests';
+import { claimGuideRequest, markGuideRequestStarted, notifyGuideRecipient } from '../guideRequests';
 
 async function createRequest(context, { id = 'request', fromFriendId = 'mara', toUserId = 'theo' } = {}) {
   const destination = { lat: 38.5, lon: -12.5, name: 'Alder Lighthouse' };
@@ -31,6 +31,41 @@ async function createContextWithShares() {
 async function listDocumentIds({ firestore }, collectionPath: string) {
   return (await firestore.collection(collectionPath).get()).docs.map(({ id }) => id);
 }
+
+describe('claimGuideRequest', () => {
+  let context;
+
+  function claimRequest(claimId: string, userId = 'theo') {
+    return claimGuideRequest(context, createCaller(userId), { requestId: 'request', claimId });
+  }
+
+  beforeEach(async () => {
+    context = createIsolatedContext();
+    await createRequest(context);
+  });
+
+  it('refuses a second phone', async () => {
+    await claimRequest('first');
+
+    await expect(claimRequest('second')).rejects.toMatchObject({ code: 'sharing/GUIDE_REQUEST_EXPIRED' });
+  });
+
+  it('accepts a repeated call from the same phone', async () => {
+    await claimRequest('first');
+
+    await expect(claimRequest('first')).resolves.toBeNull();
+  });
+
+  it('refuses a request that has expired', async () => {
+    context.advanceClock(GUIDE_REQUEST_LIFETIME_MS);
+
+    await expect(claimRequest('first')).rejects.toMatchObject({ code: 'sharing/GUIDE_REQUEST_EXPIRED' });
+  });
+
+  it('refuses the sender', async () => {
+    await expect(claimRequest('first', 'mara')).rejects.toMatchObject({ code: 'common/NOT_FOUND' });
+  });
+});
 
 describe('markGuideRequestStarted', () => {
   function markStarted(context, userId = 'theo') {

@@ -1,13 +1,17 @@
+import { setLogLevel } from 'firebase/firestore';
+
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { AppError } from '@/domain/errors';
 import { createDirectPlan } from '@/domain/routing/routePlan';
 import { GUIDE_REQUEST_LIFETIME_MS } from '@/domain/sharing/guideRequest';
 import * as guideRequestsApi from '@/lib/api/guideRequests';
 import { waitForPush, waitForPushRegistration } from '@/tests/support/friends';
-import { restartPhone } from '@/tests/support/phones';
+import { restartPhone, startPhone } from '@/tests/support/phones';
 import { findRegionPlace } from '@/tests/support/routePlanning';
-import { shareLocation, startDriveTo, startFriendPhones } from '@/tests/support/sharing';
+import { getViewerStatuses, shareLocation, startDriveTo, startFriendPhones } from '@/tests/support/sharing';
 import { adminContext } from '@/tests/support/users';
+
+import { GuideInbox } from '../GuideInbox';
 
 const GUIDE_PLACE_NAME = 'Alder Lighthouse';
 const OTHER_PLACE_NAME = 'Summit Viewpoint';
@@ -61,6 +65,8 @@ async function waitForRequestDelivery(phone, requestId: string) {
   unsubscribe();
 }
 
+// Firestore logs the refused position write of a user’s second phone.
+beforeAll(() => setLogLevel('error'));
 afterEach(() => jest.restoreAllMocks());
 
 describe('in the foreground', () => {
@@ -87,14 +93,30 @@ describe('in the foreground', () => {
     );
   });
 
-  it('cancels back to the previous destination within the same trip', async () => {
+  it('starts on only one of the user’s two phones', async () => {
+    const { theo, theoPhone, sendGuideCard } = await startGuidedFriends();
+    const phones = [theoPhone, await startPhone(theo)];
+    await waitUntil(() => getViewerStatuses(phones[1]).includes('active'));
+    phones.forEach((phone) => phone.setForeground(false));
+    const requestId = await sendGuideCard();
+    await Promise.all(phones.map((phone) => waitForRequestDelivery(phone, requestId)));
+    const answerRequest = jest.spyOn(GuideInbox.prototype, 'answerRequest');
+
+    phones.forEach((phone) => phone.setForeground(true));
+
+    await waitUntil(() => expect(answerRequest).toHaveBeenCalledTimes(2));
+    expect(phones.filter(getTrip)).toHaveLength(1);
+  });
+
+  it('cancels back to the previous destination within the same trip, offline too', async () => {
     const { theoPhone, sendGuideCard } = await startGuidedFriends();
     await startDriveTo(theoPhone, OTHER_PLACE_NAME);
     const tripId = getTrip(theoPhone).id;
     await sendGuideCard();
     await waitForGuidedTrip(theoPhone);
+    await theoPhone.setOnline(false);
 
-    await theoPhone.session.guideRequests.cancelGuidedTrip();
+    theoPhone.session.guideRequests.cancelGuidedTrip();
 
     expect(getTrip(theoPhone)).toMatchObject({
       id: tripId,
@@ -113,7 +135,9 @@ describe('in the foreground', () => {
     await sendGuideCard();
 
     await waitForGuidedTrip(theoPhone);
-    expect(getGuideState(theoPhone).guidedTrip.previousPlan.destination.name).toBe(OTHER_PLACE_NAME);
+    expect(getGuideState(theoPhone).guidedTrip.previousTrip.trip.plan.destination.name).toBe(
+      OTHER_PLACE_NAME,
+    );
   });
 
   it('starts on Retry after a failure', async () => {
@@ -139,7 +163,7 @@ describe('in the foreground', () => {
       .mockRejectedValueOnce(new AppError('common/UNREACHABLE'));
     const requestId = await sendGuideCard();
     await waitForGuidedTrip(theoPhone);
-    await theoPhone.session.guideRequests.cancelGuidedTrip();
+    theoPhone.session.guideRequests.cancelGuidedTrip();
     const planRoute = jest.spyOn(Object.getPrototypeOf(theoPhone.session.guidance), 'planRoute');
 
     await restartPhone(theoPhone);
@@ -239,6 +263,15 @@ describe('during a team trip', () => {
 
     expect(phone.session.team.store.getState().session).not.toBeNull();
     expect(getTrip(phone).route.destination.name).toBe(OTHER_PLACE_NAME);
+  });
+
+  it('stays with the team if the route cannot be planned', async () => {
+    const phone = await receiveRequestAsLeader();
+    jest.spyOn(phone.session.guidance, 'planRoute').mockRejectedValue(new AppError('common/UNREACHABLE'));
+
+    await phone.session.guideRequests.answerPrompt(true);
+
+    expect(phone.session.team.store.getState().session).not.toBeNull();
   });
 
   it('leaves the team for the place if the user accepts', async () => {
