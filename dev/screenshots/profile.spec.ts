@@ -1,13 +1,11 @@
 import { expect } from '@playwright/test';
 
+import { seedShare } from '@/dev/seed/seedSharing';
 import { blockUser } from '@/functions/src/friends/endFriendship';
+import { pressButton } from '@/tests/browser/controls';
 import { test } from '@/tests/browser/fixtures';
 
 import { captureContent, captureState } from './capture';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openMe(openPhone, user) {
   const page = await openPhone(user);
@@ -16,12 +14,18 @@ async function openMe(openPhone, user) {
   return page;
 }
 
-test('Me', async ({ users, openPhone }) => {
+test('Me', async ({ adminContext, users, openPhone }) => {
+  await seedShare(adminContext, users.theo, users.mara);
   const page = await openMe(openPhone, users.theo);
+  await expect(page.getByLabel(/^Travelled, [\d.]+\skm/)).toBeVisible();
   await captureContent(page, 'profile/me');
 
   await page.getByRole('button', { name: 'Delete account' }).scrollIntoViewIfNeeded();
   await captureState(page, 'profile/me-settings');
+
+  await pressButton(page, 'Sign out');
+  await captureState(page, 'profile/sign-out');
+  await pressButton(page, 'Cancel');
 
   await pressButton(page, 'Edit profile');
   await page.getByLabel('Nickname').fill('Maximiliane Wanderer');
@@ -44,7 +48,7 @@ test('Me', async ({ users, openPhone }) => {
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Sign out');
-  await captureState(page, 'profile/sign-out');
+  await captureContent(page, 'profile/sign-out-offline');
 });
 
 test('Permissions, Blocked people and Data credits', async ({ adminContext, users, openPhone }) => {

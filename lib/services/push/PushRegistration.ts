@@ -39,9 +39,12 @@ export class PushRegistration implements SessionService {
     this.context.pushService.setBannerFilter(null);
   }
 
-  async prepareSignOut(): Promise<void> {
+  /** Removes the token from the server. `revokePushWhileSignedOut` then revokes it on the device. */
+  prepareSignOut(): Promise<void> {
     this.stop();
-    await Promise.all([this.unregisterDevice(), this.removeToken()]);
+    return this.requests.runTask(async () => {
+      if (this.deviceToken) await unregisterPushToken(this.context.backend, this.deviceToken);
+    });
   }
 
   /** Shows the system's prompt if it is still available, and registers the phone if the user agrees. */
@@ -55,8 +58,9 @@ export class PushRegistration implements SessionService {
   async offerPermission(): Promise<void> {
     if (this.hasOfferedPermission) return;
     this.hasOfferedPermission = true;
-    if ((await this.context.permissions.getStatus('notifications')) === 'undetermined')
+    if ((await this.context.permissions.getStatus('notifications')) === 'undetermined') {
       await this.requestPermission();
+    }
   }
 
   /** Names the chat on screen, whose messages need no banner. */
@@ -89,25 +93,6 @@ export class PushRegistration implements SessionService {
         this.acknowledgedToken = pushToken.token;
       })
       .catch(errorReporter.reportError);
-  }
-
-  private removeToken(): Promise<void> {
-    return this.requests.runTask(async () => {
-      if (this.deviceToken) await unregisterPushToken(this.context.backend, this.deviceToken);
-    });
-  }
-
-  /** Offline, the server keeps the token and Android cannot revoke it, so this repeats on reconnection. */
-  private unregisterDevice(): Promise<void> {
-    const { pushService, deviceStatus, errorReporter } = this.context;
-    if (!deviceStatus.getState().isOnline) {
-      const unsubscribe = deviceStatus.subscribe(({ isOnline }) => {
-        if (!isOnline) return;
-        unsubscribe();
-        pushService.unregister().catch(errorReporter.reportError);
-      });
-    }
-    return pushService.unregister();
   }
 
   private parseOwnTarget(data: unknown): PushTarget | null {

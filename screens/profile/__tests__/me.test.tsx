@@ -1,6 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 
 import { darkColors } from '@/constants/colors';
+import { seedShare } from '@/dev/seed/seedSharing';
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { formatPublicId } from '@/domain/users/publicId';
 import { createGroup } from '@/tests/support/chats';
@@ -141,6 +142,17 @@ test('signing out with an unsent message warns first', async () => {
   await app.pressControl('Sign out anyway');
 
   expect(await findButton('Send code')).toBeOnTheScreen();
+});
+
+test('signing out offline warns that a share cannot be ended', async () => {
+  await seedShare(adminContext, theo, await createUser('Mara'));
+  await findButton('Who can see me, 1 friend');
+  await phone.setOnline(false);
+  await app.findByText('You’re offline. Your settings still work.');
+
+  await app.pressControl('Sign out');
+
+  expect(await app.findByText(/1 friend can still see your last position/)).toBeOnTheScreen();
 });
 
 describe('Delete account', () => {

@@ -1,3 +1,4 @@
+import { SimulatedPushService } from '@/dev/simulated/SimulatedPushService';
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { fetchTokenOwnerId, waitForPushRegistration } from '@/tests/support/friends';
 import { restartPhone, startPhone } from '@/tests/support/phones';
@@ -18,6 +19,15 @@ async function waitForTokenOwnerId(registeringPhone = phone) {
 function createChatData(recipient, chatId = 'coast') {
   return { recipientId: recipient.id, target: { kind: 'chat', chatId } };
 }
+
+test('a signed-out launch revokes the token that an offline sign-out has left', async () => {
+  const pushService = new SimulatedPushService(phone.permissions);
+  const { token } = pushService;
+
+  await startPhone(null, { pushService });
+
+  await waitUntil(() => expect(pushService.token).not.toBe(token));
+});
 
 describe('without the notification permission', () => {
   beforeEach(async () => {
@@ -89,6 +99,15 @@ describe('on a registered phone', () => {
     await phone.setOnline(true);
 
     expect(phone.pushService.token).not.toBe(token);
+  });
+
+  test('reconnecting while signed in keeps the token', async () => {
+    const { token } = phone.pushService;
+    await phone.setOnline(false);
+
+    await phone.setOnline(true);
+
+    expect(phone.pushService.token).toBe(token);
   });
 
   test('only the open chat shows no banner', () => {
