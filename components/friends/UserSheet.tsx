@@ -10,6 +10,7 @@ import type { UserProfile } from '@/domain/users/userProfile';
 import { useBlockUser } from '@/lib/hooks/friends/useBlockUser';
 import { useRelationshipStatus } from '@/lib/hooks/friends/useRelationships';
 import { useRemoveFriend } from '@/lib/hooks/friends/useRemoveFriend';
+import { useShareStatus } from '@/lib/hooks/sharing/useShareStatus';
 import { useMainNavigation } from '@/navigation/useMainNavigation';
 
 interface UserSheetProps {
@@ -23,6 +24,7 @@ export function UserSheet({ user, isOpen, onClose }: UserSheetProps): ReactEleme
   const { t } = useTranslation('friends');
   const navigation = useMainNavigation();
   const status = useRelationshipStatus(user.id);
+  const { isSharedWithMe } = useShareStatus(user.id);
   const chatId = getDirectChatId(useUserId(), user.id);
   const removeFriend = useRemoveFriend();
   const blockUser = useBlockUser();
@@ -34,6 +36,12 @@ export function UserSheet({ user, isOpen, onClose }: UserSheetProps): ReactEleme
       icon: 'chat-outline',
       title: t('actions.message.label'),
       onPress: () => navigation.navigate('Chat', { chatId }),
+    },
+    isSharedWithMe && {
+      icon: 'map-outline',
+      title: t('actions.showOnMap'),
+      onPress: () =>
+        navigation.navigate('Tabs', { screen: 'Map', params: { friendId: user.id } }, { pop: true }),
     },
     isFriend && {
       icon: 'access-point',

@@ -9,6 +9,8 @@ const FOLLOW_PITCH_DEG = 50;
 const MOVE_DURATION_MS = 600;
 /** Keeps the marker and label of a fitted coordinate inside the uncovered area. */
 const FIT_MARGIN = 52;
+/** Added below a fit, because a label is drawn under its marker. */
+const LABEL_MARGIN = 20;
 const MIN_UNCOVERED_HEIGHT = 80;
 /** The share of the uncovered height that lies ahead of a followed coordinate. */
 const FOLLOW_LOOK_AHEAD_RATIO = 0.72;
@@ -26,7 +28,7 @@ export interface MapLayout extends Size {
 }
 
 /** Scales down vertical padding that would cover the whole map, as at large text on a small phone. */
-function limitPadding({ height, padding }: MapLayout): MapPadding {
+function limitPadding(padding: MapPadding, height: number): MapPadding {
   const maxCoveredHeight = Math.max(0, height - MIN_UNCOVERED_HEIGHT);
   const coveredHeight = padding.top + padding.bottom;
   if (coveredHeight <= maxCoveredHeight) return padding;
@@ -42,7 +44,8 @@ function subtractFitMargin(length: number): number {
 export function getCameraMove(camera: Camera, layout: MapLayout): CameraMove | null {
   if (camera.mode === 'free') return null;
 
-  const padding = limitPadding(layout);
+  const bottom = layout.padding.bottom + (camera.mode === 'fit' ? LABEL_MARGIN : 0);
+  const padding = limitPadding({ ...layout.padding, bottom }, layout.height);
   const uncoveredWidth = layout.width - padding.left - padding.right;
   const uncoveredHeight = layout.height - padding.top - padding.bottom;
   const northUp = {

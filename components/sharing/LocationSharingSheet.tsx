@@ -89,7 +89,7 @@ function ShareBackButton({ friend }: { friend: UserProfile }): ReactElement {
     <Button
       variant="tonal"
       icon={hasAsked ? 'check' : undefined}
-      label={hasAsked ? t('sheet.asked') : t('sheet.askToShareBack', { name: friend.nickname })}
+      label={hasAsked ? t('sheet.asked') : t('sheet.askToShareBack')}
       isDisabled={hasAsked}
       onPress={() => void sendMessage({ kind: 'request', body: { topic: 'shareBack' } }).then(setHasAsked)}
     />

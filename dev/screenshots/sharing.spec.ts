@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 
+import { fetchRegionInfo } from '@/dev/region/regionClient';
 import { seedShare } from '@/dev/seed/seedSharing';
+import { offsetCoordinate } from '@/domain/geo/spherical';
 import { openChat } from '@/tests/browser/chatScreens';
 import { test } from '@/tests/browser/fixtures';
 import { pickPlace } from '@/tests/browser/routePlanning';
@@ -56,6 +58,8 @@ test('Guide me', async ({ openPhone, users, adminContext }) => {
   await kenjiPage.getByRole('button', { name: 'Guide me', exact: true }).click();
 
   const theoPage = await openPhone(users.theo);
+  const theoPosition = offsetCoordinate((await fetchRegionInfo()).start, 90, 250);
+  await theoPage.evaluate((position) => window.phone.gps.setPosition(position), theoPosition);
   await openChat(theoPage, 'Kenji');
   await theoPage.getByRole('button', { name: 'Pick a place' }).click();
   await captureContent(theoPage, 'sharing/guide-picker');

@@ -44,7 +44,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
   return (
     <Screen>
       <MapView
-        padding={{ top: headerHeight, right: spacing.xxl, bottom: footerHeight }}
+        padding={{ top: headerHeight, right: spacing.xxl, bottom: footerHeight, left: spacing.lg }}
         onPress={clearSelection}
         onLongPress={selectCoordinate}
         onUserGesture={() => setCameraTarget('none')}

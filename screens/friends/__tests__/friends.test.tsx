@@ -1,3 +1,4 @@
+import { seedShare } from '@/dev/seed/seedSharing';
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { sendFriendRequest } from '@/functions/src/friends/friendRequests';
 import { createFriendship } from '@/tests/support/friends';
@@ -79,6 +80,14 @@ describe('from the menu of a friend', () => {
   beforeEach(async () => {
     await createFriendship(theo, mara);
     await app.pressControl(/^Mara, ID/);
+  });
+
+  test('Show on map selects a friend who shares', async () => {
+    await seedShare(adminContext, mara, theo);
+
+    await app.pressControl('Show on map');
+
+    expect(await app.findByRole('button', { name: 'Navigate to Mara' })).toBeOnTheScreen();
   });
 
   test('Remove friend empties the list', async () => {

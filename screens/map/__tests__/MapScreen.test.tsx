@@ -5,7 +5,7 @@ import { getCameraMove, getMapFeatures, longPressMap, startMapGesture } from '@/
 import { startPhone } from '@/tests/support/phones';
 import { renderApps } from '@/tests/support/renderApps';
 import { findRegionPlace, findRouteOptions } from '@/tests/support/routePlanning';
-import { shareLocation, startFriendPhones } from '@/tests/support/sharing';
+import { shareLocation, startDriveTo, startFriendPhones } from '@/tests/support/sharing';
 import { createUser } from '@/tests/support/users';
 
 async function openMap() {
@@ -18,6 +18,14 @@ async function openMap() {
 function waitForCameraAt(app, coordinate) {
   return waitFor(() => expect(getDistanceM(getCameraMove(app).center, coordinate)).toBeLessThan(1));
 }
+
+it('draws the route of the user’s trip', async () => {
+  const { phone, app } = await openMap();
+
+  await startDriveTo(phone, 'Alder Lighthouse');
+
+  await waitFor(() => expect(getMapFeatures(app, 'routeLine')).toHaveLength(1));
+});
 
 it('stops following the user after a gesture, until Recentre', async () => {
   const { phone, app, place } = await openMap();

@@ -43,7 +43,7 @@ it('becomes mutual when the friend answers a request to share back', async () =>
   await openChat(theoApp, 'Mara');
   await theoApp.pressControl('Share location');
 
-  await theoApp.pressControl('Ask Mara to share back');
+  await theoApp.pressControl('Ask them to share back');
   await openChat(maraApp, 'Theo');
   await maraApp.pressControl('Share my location');
   await maraApp.pressControl('Share my location', 'switch');
