@@ -4,6 +4,8 @@ import { getDistanceM } from '@/domain/geo/spherical';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import type { TravelMode } from '@/domain/travelMode';
 
+import { smoothFix } from './smoothFix';
+
 const POINT_DISTANCE_M = 10;
 const POINT_INTERVAL_MS = 5 * SECOND_MS;
 const MAX_ACCURACY_M = 50;
@@ -30,6 +32,8 @@ export interface PointFilterState {
   mode: TravelMode;
   /** The latest plausible fix. While `lastPoint` is null it is a first fix that awaits confirmation. */
   lastFix: LocationFix | null;
+  /** `lastFix` at its smoothed position, from which points are taken. */
+  smoothedFix: LocationFix | null;
   lastPoint: RecordedPoint | null;
   lastMovedAtMs: number;
   outlierCount: number;
@@ -42,7 +46,7 @@ interface FilterResult {
 }
 
 export function createPointFilter(mode: TravelMode): PointFilterState {
-  return { mode, lastFix: null, lastPoint: null, lastMovedAtMs: 0, outlierCount: 0 };
+  return { mode, lastFix: null, smoothedFix: null, lastPoint: null, lastMovedAtMs: 0, outlierCount: 0 };
 }
 
 function isUsable(fix: LocationFix): boolean {
@@ -60,12 +64,12 @@ function isReachable(state: PointFilterState, from: LocationFix, to: LocationFix
 }
 
 function isMoving(state: PointFilterState, fix: LocationFix, displacementM: number): boolean {
-  // Checked before the speed, because Android reports an unknown speed as 0.
   if (displacementM >= Math.max(DRIFT_RADIUS_M, fix.accuracyM)) return true;
 
   const wasMoving = fix.timestampMs - state.lastMovedAtMs <= STATIONARY_DELAY_MS;
   const isDisplaced = displacementM >= POINT_DISTANCE_M;
-  if (fix.speedMps === null) return wasMoving && isDisplaced;
+  // Android reports an unknown speed as 0.
+  if (!fix.speedMps) return wasMoving && isDisplaced;
   return fix.speedMps >= MIN_MOVING_SPEED_MPS && (wasMoving || isDisplaced);
 }
 
@@ -73,8 +77,9 @@ function createPoint({ lat, lon }: Coordinate, timestampMs: number): RecordedPoi
   return { lat, lon, timestampMs, startsSegment: false };
 }
 
-function acceptFix(previous: PointFilterState, lastPoint: RecordedPoint, fix: LocationFix): FilterResult {
-  const state = { ...previous, lastFix: fix, lastPoint, outlierCount: 0 };
+function acceptFix(previous: PointFilterState, lastPoint: RecordedPoint, rawFix: LocationFix): FilterResult {
+  const fix = previous.smoothedFix ? smoothFix(previous.smoothedFix, rawFix, previous.mode) : rawFix;
+  const state = { ...previous, lastFix: rawFix, smoothedFix: fix, lastPoint, outlierCount: 0 };
   const displacementM = getDistanceM(lastPoint, fix);
   const hasMoved = isMoving(state, fix, displacementM);
   const isPointDue =
