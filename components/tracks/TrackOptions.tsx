@@ -7,7 +7,7 @@ import { ListSection } from '@/components/ui/ListSection';
 import { SectionCaption } from '@/components/ui/SectionCaption';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { spacing } from '@/constants/theme';
-import { getHiddenRadiusM } from '@/domain/tracks/publicView';
+import { getHiddenDistanceM } from '@/domain/tracks/hiddenZones';
 import type { Track } from '@/domain/tracks/track';
 import { useSetting } from '@/lib/hooks/account/useSettings';
 import { useTrackEditor } from '@/lib/hooks/tracks/useTrackEditor';
@@ -16,7 +16,7 @@ import { formatDistance } from '@/lib/i18n/measurements';
 export function TrackOptions({ track }: { track: Track }): ReactElement {
   const { t } = useTranslation('tracks');
   const { setOptions } = useTrackEditor(track.id);
-  const distance = formatDistance(getHiddenRadiusM(track.distanceM), useSetting('units'));
+  const distance = formatDistance(getHiddenDistanceM(track.distanceM), useSetting('units'));
 
   return (
     <View style={styles.options}>

@@ -84,7 +84,6 @@ export async function seedWorks(context: ServerContext, users: SeedUsers): Promi
     await seedTrack(context, userId, sample);
     const revision = Number((await context.firestore.doc(`tracks/${trackId}`).get()).get('revision'));
     const pastContext = { ...context, getNowMs: () => getStartMs(sample) };
-    if (revision === 1)
-      await publishTrack(pastContext, { userId, isModerator: false }, { trackId, revision });
+    if (revision === 1) await publishTrack(pastContext, { userId }, { trackId, revision });
   }
 }

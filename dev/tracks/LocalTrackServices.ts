@@ -11,6 +11,7 @@ import { UserStorage } from '@/lib/storage/UserStorage';
 export class LocalTrackServices {
   readonly reportedErrors: unknown[] = [];
   readonly deviceStatus = createStore(() => ({ isOnline: true, isForeground: true }));
+  readonly context;
   readonly tracks: TrackStore;
   readonly recorder: TrackRecorder;
   private readonly guidanceStore = createStore<{ trip: RecordedTrip | null }>(() => ({ trip: null }));
@@ -18,15 +19,15 @@ export class LocalTrackServices {
 
   constructor(fileStore: FileStore, backgroundPermission: 'granted' | 'denied' = 'granted') {
     const errorReporter = { reportError: (error: unknown) => void this.reportedErrors.push(error) };
-    const context = {
+    this.context = {
       fileStore,
       errorReporter,
       deviceStatus: this.deviceStatus,
       storage: new UserStorage({ fileStore, errorReporter }, 'owner'),
       createId: () => crypto.randomUUID(),
     };
-    this.tracks = new TrackStore(context);
-    this.recorder = new TrackRecorder(context, {
+    this.tracks = new TrackStore(this.context);
+    this.recorder = new TrackRecorder(this.context, {
       tracks: this.tracks,
       guidance: { store: this.guidanceStore },
       location: {

@@ -1,8 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { createRevision } from '@/domain/tracks/revisions';
-import { createUnsyncedTrack } from '@/domain/tracks/track';
-import type { TrackDraft } from '@/domain/tracks/trackEdits';
+import { createUnsyncedTrack, type TrackDraft } from '@/domain/tracks/trackEdits';
 import type { ServerContext } from '@/functions/src/serverContext';
 
 /** Writes the documents that the owner's phone would upload as revision 1 of `draft`. */
@@ -11,7 +10,7 @@ export async function storeTrack(
   { trackId, ownerId }: { trackId: string; ownerId: string },
   draft: TrackDraft,
 ): Promise<void> {
-  const { document, places } = createRevision(createUnsyncedTrack(trackId, draft.content), trackId, null);
+  const { document, places } = createRevision(createUnsyncedTrack(trackId, draft), trackId, null);
   const { id, ...fields } = document;
   const reference = firestore.doc(`tracks/${id}`);
   const batch = firestore

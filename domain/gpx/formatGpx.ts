@@ -27,7 +27,8 @@ function formatPoint(name: string, { lat, lon }: Coordinate, children: string): 
 
 function formatTrackPoint(point: TrackPoint): string {
   const time = point.timestampMs === null ? '' : new Date(point.timestampMs).toISOString();
-  return formatPoint('trkpt', point, formatTextElement('time', time));
+  const elevation = String(point.elevationM ?? '');
+  return formatPoint('trkpt', point, formatTextElement('ele', elevation) + formatTextElement('time', time));
 }
 
 /** Returns GPX 1.1 with the places as waypoints, and `segments` as a track or, without any, the places as a route. */

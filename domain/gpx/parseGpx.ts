@@ -4,7 +4,7 @@ import { AppError } from '@/domain/errors';
 import type { Coordinate } from '@/domain/geo/coordinate';
 import type { TrackPoint, TrackSegment } from '@/domain/tracks/trackPoints';
 
-import { parsePoint, parseTimestampMs } from './gpxValues';
+import { parseElevationM, parsePoint, parseTimestampMs } from './gpxValues';
 
 /** The parser yields to the event loop after each slice, so that a large file does not freeze the screen. */
 const SLICE_LENGTH = 500_000;
@@ -41,8 +41,8 @@ class GpxHandler implements Partial<Handler> {
   rootState: 'missing' | 'open' | 'closed' = 'missing';
   private readonly openElements: string[] = [];
   private text = '';
-  private trackPoint: TrackPoint | null = null;
-  private waypoint: GpxWaypoint | null = null;
+  /** Of the latest `trkpt`, `rtept` or `wpt`; null if its coordinates are invalid. */
+  private point: (TrackPoint & GpxLabels) | null = null;
 
   onopentag(qualifiedName: string, attributes: Record<string, string>): void {
     const name = getLocalName(qualifiedName);
@@ -53,18 +53,18 @@ class GpxHandler implements Partial<Handler> {
 
     switch (name) {
       case 'trkpt':
-        this.trackPoint = this.appendPoint(trackSegments.at(-1), attributes);
+        this.point = this.appendPoint(trackSegments.at(-1), attributes);
         break;
       case 'rtept':
-        this.waypoint = this.appendPoint(routeSegments.at(-1), attributes);
-        if (this.waypoint) routePoints.push(this.waypoint);
+        this.point = this.appendPoint(routeSegments.at(-1), attributes);
+        if (this.point) routePoints.push(this.point);
         break;
       // Garmin's extension for the road between two route points.
       case 'rpt':
         this.appendPoint(routeSegments.at(-1), attributes);
         break;
       case 'wpt':
-        this.waypoint = this.appendPoint(waypoints, attributes);
+        this.point = this.appendPoint(waypoints, attributes);
         break;
       // Some writers omit `trkseg`.
       case 'trk':
@@ -86,8 +86,10 @@ class GpxHandler implements Partial<Handler> {
   onclosetag(): void {
     const name = this.openElements.pop();
     const parentName = this.openElements.at(-1);
-    if (name === 'time' && parentName === 'trkpt' && this.trackPoint) {
-      this.trackPoint.timestampMs = parseTimestampMs(this.text);
+    if (name === 'time' && parentName === 'trkpt' && this.point) {
+      this.point.timestampMs = parseTimestampMs(this.text);
+    } else if (name === 'ele' && (parentName === 'trkpt' || parentName === 'rtept') && this.point) {
+      this.point.elevationM = parseElevationM(this.text);
     } else if (name === 'name' || name === 'desc' || name === 'type') {
       const labels = this.getLabels(parentName);
       if (labels) labels[name] ||= this.text.trim();
@@ -107,7 +109,7 @@ class GpxHandler implements Partial<Handler> {
   }
 
   private getLabels(elementName: string | undefined): GpxLabels | null {
-    if (elementName === 'wpt' || elementName === 'rtept') return this.waypoint;
+    if (elementName === 'wpt' || elementName === 'rtept') return this.point;
     if (elementName === 'trk' || elementName === 'rte') return this.document.labels.line;
     return elementName === 'metadata' || elementName === 'gpx' ? this.document.labels.file : null;
   }

@@ -26,3 +26,7 @@ export function updateAttachments(
     places: content.places.map((place) => ({ ...place, media: update(place.media) })),
   };
 }
+
+export function removeAttachment(content: TrackContent, mediaId: string): TrackContent {
+  return updateAttachments(content, (attachments) => attachments.filter(({ id }) => id !== mediaId));
+}

@@ -6,14 +6,13 @@ import { simplifyLine } from '@/domain/geo/simplify';
 import { getBearingDeg, getDistanceM, getLineLengthM, offsetCoordinate } from '@/domain/geo/spherical';
 
 import { createEndPlaces } from './endPlaces';
+import { getHiddenDistanceM, selectHiddenZones } from './hiddenZones';
 import { MIN_PLACE_COUNT } from './limits';
 import type { Track, TrackContent, TrackPlace } from './track';
 
-const MAX_HIDDEN_RADIUS_M = 200;
-const HIDDEN_SHARE_OF_SHORT_TRACK = 1 / 5;
 const CUT_PRECISION_M = 2;
 
-type ViewedTrack = Pick<TrackContent, 'polyline' | 'distanceM' | 'hidesEnds' | 'places'>;
+type ViewedTrack = Pick<TrackContent, 'polyline' | 'distanceM' | 'hidesEnds' | 'hiddenZones' | 'places'>;
 
 /** What other people see of a track. The editor previews it and the server publishes it. */
 export interface PublicView {
@@ -25,8 +24,15 @@ export interface PublicView {
 /** Returns the distance from a coordinate to the nearest hidden zone; negative inside one. */
 type GetClearanceM = (coordinate: Coordinate) => number;
 
-export function getHiddenRadiusM(distanceM: number): number {
-  return Math.min(MAX_HIDDEN_RADIUS_M, distanceM * HIDDEN_SHARE_OF_SHORT_TRACK);
+function createClearanceGetter(track: ViewedTrack, line: readonly Coordinate[]): GetClearanceM {
+  // The ends of a manual track move with its places, so it has no stored zones.
+  const ends = [getElementAt(line, 0), getElementAt(line, line.length - 1)];
+  const zones = [
+    ...new Set([...track.hiddenZones, ...selectHiddenZones(ends, track.distanceM, track.hiddenZones)]),
+  ];
+  const hiddenDistanceM = getHiddenDistanceM(track.distanceM);
+  return (coordinate) =>
+    Math.min(...zones.map((zone) => getDistanceM(zone, coordinate) - zone.cellSizeM)) - hiddenDistanceM;
 }
 
 /** Returns the vertices after `from` up to `to`, bisecting where the segment may cross the edge of a zone. */
@@ -40,8 +46,20 @@ function subdivideSegment(from: Coordinate, to: Coordinate, getClearanceM: GetCl
   ];
 }
 
+function getVisibleLine(fullLine: readonly Coordinate[], getClearanceM: GetClearanceM): Coordinate[] {
+  const isVisible = (vertex: Coordinate): boolean => getClearanceM(vertex) > 0;
+  // Drops the jump from a stray point, which leads from one zone to another and points at the real end.
+  const line = fullLine.some(isVisible)
+    ? fullLine.slice(Math.max(0, fullLine.findIndex(isVisible) - 1), fullLine.findLastIndex(isVisible) + 2)
+    : fullLine;
+  const vertices = line
+    .slice(1)
+    .flatMap((vertex, index) => subdivideSegment(getElementAt(line, index), vertex, getClearanceM));
+  return simplifyLine(vertices.filter(isVisible), CUT_PRECISION_M);
+}
+
 /**
- * Hides everything within a radius of either end. A length along the line would not do: GPS drift can
+ * Hides everything in a zone around either end. A length along the line would not do: GPS drift can
  * use it up indoors, and a track can pass its start again.
  */
 export function getPublicView(track: ViewedTrack): PublicView {
@@ -49,23 +67,13 @@ export function getPublicView(track: ViewedTrack): PublicView {
   if (!track.hidesEnds || fullLine.length === 0)
     return { line: fullLine, places: track.places, distanceM: track.distanceM };
 
-  const start = getElementAt(fullLine, 0);
-  const finish = getElementAt(fullLine, fullLine.length - 1);
-  const radiusM = getHiddenRadiusM(track.distanceM);
-  const getClearanceM: GetClearanceM = (coordinate) =>
-    Math.min(getDistanceM(start, coordinate), getDistanceM(finish, coordinate)) - radiusM;
-  const isVisible = (coordinate: Coordinate): boolean => getClearanceM(coordinate) > 0;
-
-  const visibleVertices = fullLine
-    .slice(1)
-    .flatMap((vertex, index) => subdivideSegment(getElementAt(fullLine, index), vertex, getClearanceM))
-    .filter(isVisible);
-  const line = simplifyLine(visibleVertices, CUT_PRECISION_M);
+  const getClearanceM = createClearanceGetter(track, fullLine);
+  const line = getVisibleLine(fullLine, getClearanceM);
   if (line.length < 2) return { line: [], places: [], distanceM: 0 };
 
   const [startPlace, finishPlace] = createEndPlaces(line, 'public-');
   const places = track.places.flatMap((place, index) => {
-    if (isVisible(place)) return [place];
+    if (getClearanceM(place) > 0) return [place];
     if (index === 0) return [startPlace];
     return index === track.places.length - 1 ? [finishPlace] : [];
   });

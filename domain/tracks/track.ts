@@ -7,6 +7,7 @@ import { createTextSchema } from '@/domain/text';
 import { dateSchema } from '@/domain/time';
 import { travelModeSchema } from '@/domain/travelMode';
 
+import { hiddenZoneSchema } from './hiddenZones';
 import { MAX_INTRODUCTION_LENGTH, MAX_PLACE_COUNT, MAX_TRACK_TITLE_LENGTH } from './limits';
 
 export const introductionSchema = createTextSchema(0, MAX_INTRODUCTION_LENGTH);
@@ -30,6 +31,8 @@ export const trackContentSchema = z.object({
   /** The points never change after the track is created. */
   pointChunkCount: z.number(),
   hidesEnds: z.boolean(),
+  /** Around the ends of the points, and fixed like them. */
+  hiddenZones: z.array(hiddenZoneSchema),
   intro: introductionSchema,
   media: z.array(attachmentSchema),
   places: z.array(trackPlaceSchema).max(MAX_PLACE_COUNT),
@@ -58,20 +61,6 @@ export const trackSchema = z.object({
   isDeleted: z.boolean(),
 });
 export type Track = z.infer<typeof trackSchema>;
-
-/** The creation counts as the first edit, with `id` as its change id. */
-export function createUnsyncedTrack(id: string, content: TrackContent): Track {
-  return {
-    ...content,
-    id,
-    status: 'draft',
-    publishedRevision: null,
-    revision: 0,
-    pendingChangeIds: [id],
-    pendingChunkCount: content.pointChunkCount,
-    isDeleted: false,
-  };
-}
 
 export function hasRecordedLine(track: Pick<TrackContent, 'pointChunkCount'>): boolean {
   return track.pointChunkCount > 0;

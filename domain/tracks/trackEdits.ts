@@ -1,16 +1,19 @@
 import { AppError } from '@/domain/errors';
-import type { NamedCoordinate } from '@/domain/geo/coordinate';
+import type { Coordinate, NamedCoordinate } from '@/domain/geo/coordinate';
 import { encodePolyline } from '@/domain/geo/polyline';
 import { getLineLengthM } from '@/domain/geo/spherical';
 
+import { findEndPoints, selectHiddenZones } from './hiddenZones';
 import { MAX_PLACE_COUNT, MIN_PLACE_COUNT } from './limits';
-import { hasRecordedLine, type TrackContent, type TrackPlace } from './track';
+import { hasRecordedLine, type Track, type TrackContent, type TrackPlace } from './track';
 import { encodePointChunks, type PointChunk, summarizeSegments, type TrackSegment } from './trackPoints';
 
 /** A track that has not been stored yet. */
 export interface TrackDraft {
   content: TrackContent;
   pointChunks: PointChunk[];
+  /** The points that get a hidden zone when the track is stored. */
+  endPoints: Coordinate[];
 }
 
 export function createPlace(id: string, { name, lat, lon }: NamedCoordinate, text = ''): TrackPlace {
@@ -69,7 +72,29 @@ export function createTrackDraft(
     ...summarizeSegments(segments),
     pointChunkCount: pointChunks.length,
     hidesEnds: fields.source !== 'manual',
+    hiddenZones: [],
     media: [],
   };
-  return { content: setPlaces(content, fields.places), pointChunks };
+  const endPoints = findEndPoints(segments.flat());
+  return { content: setPlaces(content, fields.places), pointChunks, endPoints };
+}
+
+/** The creation counts as the first edit, with `id` as its change id. Reuses the hidden zones of `otherTracks`. */
+export function createUnsyncedTrack(
+  id: string,
+  { content, endPoints }: TrackDraft,
+  otherTracks: readonly Track[] = [],
+): Track {
+  const knownZones = otherTracks.flatMap((track) => track.hiddenZones);
+  return {
+    ...content,
+    id,
+    hiddenZones: [...content.hiddenZones, ...selectHiddenZones(endPoints, content.distanceM, knownZones)],
+    status: 'draft',
+    publishedRevision: null,
+    revision: 0,
+    pendingChangeIds: [id],
+    pendingChunkCount: content.pointChunkCount,
+    isDeleted: false,
+  };
 }

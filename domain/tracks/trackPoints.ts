@@ -13,6 +13,8 @@ const MAX_LINE_VERTEX_COUNT = 3000;
 export interface TrackPoint extends Coordinate {
   /** Null for an imported point without a time. */
   timestampMs: number | null;
+  /** Only an imported point can have one. It is kept for export. */
+  elevationM?: number;
 }
 
 /** A run of points without an interruption. The gap between two segments adds no distance. */
@@ -23,6 +25,8 @@ export const pointChunkSchema = z.object({
   polyline: z.string(),
   /** Comma-separated milliseconds since the chunk's previous timed point, or the epoch; empty without a time. */
   timeDeltas: z.string(),
+  /** Comma-separated metres, to one decimal; empty without an elevation. */
+  elevations: z.string(),
   /** The indexes of the points that start a segment. */
   segmentStarts: z.array(z.number()),
 });
@@ -62,6 +66,13 @@ function encodeTimeDeltas(points: readonly TrackPoint[]): string {
   return deltas.join(',');
 }
 
+function encodeElevations(points: readonly TrackPoint[]): string {
+  const values = points.map(({ elevationM }) =>
+    elevationM === undefined ? '' : Math.round(elevationM * 10) / 10,
+  );
+  return values.some((value) => value !== '') ? values.join(',') : '';
+}
+
 export function encodePointChunks(segments: readonly TrackSegment[]): PointChunk[] {
   const points = segments.flat();
   const startPoints = new Set(segments.map((segment) => segment[0]));
@@ -71,6 +82,7 @@ export function encodePointChunks(segments: readonly TrackSegment[]): PointChunk
     chunks.push({
       polyline: encodePolyline(chunkPoints),
       timeDeltas: encodeTimeDeltas(chunkPoints),
+      elevations: encodeElevations(chunkPoints),
       segmentStarts: [...chunkPoints.keys()].filter((index) => startPoints.has(chunkPoints[index])),
     });
   }
@@ -81,13 +93,15 @@ export function decodePointChunks(chunks: readonly PointChunk[]): TrackSegment[]
   const segments: TrackSegment[] = [];
   for (const chunk of chunks) {
     const deltas = chunk.timeDeltas.split(',');
+    const elevations = chunk.elevations.split(',');
     const segmentStarts = new Set(chunk.segmentStarts);
     let timestampMs = 0;
     decodePolyline(chunk.polyline).forEach(({ lat, lon }, index) => {
       if (segmentStarts.has(index)) segments.push([]);
       const delta = deltas[index] ?? '';
       timestampMs += Number(delta);
-      segments.at(-1)?.push({ lat, lon, timestampMs: delta === '' ? null : timestampMs });
+      const elevationM = elevations[index] ? Number(elevations[index]) : undefined;
+      segments.at(-1)?.push({ lat, lon, timestampMs: delta === '' ? null : timestampMs, elevationM });
     });
   }
   return segments;

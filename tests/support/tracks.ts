@@ -3,9 +3,15 @@ import type { SimulatedPhone } from '@/dev/simulated/SimulatedPhone';
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { storeTrack } from '@/dev/tracks/storeTrack';
 import type { Coordinate } from '@/domain/geo/coordinate';
-import { offsetCoordinate } from '@/domain/geo/spherical';
+import { getDistanceM, offsetCoordinate } from '@/domain/geo/spherical';
+import { getPublicView } from '@/domain/tracks/publicView';
 import { needsSync, type TrackContent } from '@/domain/tracks/track';
-import { createPlace, createTrackDraft, type TrackDraft } from '@/domain/tracks/trackEdits';
+import {
+  createPlace,
+  createTrackDraft,
+  createUnsyncedTrack,
+  type TrackDraft,
+} from '@/domain/tracks/trackEdits';
 import type { ServerContext } from '@/functions/src/serverContext';
 
 export const TRACK_ORIGIN = { lat: 47.1, lon: 9.5 };
@@ -43,6 +49,18 @@ export function createRecordedDraft(
     createPlace('office', { ...line.at(-1), name: 'Office' }),
   ];
   return createDraft({ source: 'recorded', places }, [sampleLine(line, 10, TRACK_START_MS)], overrides);
+}
+
+export function createImportedTrack(points: Coordinate[]) {
+  const fields = { title: 'Ride', source: 'imported', mode: 'cycle', places: [], createdAt: new Date(0) };
+  const segment = points.map(({ lat, lon }) => ({ lat, lon, timestampMs: null }));
+  return createUnsyncedTrack('track', createTrackDraft(fields, [segment]));
+}
+
+/** Returns the distance from `coordinate` to the nearest vertex or place that others see. */
+export function getClosestApproachM(track, coordinate = TRACK_ORIGIN) {
+  const { line, places } = getPublicView(track);
+  return Math.min(...[...line, ...places].map((point) => getDistanceM(coordinate, point)));
 }
 
 /** Stores a track on the server, and returns its id. */

@@ -144,6 +144,17 @@ describe('export', () => {
     });
   });
 
+  test.each([
+    ['412.64', ['<ele>412.6</ele>']],
+    ['0', ['<ele>0</ele>']],
+    ['-3,5', ['<ele>-3.5</ele>']],
+    ['1e25', null],
+  ])('an imported elevation of %p is exported as %p', async (elevation, expectedElements) => {
+    const { draft } = await importGpxText(GPX_TRACK.replace('<time>', `<ele>${elevation}</ele><time>`));
+
+    expect(exportDraft(draft).match(/<ele>.*<\/ele>/g)).toEqual(expectedElements);
+  });
+
   test('another parser reads markup in a title as text', () => {
     const text = exportDraft(createRecordedDraft({ title: 'Fish & </name><b>chips\u0000 🐟' }));
 

@@ -5,6 +5,7 @@ import { useAppServices, useSessionServices } from '@/contexts/RuntimeContext';
 import { useToast } from '@/contexts/ToastContext';
 import type { NamedCoordinate } from '@/domain/geo/coordinate';
 import type { LocalMedia } from '@/domain/media/media';
+import { removeAttachment } from '@/domain/tracks/attachments';
 import type { TrackContent, TrackPlace } from '@/domain/tracks/track';
 import {
   createPlace,
@@ -43,12 +44,10 @@ export function useTrackEditor(trackId: string): TrackEditor {
     }
 
     async function deletePlace(placeId: string): Promise<void> {
-      // Read within the edit: an upload may have changed the place since it was rendered.
-      let previousPlaces: TrackPlace[] = [];
-      await tracks.editTrack(trackId, (content) => {
-        previousPlaces = content.places;
-        return setPlaces(content, removePlace(content.places, placeId));
-      });
+      // An upload may have changed the place since it was rendered.
+      const { places: previousPlaces } = await trackUploads.removeContent(trackId, (content) =>
+        setPlaces(content, removePlace(content.places, placeId)),
+      );
       const index = previousPlaces.findIndex(({ id }) => id === placeId);
       const place = previousPlaces[index];
       if (!place) return;
@@ -69,7 +68,10 @@ export function useTrackEditor(trackId: string): TrackEditor {
             ? { ...content, media: [...content.media, ...media] }
             : updatePlace(content, placeId, (place) => ({ ...place, media: [...place.media, ...media] })),
         ),
-      removeMedia: (mediaId) => void trackUploads.removeAttachment(trackId, mediaId).catch(showError),
+      removeMedia: (mediaId) =>
+        void trackUploads
+          .removeContent(trackId, (content) => removeAttachment(content, mediaId))
+          .catch(showError),
     };
   }, [createId, showError, showToast, t, trackId, tracks, trackUploads]);
 }

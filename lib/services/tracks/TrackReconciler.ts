@@ -147,6 +147,6 @@ export class TrackReconciler {
         decodePolyline(source.polyline).map((vertex) => ({ ...vertex, timestampMs: null })),
       ]);
     const content = { ...source, title: getCopyTitle(source.title), pointChunkCount: pointChunks.length };
-    await this.tracks.createTrack(changeId, { content, pointChunks });
+    await this.tracks.createTrack(changeId, { content, pointChunks, endPoints: [] });
   }
 }

@@ -1,20 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 
 import { AppError } from '@/domain/errors';
-import {
-  createUnsyncedTrack,
-  needsSync,
-  type Track,
-  type TrackContent,
-  trackContentSchema,
-} from '@/domain/tracks/track';
-import type { TrackDraft } from '@/domain/tracks/trackEdits';
+import { needsSync, type Track, type TrackContent, trackContentSchema } from '@/domain/tracks/track';
+import { createUnsyncedTrack, type TrackDraft } from '@/domain/tracks/trackEdits';
 import type { PointChunk } from '@/domain/tracks/trackPoints';
 import type { SessionContext, SessionService } from '@/lib/services/sessionService';
 import { SerialQueue } from '@/lib/utils/SerialQueue';
 import type { ReadableStore } from '@/lib/utils/store';
 
 import { TrackFiles } from './TrackFiles';
+
+export type TrackEdit = (content: TrackContent) => TrackContent;
 
 interface TrackStoreState {
   isLoaded: boolean;
@@ -62,9 +58,20 @@ export class TrackStore implements SessionService {
     return Object.values(this.state.getState().tracksById);
   }
 
+  listLiveTracks(): Track[] {
+    return this.listTracks().filter((track) => !track.isDeleted);
+  }
+
   /** Resolves after the operations that are already queued. */
   readTrack(trackId: string): Promise<Track | null> {
     return this.runTask(async () => this.getTrack(trackId));
+  }
+
+  /** As `readTrack`, and rejects with `common/NOT_FOUND` for a missing or deleted track. */
+  async readLiveTrack(trackId: string): Promise<Track> {
+    const track = await this.readTrack(trackId);
+    if (!track || track.isDeleted) throw new AppError('common/NOT_FOUND');
+    return track;
   }
 
   /** Returns the ids of the tracks whose file is damaged or incomplete. */
@@ -73,11 +80,12 @@ export class TrackStore implements SessionService {
   }
 
   /** Does nothing if the track exists, so that an interrupted save can be repeated. */
-  createTrack(trackId: string, { content, pointChunks }: TrackDraft): Promise<void> {
+  createTrack(trackId: string, draft: TrackDraft): Promise<void> {
     return this.runTask(async () => {
       if (this.getTrack(trackId)) return;
-      const track = createUnsyncedTrack(trackId, validateContent(content));
-      for (const [index, chunk] of pointChunks.entries()) {
+      const content = validateContent(draft.content);
+      const track = createUnsyncedTrack(trackId, { ...draft, content }, this.listTracks());
+      for (const [index, chunk] of draft.pointChunks.entries()) {
         await this.files.openPointChunk(trackId, index).writeValue(chunk);
       }
       await this.writeTrack(trackId, track);
@@ -85,7 +93,7 @@ export class TrackStore implements SessionService {
   }
 
   /** Applies a user's edit to the latest content. Rejects with `common/NOT_FOUND` for a deleted track. */
-  editTrack(trackId: string, edit: (content: TrackContent) => TrackContent): Promise<void> {
+  editTrack(trackId: string, edit: TrackEdit): Promise<void> {
     return this.updateTrack(trackId, (track) => {
       if (!track || track.isDeleted) throw new AppError('common/NOT_FOUND');
       const pendingChangeIds = [...track.pendingChangeIds, this.context.createId()];

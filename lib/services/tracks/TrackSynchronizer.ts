@@ -15,7 +15,7 @@ import type { ReadableStore, Unsubscribe } from '@/lib/utils/store';
 import { TrackReconciler } from './TrackReconciler';
 import type { TrackStore } from './TrackStore';
 
-/** Joins quick successive edits into one revision. It doubles after each pass with a failure. */
+/** Joins quick successive edits into one revision. It doubles after each failure of a pass or the listener. */
 const PASS_DELAY_MS = 0.5 * SECOND_MS;
 const MAX_PASS_DELAY_MS = 2 * MINUTE_MS;
 
@@ -41,7 +41,7 @@ export class TrackSynchronizer implements SessionService {
   private subscriptions: Unsubscribe[] = [];
   private unsubscribeFromServer: Unsubscribe | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
-  private failedPassCount = 0;
+  private failureCount = 0;
   readonly store: ReadableStore<SyncState> = this.state;
 
   constructor(
@@ -71,7 +71,7 @@ export class TrackSynchronizer implements SessionService {
   }
 
   retrySync(): void {
-    this.failedPassCount = 0;
+    this.failureCount = 0;
     this.state.setState({ error: null });
     this.schedulePass();
   }
@@ -98,12 +98,12 @@ export class TrackSynchronizer implements SessionService {
       onData: (documents) => {
         this.changedDocuments = documents;
         if (documents.length === 0) this.state.setState({ isUpToDate: true, error: null });
-        else this.schedulePass();
+        this.schedulePass();
       },
       onError: (error) => {
         this.unsubscribeFromServer = null;
         this.changedDocuments = null;
-        this.state.setState({ error });
+        this.handleFailure(error);
       },
     });
   }
@@ -111,9 +111,9 @@ export class TrackSynchronizer implements SessionService {
   private schedulePass(): void {
     clearTimeout(this.timer);
     if (!this.canSync()) return;
-    const delayMs = Math.min(PASS_DELAY_MS * 2 ** this.failedPassCount, MAX_PASS_DELAY_MS);
+    const delayMs = Math.min(PASS_DELAY_MS * 2 ** this.failureCount, MAX_PASS_DELAY_MS);
     this.timer = setTimeout(() => {
-      this.passes.runTask(() => this.runPass()).catch((error: unknown) => this.handlePassFailure(error));
+      this.passes.runTask(() => this.runPass()).catch((error: unknown) => this.handleFailure(error));
     }, delayMs);
   }
 
@@ -138,8 +138,8 @@ export class TrackSynchronizer implements SessionService {
     }
     if (errors.length > 0) throw errors[0];
 
-    this.failedPassCount = 0;
     if (documents === null || !this.canSync()) return;
+    this.failureCount = 0;
     const syncedUntil = documents[0]?.updatedAt;
     await this.cursor.updateValue((cursor) =>
       syncedUntil && syncedUntil > cursor.syncedUntil ? { syncedUntil } : cursor,
@@ -147,13 +147,13 @@ export class TrackSynchronizer implements SessionService {
     this.state.setState({ isUpToDate: true, error: null });
   }
 
-  private handlePassFailure(error: unknown): void {
+  private handleFailure(error: unknown): void {
     if (!this.canSync()) return;
     // One refusal is routine: another phone wrote between this phone's read and its write.
-    const isRepeated = this.failedPassCount === 1;
+    const isRepeated = this.failureCount === 1;
     if (isRepeated && !hasErrorCode(error, 'common/UNREACHABLE'))
       this.context.errorReporter.reportError(error);
-    this.failedPassCount += 1;
+    this.failureCount += 1;
     this.state.setState({ error });
     this.schedulePass();
   }

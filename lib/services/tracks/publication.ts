@@ -19,25 +19,19 @@ function hasSameContent(first: Track, second: Track): boolean {
   return JSON.stringify(trackContentSchema.parse(first)) === JSON.stringify(trackContentSchema.parse(second));
 }
 
-async function readLiveTrack(tracks: TrackStore, trackId: string): Promise<Track> {
-  const track = await tracks.readTrack(trackId);
-  if (!track || track.isDeleted) throw new AppError('common/NOT_FOUND');
-  return track;
-}
-
 /** Waits for the track's uploads and edits to reach the server, then creates or updates its work. */
 export async function publishWork(
   backend: Backend,
   { tracks, trackSync, trackUploads }: TrackServices,
   trackId: string,
 ): Promise<void> {
-  const track = await readLiveTrack(tracks, trackId);
+  const track = await tracks.readLiveTrack(trackId);
   assertPublishable(track);
   await trackUploads.waitForUploads(track);
 
-  const reviewedTrack = await readLiveTrack(tracks, trackId);
+  const reviewedTrack = await tracks.readLiveTrack(trackId);
   await trackSync.syncTrack(trackId);
-  const syncedTrack = await readLiveTrack(tracks, trackId);
+  const syncedTrack = await tracks.readLiveTrack(trackId);
   // The sync can bring another phone's edit, which the user has not seen.
   if (!hasSameContent(reviewedTrack, syncedTrack)) throw new AppError('tracks/REVISION_CONFLICT');
 

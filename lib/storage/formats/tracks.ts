@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { type Attachment, attachmentSchema } from '@/domain/media/media';
 import { type RecordingHeader, recordingHeaderSchema } from '@/domain/recording/recording';
 import { dateSchema } from '@/domain/time';
 import { type Track, trackSchema } from '@/domain/tracks/track';
@@ -21,13 +22,13 @@ export const trackSyncCursorFormat: FileFormat<{ syncedUntil: Date }> = {
   schema: z.object({ syncedUntil: dateSchema }),
 };
 
-/** Uploaded files that the user removed, and that the server's track or its work may still show. */
-export type RemovedTrackMedia = { trackId: string; url: string }[];
+/** Attachments that the user removed, and whose files have yet to be deleted. */
+export type RemovedTrackMedia = { trackId: string; media: Attachment }[];
 
 export const removedTrackMediaFormat: FileFormat<RemovedTrackMedia> = {
   name: 'removedTrackMedia',
   version: 1,
-  schema: z.array(z.object({ trackId: z.string(), url: z.string() })),
+  schema: z.array(z.object({ trackId: z.string(), media: attachmentSchema })),
 };
 
 /** The version also covers the lines of the recording's point files. */

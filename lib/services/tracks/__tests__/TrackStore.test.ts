@@ -1,6 +1,7 @@
 import { LocalTrackServices } from '@/dev/tracks/LocalTrackServices';
+import { offsetCoordinate } from '@/domain/geo/spherical';
 import { FaultyFileStore } from '@/tests/support/FaultyFileStore';
-import { createRecordedDraft } from '@/tests/support/tracks';
+import { createRecordedDraft, getCoordinateAt } from '@/tests/support/tracks';
 
 async function createStoreWithTracks() {
   const fileStore = new FaultyFileStore();
@@ -24,6 +25,19 @@ test('loading the list reads no point file', async () => {
     'users/owner/tracks/first/track.json',
     'users/owner/tracks/second/track.json',
   ]);
+});
+
+test('tracks from a home on the corner of four cells share one hidden zone', async () => {
+  const { tracks } = await createStoreWithTracks();
+  const [zone] = (await tracks.readTrack('first')).hiddenZones;
+  const home = offsetCoordinate(zone, 45, zone.cellSizeM / Math.SQRT2);
+
+  for (const bearingDeg of [45, 135, 225, 315]) {
+    const line = [offsetCoordinate(home, bearingDeg, 30), getCoordinateAt(2000)];
+    await tracks.createTrack(`track-${bearingDeg}`, createRecordedDraft({}, line));
+  }
+
+  expect(tracks.listTracks().map(({ hiddenZones }) => hiddenZones[0])).toEqual(Array(6).fill(zone));
 });
 
 test('a damaged track is reported, and the others open', async () => {

@@ -18,7 +18,7 @@ function getEditNumbers({ intro }): number[] {
 }
 
 /** Resolves with whether `operation` succeeded. */
-function attempt(operation: Promise<unknown>) {
+function tryOperation(operation: Promise<unknown>) {
   return operation.then(
     () => true,
     () => false,
@@ -51,12 +51,12 @@ class Simulation {
       ...content,
       intro: `${content.intro} ${editNumber}`,
     }));
-    if (await attempt(edit)) this.acceptedEdits.add(editNumber);
+    if (await tryOperation(edit)) this.acceptedEdits.add(editNumber);
   }
 
   async deleteTrack({ tracks }, track) {
     getEditNumbers(track).forEach((editNumber) => this.deletedEdits.add(editNumber));
-    if (await attempt(tracks.deleteTrack(track.id))) this.deletedIds.add(track.id);
+    if (await tryOperation(tracks.deleteTrack(track.id))) this.deletedIds.add(track.id);
   }
 
   async syncPhone({ tracks, reconciler }) {
@@ -73,7 +73,7 @@ class Simulation {
       requestIndex += 1;
       if (requestIndex === step.index) await this.runStep({ ...step, action: step.concurrentAction });
     };
-    await attempt(this.syncPhone(phone));
+    await tryOperation(this.syncPhone(phone));
     Object.assign(this.server, { remainingRequestCount: Infinity, onRequest: async () => {} });
   }
 
