@@ -34,12 +34,12 @@ export function simplifyLine(line: readonly Coordinate[], toleranceM: number): C
   return simplifiedLine;
 }
 
-/** Simplifies `line` with a tolerance that doubles until at most `maxVertexCount` (2 or more) vertices remain. */
+/** Simplifies `line` with a tolerance that grows until at most `maxVertexCount` (2 or more) vertices remain. */
 export function simplifyToVertexCount(line: readonly Coordinate[], maxVertexCount: number): Coordinate[] {
   let toleranceM = INITIAL_TOLERANCE_M;
   let simplifiedLine = simplifyLine(line, toleranceM);
   while (simplifiedLine.length > maxVertexCount) {
-    toleranceM *= 2;
+    toleranceM *= Math.max(2, simplifiedLine.length / maxVertexCount);
     simplifiedLine = simplifyLine(simplifiedLine, toleranceM);
   }
   return simplifiedLine;
