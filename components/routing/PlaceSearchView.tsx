@@ -49,7 +49,8 @@ export function PlaceSearchView({ onSelect, onClose }: PlaceSearchViewProps): Re
           />
         </View>
       </HeaderBar>
-      <KeyboardAvoidingView behavior="padding" style={styles.flexible}>
+      {/* Without `automaticOffset`, the padding is short by the height of the return bar. */}
+      <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.flexible}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"

@@ -12,8 +12,9 @@ export function RecentPlaces({ onSelect }: { onSelect: (place: Place) => void })
   const { t } = useTranslation('routing');
   const { places, clearPlaces } = useRecentPlaces();
 
-  if (places.length === 0)
+  if (places.length === 0) {
     return <EmptyState title={t('search.firstUseTitle')} message={t('search.firstUseMessage')} />;
+  }
   return (
     <>
       <PlaceList caption={t('search.recents')} places={places} onSelect={onSelect} />

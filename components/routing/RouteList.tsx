@@ -10,11 +10,13 @@ import { RouteOption } from './RouteOption';
 
 interface RouteListProps {
   choices: PlannedRoutes;
+  /** The latest refresh of `choices` failed. */
+  isOutdated: boolean;
   selectedRouteId: string | null;
   onSelect: (routeId: string) => void;
 }
 
-export function RouteList({ choices, selectedRouteId, onSelect }: RouteListProps): ReactElement {
+export function RouteList({ choices, isOutdated, selectedRouteId, onSelect }: RouteListProps): ReactElement {
   const { t } = useTranslation('routing');
   const scrollViewRef = useRef<ScrollView>(null);
   const [optionOffsets, setOptionOffsets] = useState<Record<number, number>>({});
@@ -35,12 +37,16 @@ export function RouteList({ choices, selectedRouteId, onSelect }: RouteListProps
       style={styles.list}
       contentContainerStyle={styles.content}
     >
+      {isOutdated && (
+        <Notice icon="clock-alert-outline" color="surfaceVariant" message={t('preview.outdated')} />
+      )}
       {choices.didDropViaPoints && (
         <Notice icon="map-marker-path" color="surfaceVariant" message={t('preview.droppedViaPoints')} />
       )}
       {choices.routes.map((route, index) => (
         <RouteOption
-          key={route.id}
+          // Unlike `route.id`, the index survives a refresh, so a list of stops stays expanded.
+          key={index}
           route={route}
           number={index + 1}
           isSelected={index === selectedIndex}

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import type { Camera } from '@/components/map/camera';
@@ -7,16 +7,19 @@ import { type PlaceMarker, PlaceMarkers } from '@/components/map/PlaceMarkers';
 import { RouteLabels } from '@/components/map/RouteLabels';
 import { RouteLine } from '@/components/map/RouteLine';
 import { UserPuck } from '@/components/map/UserPuck';
+import { MIN_TOUCH_TARGET } from '@/constants/theme';
 import { getElementAt } from '@/domain/array';
 import type { Coordinate } from '@/domain/geo/coordinate';
 import { decodePolyline } from '@/domain/geo/polyline';
 import { getLabelPositions } from '@/domain/routing/labelPositions';
+import type { RoutePlan } from '@/domain/routing/routePlan';
 import { useUserLocation } from '@/lib/hooks/location/useUserLocation';
 import type { RouteChoices } from '@/lib/hooks/routing/useRouteChoices';
 import { formatDuration } from '@/lib/i18n/measurements';
 
 /** In a lower strip of map, the labels would cover the routes. */
 const MIN_LABELLED_MAP_HEIGHT = 200;
+const MAP_CONTROLS_WIDTH = MIN_TOUCH_TARGET;
 
 interface RoutePreviewMapProps {
   destination: Coordinate;
@@ -53,6 +56,8 @@ export function RoutePreviewMap({
   const routes = useMemo(() => choices?.routes ?? [], [choices]);
   const lines = useMemo(() => routes.map((route) => decodePolyline(route.polyline)), [routes]);
   const markers = useMemo(() => createMarkers(destination, choices), [destination, choices]);
+  // Once the user moves the map, only another plan moves it again. A refresh keeps `choices.plan` identical.
+  const [pannedPlan, setPannedPlan] = useState<RoutePlan | null>(null);
   const camera = useMemo<Camera>(
     () =>
       lines.length > 0
@@ -73,7 +78,11 @@ export function RoutePreviewMap({
   );
 
   return (
-    <MapView camera={camera} padding={padding}>
+    <MapView
+      camera={choices?.plan === pannedPlan ? { mode: 'free' } : camera}
+      padding={{ ...padding, right: choices ? MAP_CONTROLS_WIDTH : 0 }}
+      onUserGesture={() => setPannedPlan(choices?.plan ?? null)}
+    >
       {routes.map((route) => (
         <RouteLine
           key={route.id}

@@ -7,13 +7,21 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
-import { hasErrorCode } from '@/domain/errors';
+import { type ErrorCode, hasErrorCode } from '@/domain/errors';
 import type { RouteChoices } from '@/lib/hooks/routing/useRouteChoices';
 import { getErrorMessage } from '@/lib/i18n/errorMessage';
 
 import { RouteList } from './RouteList';
 
 const SKELETON_ROW_COUNT = 2;
+
+/** Repeating the request would give the same error. */
+const PERMANENT_ERROR_CODES: ErrorCode[] = [
+  'routing/NO_ROUTE',
+  'routing/NO_SEGMENT',
+  'routing/DISTANCE_EXCEEDED',
+  'routing/INVALID_REQUEST',
+];
 
 interface RouteResultsProps {
   query: UseQueryResult<RouteChoices>;
@@ -23,15 +31,16 @@ interface RouteResultsProps {
 
 export function RouteResults({ query, ...listProps }: RouteResultsProps): ReactElement {
   const { t } = useTranslation();
-  if (query.data) return <RouteList choices={query.data} {...listProps} />;
+  if (query.data) return <RouteList choices={query.data} isOutdated={query.isRefetchError} {...listProps} />;
 
   if (query.error) {
+    const retryAction = { label: t('actions.retry'), onPress: () => void query.refetch() };
     return (
       <Notice
         icon={hasErrorCode(query.error, 'common/UNREACHABLE') ? 'cloud-off-outline' : 'alert-circle-outline'}
         color="surfaceVariant"
         message={getErrorMessage(query.error)}
-        action={{ label: t('actions.retry'), onPress: () => void query.refetch() }}
+        action={hasErrorCode(query.error, ...PERMANENT_ERROR_CODES) ? undefined : retryAction}
         style={styles.error}
       />
     );

@@ -17,8 +17,9 @@ export interface BusLine {
 export function extractBusLines({ elements }: OsmData): BusLine[] {
   const stopsByNodeId = new Map<number, NamedCoordinate>();
   for (const element of elements) {
-    if (element.type === 'node' && element.tags?.name)
+    if (element.type === 'node' && element.tags?.name) {
       stopsByNodeId.set(element.id, { lat: element.lat, lon: element.lon, name: element.tags.name });
+    }
   }
 
   return elements.flatMap((element) => {

@@ -15,8 +15,10 @@ import { spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { isMotorizedMode, type RoutePlan } from '@/domain/routing/routePlan';
 import { createSharedPlan } from '@/domain/routing/viaPoints';
+import { useLocationPermission } from '@/lib/hooks/location/useLocationPermission';
 import { useEditablePlan } from '@/lib/hooks/routing/useEditablePlan';
 import { useRouteChoices } from '@/lib/hooks/routing/useRouteChoices';
+import { useSelectedRoute } from '@/lib/hooks/routing/useSelectedRoute';
 import type { MainScreenProps } from '@/navigation/types';
 
 export function RoutePreviewScreen({
@@ -25,16 +27,16 @@ export function RoutePreviewScreen({
 }: MainScreenProps<'RoutePreview'>): ReactElement {
   const { destination, teamChatId, keepsAllViaPoints = false } = params;
   const { colors } = useTheme();
+  const { isGranted } = useLocationPermission();
   const { plan, setMode, setAvoidOptions } = useEditablePlan(params);
   const query = useRouteChoices(plan, keepsAllViaPoints);
-  const [chosenRouteId, setChosenRouteId] = useState<string | null>(null);
   const [sharedPlan, setSharedPlan] = useState<RoutePlan | null>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
 
   const { routes = [], plan: routePlan = plan } = query.data ?? {};
-  const route = routes.find(({ id }) => id === chosenRouteId) ?? routes[0] ?? null;
-  const selectionProps = { selectedRouteId: route?.id ?? null, onSelect: setChosenRouteId };
+  const { route, selectRoute } = useSelectedRoute(routes);
+  const selectionProps = { selectedRouteId: route?.id ?? null, onSelect: selectRoute };
 
   return (
     <Screen>
@@ -56,7 +58,7 @@ export function RoutePreviewScreen({
       </MapControls>
       <MapPanel onHeightChange={setPanelHeight} style={styles.panel}>
         <LocationPermissionNotice style={{ backgroundColor: colors.surfaceVariant }} />
-        {query.isEnabled && <RouteResults query={query} {...selectionProps} />}
+        {isGranted && <RouteResults query={query} {...selectionProps} />}
         <RouteActions route={route} plan={routePlan} teamChatId={teamChatId} />
       </MapPanel>
       <ShareToChatSheet

@@ -4,8 +4,8 @@ import { decodePolyline } from '@/domain/geo/polyline';
 import { MAX_SECTION_VIA_POINT_COUNT } from '@/domain/routing/limits';
 import type { RoutePath } from '@/domain/routing/route';
 
-import { joinSections } from './paths/joinSections';
 import { addDrivingTraffic } from './paths/drivingTraffic';
+import { joinSections } from './paths/joinSections';
 import type { StreetRouter, StreetRouteRequest } from './providers/streetRouter';
 import type { RoutingProviders } from './routingProviders';
 
@@ -38,8 +38,9 @@ async function fetchDrivingPaths(
   try {
     return await fetchInSections(trafficRouter, request);
   } catch (error) {
-    if (!hasErrorCode(error, 'routing/UNAVAILABLE', 'routing/UNAUTHORIZED', 'routing/RATE_LIMITED'))
+    if (!hasErrorCode(error, 'routing/UNAVAILABLE', 'routing/UNAUTHORIZED', 'routing/RATE_LIMITED')) {
       throw error;
+    }
     return fetchInSections(streetRouter, request).catch((fallbackError: unknown) => {
       // The fallback covers one region only, so its other errors say nothing about the places.
       throw hasErrorCode(fallbackError, 'routing/NO_ROUTE') ? fallbackError : error;

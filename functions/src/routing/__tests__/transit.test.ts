@@ -114,8 +114,8 @@ test('reports that there is no connection', async () => {
   await expect(planTransit({ itineraries: [], direct: [] })).rejects.toThrow('routing/NO_CONNECTION');
 });
 
-test('reports that it passes no via points', async () => {
-  const plan = { viaPoints: [{ lat: 48.25, lon: 11.5, headingDeg: null }] };
+test('reports that it passes no point on a road', async () => {
+  const plan = { viaPoints: [{ lat: 48.25, lon: 11.5, headingDeg: 90 }] };
 
   const { didDropViaPoints } = await planTransit({ itineraries: [createMotisItinerary(RIDE)] }, { plan });
 

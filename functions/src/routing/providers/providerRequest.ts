@@ -72,8 +72,9 @@ export async function requestProvider<Result>(
     if (errorCode) throw new AppError(errorCode);
     return parseBody(responseBody);
   } catch (error) {
-    if (!hasErrorCode(error, 'routing/NO_ROUTE', 'routing/NO_SEGMENT', 'routing/DISTANCE_EXCEEDED'))
+    if (!hasErrorCode(error, 'routing/NO_ROUTE', 'routing/NO_SEGMENT', 'routing/DISTANCE_EXCEEDED')) {
       logError(operation, error);
+    }
     throw error instanceof AppError ? error : new AppError('routing/UNAVAILABLE');
   }
 }

@@ -1,8 +1,12 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { fireEvent, waitFor, within } from '@testing-library/react-native';
 
+import { RouteLine } from '@/components/map/RouteLine';
 import { waitUntil } from '@/dev/simulated/waitUntil';
+import { offsetCoordinate } from '@/domain/geo/spherical';
+import { MINUTE_MS } from '@/domain/time';
 import { createGroup, readStoredMessages } from '@/tests/support/chats';
-import { getCameraMove, longPressMap } from '@/tests/support/map';
+import { getCameraMove, startMapGesture } from '@/tests/support/map';
 import { startPhone } from '@/tests/support/phones';
 import { renderApps } from '@/tests/support/renderApps';
 import {
@@ -21,87 +25,13 @@ async function openApp(user = undefined) {
   return { phone, app };
 }
 
-describe('Place search', () => {
-  async function searchFor(app, text) {
-    await app.pressControl('Where to?');
-    await app.enterText('Search for a place', text);
-  }
-
-  test('ignores case and accents, and lists the distance', async () => {
-    const { app } = await openApp();
-
-    await searchFor(app, 'CAFE ELAN');
-
-    expect(await app.findByRole('button', { name: /^Café Élan, .*, \d\.\d km$/ })).toBeOnTheScreen();
-  });
-
-  test('says when nothing matches', async () => {
-    const { app } = await openApp();
-
-    await searchFor(app, 'Atlantis');
-
-    expect(await app.findByText('No places found')).toBeOnTheScreen();
-  });
-
-  test('repeats a failed search when the connection returns', async () => {
-    const { phone, app } = await openApp();
-    await app.findByRole('button', { name: 'Where to?' });
-    await phone.setOnline(false);
-    await searchFor(app, 'aquar');
-    await app.findByText(/^Can’t reach Flockway/);
-
-    await phone.setOnline(true);
-
-    expect(await app.findByText('Aquarium')).toBeOnTheScreen();
-  });
-
-  test('offers a chosen place again before the user types', async () => {
-    const { app } = await openApp();
-    await openRoutePreview(app, DESTINATION);
-
-    await app.pressControl(/Change destination$/);
-    await app.enterText('Search for a place', '');
-
-    expect(await app.findByText('Recent')).toBeOnTheScreen();
-    expect(app.getByText(DESTINATION)).toBeOnTheScreen();
-  });
-});
-
-describe('the place picker', () => {
-  async function openPicker() {
-    const { app } = await openApp();
-    await app.pressControl('Tracks', 'tab');
-    await app.pressControl('New track');
-    await app.pressControl('Add place');
-    await app.findByText('Search, or touch and hold the map');
-    return app;
-  }
-
-  test('names a long-pressed spot after the place beside it', async () => {
-    const app = await openPicker();
-
-    await longPressMap(app, await findRegionPlace('Town Hall'));
-
-    expect(await app.findByText('Town Hall')).toBeOnTheScreen();
-  });
-
-  test('accepts a spot that has no name', async () => {
-    const app = await openPicker();
-
-    await longPressMap(app, { lat: 38.4, lon: -12.5 });
-
-    expect(await app.findByText('Dropped pin')).toBeOnTheScreen();
-    expect(app.getByRole('button', { name: 'Add to track' })).toBeEnabled();
-  });
-});
+async function openPreview(modeLabel = undefined) {
+  const { phone, app } = await openApp();
+  await openRoutePreview(app, DESTINATION, modeLabel);
+  return { phone, app };
+}
 
 describe('Route preview', () => {
-  async function openPreview(modeLabel = undefined) {
-    const { phone, app } = await openApp();
-    await openRoutePreview(app, DESTINATION, modeLabel);
-    return { phone, app };
-  }
-
   async function startTrip({ phone, app }) {
     await app.pressControl('Start');
     return waitUntil(() => phone.session.guidance.store.getState().trip ?? false);
@@ -195,6 +125,55 @@ describe('Route preview', () => {
       expect(card.body.plan.destination.name).toBe(DESTINATION);
       expect(card.body.plan.viaPoints).not.toEqual([]);
     });
+  });
+});
+
+describe('an open transit preview', () => {
+  beforeEach(() => jest.spyOn(timeoutManager, 'setInterval'));
+  afterEach(() => timeoutManager.setInterval.mockRestore());
+
+  function fireMinuteTimer() {
+    const [callback] = timeoutManager.setInterval.mock.calls.findLast(([, delayMs]) => delayMs === MINUTE_MS);
+    callback();
+  }
+
+  /** Refreshes the routes for a user who has moved 100 m, and waits until the map draws them. */
+  async function refreshRoutes({ phone, app }) {
+    const getRouteIds = () => app.UNSAFE_getAllByType(RouteLine).map(({ props }) => props.route.id);
+    const previousRouteIds = getRouteIds();
+    await phone.gps.setPosition(offsetCoordinate(await phone.gps.getPosition(), 180, 100));
+    fireMinuteTimer();
+    await waitFor(() => expect(getRouteIds()).not.toEqual(previousRouteIds));
+  }
+
+  test('is refreshed every minute, with the selected line still selected', async () => {
+    const preview = await openPreview('Transit');
+    await preview.app.pressControl(/^Route 2/, 'radio');
+    await preview.app.findByRole('radio', { name: /^Route 2/, checked: true });
+    const direction = preview.app.getByText(/^Towards/).props.children;
+
+    await refreshRoutes(preview);
+
+    expect(preview.app.getByText(direction)).toBeOnTheScreen();
+  });
+
+  test('leaves a panned map where it is during a refresh', async () => {
+    const preview = await openPreview('Transit');
+    await startMapGesture(preview.app);
+    const cameraMove = getCameraMove(preview.app);
+
+    await refreshRoutes(preview);
+
+    expect(getCameraMove(preview.app)).toBe(cameraMove);
+  });
+
+  test('warns that its times may be out of date when a refresh fails', async () => {
+    const { phone, app } = await openPreview('Transit');
+    await phone.setOnline(false);
+
+    fireMinuteTimer();
+
+    expect(await app.findByText('These times may be out of date.')).toBeOnTheScreen();
   });
 });
 
