@@ -1,19 +1,16 @@
 import { expect, type Page } from '@playwright/test';
 
+import { getButton, pressButton } from '@/tests/browser/controls';
 import { test } from '@/tests/browser/fixtures';
 import { openRoutePreview } from '@/tests/browser/routePlanning';
 
 import { captureContent, captureState } from './capture';
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 async function startTrip(page: Page, placeName: string, modeLabel?: string) {
   await page.evaluate(() => window.phone.movement.setStopped(true));
   await openRoutePreview(page, placeName, modeLabel);
   await pressButton(page, 'Start');
-  await expect(page.getByRole('button', { name: 'End navigation' })).toBeVisible();
+  await expect(getButton(page, 'End navigation')).toBeVisible();
 }
 
 /** Travels to `offsetM` from the first manoeuvre of `type`. */

@@ -14,7 +14,11 @@ export const ARRIVAL_RADIUS_M = 50;
 /** The last part of a route, where being within `ARRIVAL_RADIUS_M` of the destination counts as arriving. */
 export const FINAL_APPROACH_LENGTH_M = 120;
 
-export const TRAFFIC_REFRESH_INTERVAL_MS = 2 * MINUTE_MS;
+/** How often a trip's traffic is refreshed, or its next ride checked against the clock. */
+export const ROUTE_REFRESH_INTERVAL_MS = 2 * MINUTE_MS;
+
+/** Until this long after its departure time, a vehicle that the user has not boarded may only be late. */
+export const MISSED_RIDE_DELAY_MS = 3 * MINUTE_MS;
 
 /** Within this distance the user is at a stop. It covers a platform and the error of a fix. */
 export const STOP_RADIUS_M = 40;

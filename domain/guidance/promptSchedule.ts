@@ -48,8 +48,9 @@ function scheduleVoicePrompts({ steps }: Route, { offsetsM }: MeasuredLine): Sch
 function scheduleLegPrompts(leg: TransitLeg, { offsetsM }: MeasuredLine): ScheduledPrompt[] {
   const startM = getElementAt(offsetsM, leg.startIndex);
   const endM = getElementAt(offsetsM, leg.endIndex);
-  if (leg.mode === 'walk')
+  if (leg.mode === 'walk') {
     return [{ startM, endM: endM - STOP_RADIUS_M, announcement: { kind: 'walk', leg } }];
+  }
 
   // "The next stop" is the right one only once the vehicle has left the stop before it.
   const previousStop = leg.intermediateStops.at(-1) ?? leg.from;

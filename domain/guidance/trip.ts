@@ -18,5 +18,11 @@ export const tripSchema = z.object({
 });
 export type Trip = z.infer<typeof tripSchema>;
 
+/** The part of a trip that a reroute replaces. */
+export interface PlannedTrip extends Pick<Trip, 'route' | 'plan' | 'passedViaPoints'> {
+  /** No route passes the requested via points, so this one goes straight to the destination. */
+  didDropViaPoints?: boolean;
+}
+
 export type TripOptions = Pick<Trip, 'route' | 'plan' | 'isRecording'> &
-  Partial<Pick<Trip, 'passedViaPoints' | 'chatId'>>;
+  Partial<PlannedTrip & Pick<Trip, 'chatId'>>;

@@ -7,6 +7,7 @@ import { findLastIndexAtMost } from './binarySearch';
 import { getTravelHeadingDeg } from './fixMatching';
 import type { GuidanceState } from './guidanceState';
 import { getRemainingTravelTimeS, getStepEndM, getStepIndex, type RouteIndex } from './routeIndex';
+import { findUnfinishedRide } from './transitRide';
 
 export interface TripProgress extends Pick<
   GuidanceState,
@@ -32,9 +33,9 @@ function getSpeedLimit(
 }
 
 /** While a ride remains, the trip cannot end before the timetable says, however fast the user walks. */
-function getTimetableDurationS({ legs }: Route, segmentIndex: number, nowMs: number): number {
-  const lastLeg = legs.at(-1);
-  if (!lastLeg || !legs.some((leg) => leg.mode !== 'walk' && segmentIndex < leg.endIndex)) return 0;
+function getTimetableDurationS(route: Route, segmentIndex: number, nowMs: number): number {
+  const lastLeg = route.legs.at(-1);
+  if (!lastLeg || !findUnfinishedRide(route, segmentIndex)) return 0;
   return (lastLeg.arrivalAt.getTime() - nowMs) / SECOND_MS;
 }
 

@@ -6,7 +6,7 @@ import { formatClockTime } from './dates';
 
 /** "bus 2 towards Harbour", "the ferry". */
 export function formatVehicle({ mode, lineName, headsign }: TransitLeg): string {
-  const type = i18n.t(`guidance:vehicles.${mode === 'walk' ? 'other' : mode}`);
+  const type = i18n.t(`routing:vehicles.${mode === 'walk' ? 'other' : mode}`);
   const vehicle = lineName
     ? i18n.t('guidance:transit.namedVehicle', { type, lineName })
     : i18n.t('guidance:transit.unnamedVehicle', { type });

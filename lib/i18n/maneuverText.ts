@@ -1,8 +1,7 @@
 import { getElementAt } from '@/domain/array';
-import { STOP_RADIUS_M } from '@/domain/guidance/limits';
 import { getNextManeuverIndex } from '@/domain/guidance/maneuvers';
 import type { RouteIndex } from '@/domain/guidance/routeIndex';
-import { countRemainingStops, findRide } from '@/domain/guidance/transitRide';
+import { countRemainingStops, findRide, hasBoarded } from '@/domain/guidance/transitRide';
 import type { TripProgress } from '@/domain/guidance/tripProgress';
 import type { Route } from '@/domain/routing/route';
 import type { RouteStep } from '@/domain/routing/routeStep';
@@ -47,16 +46,14 @@ export function getNextManeuverText(
   progress: TripProgress,
   units: UnitSystem,
 ): ManeuverText {
-  const { route, line } = index;
+  const { route } = index;
   const step = getElementAt(route.steps, getNextManeuverIndex(index, progress.stepIndex));
   const title = formatManeuverTitle(step, route);
 
   const currentRide = step.maneuver.type === 'alight' ? findRide(route, step.startIndex - 1) : null;
   if (currentRide) {
     const count = countRemainingStops(currentRide, progress.segmentIndex);
-    const hasDeparted =
-      progress.progressM > getElementAt(line.offsetsM, currentRide.startIndex) + STOP_RADIUS_M;
-    const transitDetail = hasDeparted
+    const transitDetail = hasBoarded(index, currentRide, progress.progressM)
       ? i18n.t('guidance:transit.riding', { vehicle: formatVehicle(currentRide) })
       : formatDeparture(currentRide);
     return {

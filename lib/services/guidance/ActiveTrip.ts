@@ -7,16 +7,17 @@ import {
   createReroutedState,
   type GuidanceState,
 } from '@/domain/guidance/guidanceState';
-import { OFF_ROUTE_DURATION_MS, TRAFFIC_REFRESH_INTERVAL_MS } from '@/domain/guidance/limits';
+import { OFF_ROUTE_DURATION_MS, ROUTE_REFRESH_INTERVAL_MS } from '@/domain/guidance/limits';
 import { createRouteIndex, type RouteIndex } from '@/domain/guidance/routeIndex';
-import type { Trip } from '@/domain/guidance/trip';
+import { hasMissedRide } from '@/domain/guidance/transitRide';
+import type { PlannedTrip, Trip } from '@/domain/guidance/trip';
 import { getTripProgress, type TripProgress } from '@/domain/guidance/tripProgress';
 import { updateGuidance } from '@/domain/guidance/updateGuidance';
 import { excludeViaPoints, getRemainingViaPoints, getViaPointsAhead } from '@/domain/guidance/viaPointsAhead';
 import { isMotorizedMode, type RoutePlan, type ViaPoint } from '@/domain/routing/routePlan';
 import type { SessionContext } from '@/lib/services/sessionService';
 
-import type { PlannedTrip, TripPlanner } from './TripPlanner';
+import type { TripPlanner } from './TripPlanner';
 import type { StoredTrip } from './TripStorage';
 
 export interface TripSnapshot {
@@ -41,14 +42,14 @@ export class ActiveTrip {
   private trip: Trip;
   private index: RouteIndex;
   private state: GuidanceState;
-  private didDropViaPoints = false;
   /** The newest request for a route. The responses to earlier ones are discarded. */
   private routeRequest: Promise<PlannedTrip> | null = null;
   private rerouteRetryAtMs = 0;
-  private trafficRefreshedAtMs: number | null = null;
+  private refreshedAtMs: number | null = null;
 
   constructor(
     { trip, progressM }: StoredTrip,
+    private didDropViaPoints: boolean,
     private readonly dependencies: ActiveTripDependencies,
   ) {
     this.trip = trip;
@@ -75,13 +76,20 @@ export class ActiveTrip {
 
     const tasks = [this.publishUpdate(announcements)];
     if (needsReroute) tasks.push(this.reroute(fix));
-    else if (canRequest) tasks.push(this.refreshTrafficIfDue(fix));
+    else if (canRequest) tasks.push(this.refreshRouteIfDue(fix));
     await Promise.all(tasks);
   }
 
   attachChat(chatId: string | null): void {
     if (chatId === this.trip.chatId) return;
     this.trip = { ...this.trip, chatId };
+    void this.publishUpdate();
+  }
+
+  switchRoute(plannedTrip: PlannedTrip, progressM: number): void {
+    this.setRoute(plannedTrip);
+    this.state = createGuidanceState(this.index, progressM);
+    this.routeRequest = null;
     void this.publishUpdate();
   }
 
@@ -94,8 +102,9 @@ export class ActiveTrip {
     let announcements: Announcement[] = [];
     try {
       const plannedTrip = await request;
-      if (this.routeRequest === request)
+      if (this.routeRequest === request) {
         announcements = this.replaceRoute(plannedTrip, this.state.lastFix ?? fix);
+      }
     } finally {
       if (this.routeRequest === request) this.routeRequest = null;
       await this.publishUpdate(announcements);
@@ -109,11 +118,15 @@ export class ActiveTrip {
     return getRemainingViaPoints(viaPoints, this.index.line, this.state.progressM, fix);
   }
 
-  private replaceRoute({ didDropViaPoints, ...plannedTrip }: PlannedTrip, fix: LocationFix): Announcement[] {
-    this.index = createRouteIndex(plannedTrip.route);
-    this.trip = { ...this.trip, ...plannedTrip };
+  private setRoute({ route, plan, passedViaPoints, didDropViaPoints = false }: PlannedTrip): void {
+    this.index = createRouteIndex(route);
+    this.trip = { ...this.trip, route, plan, passedViaPoints };
     this.didDropViaPoints = didDropViaPoints;
-    this.trafficRefreshedAtMs = fix.timestampMs;
+  }
+
+  private replaceRoute(plannedTrip: PlannedTrip, fix: LocationFix): Announcement[] {
+    this.setRoute(plannedTrip);
+    this.refreshedAtMs = fix.timestampMs;
     const { state, announcements } = updateGuidance(
       this.index,
       createReroutedState(this.index, this.state),
@@ -138,14 +151,19 @@ export class ActiveTrip {
     }
   }
 
-  private async refreshTrafficIfDue({ timestampMs }: LocationFix): Promise<void> {
+  private async refreshRouteIfDue(fix: LocationFix): Promise<void> {
     const { index, state, trip } = this;
-    this.trafficRefreshedAtMs ??= timestampMs;
-    const isDue = timestampMs - this.trafficRefreshedAtMs >= TRAFFIC_REFRESH_INTERVAL_MS;
-    if (!isDue || !isMotorizedMode(trip.plan.mode) || state.deviationStartMs !== null || state.hasArrived)
-      return;
+    this.refreshedAtMs ??= fix.timestampMs;
+    const isDue = fix.timestampMs - this.refreshedAtMs >= ROUTE_REFRESH_INTERVAL_MS;
+    if (!isDue || state.deviationStartMs !== null || state.hasArrived) return;
 
-    this.trafficRefreshedAtMs = timestampMs;
+    this.refreshedAtMs = fix.timestampMs;
+    if (isMotorizedMode(trip.plan.mode)) await this.refreshTraffic();
+    else if (hasMissedRide(index, state, Date.now())) await this.reroute(fix);
+  }
+
+  private async refreshTraffic(): Promise<void> {
+    const { index, state, trip } = this;
     try {
       const route = await this.dependencies.planner.refreshTraffic(index, trip.plan, state.progressM);
       if (!route || this.index !== index) return;

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Announcement } from '@/domain/guidance/announcement';
 import type { RouteIndex } from '@/domain/guidance/routeIndex';
-import type { Trip, TripOptions } from '@/domain/guidance/trip';
+import type { PlannedTrip, Trip, TripOptions } from '@/domain/guidance/trip';
 import type { TripProgress } from '@/domain/guidance/tripProgress';
 import { getViaPointsAhead } from '@/domain/guidance/viaPointsAhead';
 import type { RoutePlan } from '@/domain/routing/routePlan';
@@ -15,7 +15,7 @@ import type { SessionContext, SessionService } from '@/lib/services/sessionServi
 import type { ReadableStore, Unsubscribe } from '@/lib/utils/store';
 
 import { ActiveTrip, type TripSnapshot, type ViaPointEditor } from './ActiveTrip';
-import { type PlannedTrip, TripPlanner } from './TripPlanner';
+import { TripPlanner } from './TripPlanner';
 import { type StoredTrip, TripStorage } from './TripStorage';
 
 const UNATTENDED_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -94,16 +94,10 @@ export class GuidanceSession implements SessionService {
   }
 
   /** Replaces the active or interrupted trip, if there is one. */
-  startTrip({ route, plan, isRecording, passedViaPoints = [], chatId = null }: TripOptions): void {
-    const trip = {
-      id: this.context.createId(),
-      route,
-      plan,
-      passedViaPoints,
-      isRecording,
-      chatId,
-    };
-    this.activateTrip({ trip, progressM: 0 });
+  startTrip(options: TripOptions): void {
+    const { route, plan, isRecording, passedViaPoints = [], chatId = null } = options;
+    const trip = { id: this.context.createId(), route, plan, passedViaPoints, isRecording, chatId };
+    this.activateTrip({ trip, progressM: 0 }, options.didDropViaPoints);
   }
 
   resumeTrip(storedTrip = this.state.getState().interruptedTrip): void {
@@ -113,6 +107,11 @@ export class GuidanceSession implements SessionService {
   /** Continues the trip on a route through the via points of `plan` that are still ahead. Rejects on failure. */
   async changePlan(plan: RoutePlan, editViaPoints?: ViaPointEditor): Promise<void> {
     await this.activeTrip?.changePlan(plan, await this.dependencies.location.getCurrentFix(), editViaPoints);
+  }
+
+  /** Continues the trip from `progressM` on a route that is already planned, so it needs no connection. */
+  switchRoute(plannedTrip: PlannedTrip, progressM = 0): void {
+    this.activeTrip?.switchRoute(plannedTrip, progressM);
   }
 
   attachChat(chatId: string | null): void {
@@ -126,8 +125,8 @@ export class GuidanceSession implements SessionService {
     this.state.setState(IDLE_STATE);
   }
 
-  private activateTrip(storedTrip: StoredTrip): void {
-    const activeTrip: ActiveTrip = new ActiveTrip(storedTrip, {
+  private activateTrip(storedTrip: StoredTrip, didDropViaPoints = false): void {
+    const activeTrip: ActiveTrip = new ActiveTrip(storedTrip, didDropViaPoints, {
       deviceStatus: this.context.deviceStatus,
       errorReporter: this.context.errorReporter,
       planner: this.planner,

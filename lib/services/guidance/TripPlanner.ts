@@ -3,7 +3,7 @@ import type { LocationFix } from '@/domain/geo/fix';
 import { getTravelHeadingDeg } from '@/domain/guidance/fixMatching';
 import type { RouteIndex } from '@/domain/guidance/routeIndex';
 import { getRefreshViaPoints, mergeTraffic } from '@/domain/guidance/trafficRefresh';
-import type { Trip } from '@/domain/guidance/trip';
+import type { PlannedTrip } from '@/domain/guidance/trip';
 import { excludeViaPoints } from '@/domain/guidance/viaPointsAhead';
 import { getPointAlongLine } from '@/domain/routing/measuredLine';
 import type { Route } from '@/domain/routing/route';
@@ -11,11 +11,6 @@ import type { RoutePlan, ViaPoint } from '@/domain/routing/routePlan';
 import type { Backend } from '@/lib/api/backend';
 import { planRoutes } from '@/lib/api/routing';
 import type { SettingsStore } from '@/lib/services/account/SettingsStore';
-
-export interface PlannedTrip extends Pick<Trip, 'route' | 'plan' | 'passedViaPoints'> {
-  /** No route passes the via points, so this one goes straight to the destination. */
-  didDropViaPoints: boolean;
-}
 
 /** The route requests that guidance makes. */
 export class TripPlanner {

@@ -49,8 +49,9 @@ export class TripStorage {
 
   /** Writes at most once per `CHECKPOINT_INTERVAL_M`. */
   async saveProgress(storedTrip: StoredTrip): Promise<void> {
-    if (Math.abs(storedTrip.progressM - this.savedProgressM) >= CHECKPOINT_INTERVAL_M)
+    if (Math.abs(storedTrip.progressM - this.savedProgressM) >= CHECKPOINT_INTERVAL_M) {
       await this.writeCheckpoint(storedTrip);
+    }
   }
 
   deleteTrip(): Promise<void> {
