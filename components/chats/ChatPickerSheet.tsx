@@ -67,8 +67,9 @@ function ChatOptions({
     normalizeSearchText(title).includes(normalizeSearchText(query)),
   );
 
-  if (!isLoaded)
+  if (!isLoaded) {
     return error ? <ErrorState error={error} onRetry={reloadChats} /> : <ListSkeleton rowCount={3} />;
+  }
   if (options.length === 0) {
     return (
       <Notice

@@ -21,8 +21,9 @@ export function ChatUnavailable({ isLoading = false }: { isLoading?: boolean }):
   const { isFromServer, error, reloadChats } = useChatList();
 
   function renderContent(): ReactElement {
-    if (error || !isOnline)
+    if (error || !isOnline) {
       return <ErrorState error={error ?? new AppError('common/UNREACHABLE')} onRetry={reloadChats} />;
+    }
     if (isLoading || !isFromServer) return <MessagesSkeleton />;
     return (
       <EmptyState

@@ -35,7 +35,7 @@ export function TeamMemberRow({ member, nowMs }: { member: TeamMember; nowMs: nu
       </View>
       <View style={styles.texts}>
         <View style={styles.heading}>
-          <Text variant="rowTitle" numberOfLines={1} style={styles.texts}>
+          <Text variant="rowTitle" numberOfLines={2} style={styles.texts}>
             {title}
           </Text>
           <StatusChip label={status} {...STATUS_CHIPS[member.status]} />

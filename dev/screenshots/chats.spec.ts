@@ -1,18 +1,15 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { seedShare } from '@/dev/seed/seedSharing';
 import { getFriendshipId } from '@/domain/friends/friendship';
 import { removeGroupMember } from '@/functions/src/chats/groups';
 import { openChat, openChatList, sendTextMessage } from '@/tests/browser/chatScreens';
+import { pressButton } from '@/tests/browser/controls';
 import { test } from '@/tests/browser/fixtures';
 
 import { captureContent, captureState } from './capture';
 
 const LONG_GROUP_NAME = '海岸沿いツーリング and the long way home over the old mountain pass';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('Chats list', async ({ openPhone, users }) => {
   const page = await openPhone(users.theo);

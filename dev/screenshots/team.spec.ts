@@ -9,16 +9,13 @@ import { MINUTE_MS } from '@/domain/time';
 import { leaveTeam } from '@/functions/src/team/removeTeamMember';
 import { startTeam } from '@/functions/src/team/startTeam';
 import { openChat } from '@/tests/browser/chatScreens';
+import { pressButton } from '@/tests/browser/controls';
 import { test } from '@/tests/browser/fixtures';
 import { openRoutePreview } from '@/tests/browser/routePlanning';
 
 import { captureContent, captureState } from './capture';
 
 const OWN_PROGRESS_M = 900;
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 /** Keeps the phone where it is, in the day theme and without the battery notice. */
 function prepareNavigation(page: Page) {
@@ -94,7 +91,9 @@ test('Talking while navigating', async ({ openPhone, users, adminContext }) => {
   await pressButton(page, 'Discard voice note');
 
   await pressButton(page, 'Reply');
+  await page.getByLabel('Message', { exact: true }).fill('Stuck at the lights');
   await captureContent(page, 'team/reply');
+  await pressButton(page, 'Send');
 
   await page.evaluate(() => window.phone.setOnline(false));
   await pressButton(page, 'Wait for me');
@@ -103,7 +102,7 @@ test('Talking while navigating', async ({ openPhone, users, adminContext }) => {
 });
 
 test('Joining a team', async ({ openPhone, users, adminContext }) => {
-  const leader = { userId: users.mara.id, isModerator: false };
+  const leader = { userId: users.mara.id };
   const destination = (await fetchRegionInfo()).places.find(({ name }) => name === 'Alder Lighthouse');
   const request = { teamSessionId: crypto.randomUUID(), chatId: `coast-weekend-${users.theo.id}` };
   await adminContext.firestore.doc(`users/${users.mara.id}`).update({ nickname: 'Maximiliane Wanderer' });

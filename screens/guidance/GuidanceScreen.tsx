@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { Fragment, type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChatPickerSheet } from '@/components/chats/ChatPickerSheet';
@@ -6,6 +6,7 @@ import { SIDE_BUTTON_SIZE } from '@/components/guidance/GuidanceButtons';
 import { GuidanceView } from '@/components/guidance/GuidanceView';
 import { GuideNotice } from '@/components/sharing/GuideNotice';
 import { ChatStrip } from '@/components/team/talk/ChatStrip';
+import { QuickReplies } from '@/components/team/talk/QuickReplies';
 import { TeamCamera, TeamLayers } from '@/components/team/TeamLayers';
 import { TeamListButton } from '@/components/team/TeamListButton';
 import { TeamPanel } from '@/components/team/TeamPanel';
@@ -64,7 +65,14 @@ export function GuidanceScreen(): ReactElement {
             />
           )
         }
-        strip={chatId !== null && <ChatStrip key={chatId} chatId={chatId} />}
+        strip={
+          chatId !== null && (
+            <Fragment key={chatId}>
+              <QuickReplies chatId={chatId} />
+              <ChatStrip chatId={chatId} />
+            </Fragment>
+          )
+        }
         panelTrailing={
           session && <TeamListButton memberIds={session.memberIds} onPress={() => setTeamView('list')} />
         }

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { getButton, pressButton } from './controls';
+
 export function openChatList(page: Page) {
   return page.getByRole('tab', { name: /^Chats/ }).click();
 }
@@ -12,6 +14,6 @@ export async function openChat(page: Page, title: string) {
 
 export async function sendTextMessage(page: Page, text: string) {
   await page.getByLabel('Message', { exact: true }).fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
-  await page.getByRole('button', { name: `You: ${text}`, exact: true }).waitFor();
+  await pressButton(page, 'Send');
+  await getButton(page, `You: ${text}`).waitFor();
 }

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { sendTeammateCommand } from '@/dev/team/teammateClient';
 
+import { getButton, pressButton } from './controls';
 import { test } from './fixtures';
 import { openRoutePreview } from './routePlanning';
 
@@ -13,10 +14,6 @@ const DRIVE_TIMEOUT_MS = 120_000;
 test.use({ viewport: { width: 1400, height: 760 } });
 
 test.afterEach(({ users }) => sendTeammateCommand(users.jonas.id, { name: 'switchOff' }));
-
-function getButton(container, name) {
-  return container.getByRole('button', { name, exact: true });
-}
 
 /** Signs `user` in on one phone of the preview page, and returns that phone and its panel. */
 async function openStation(page, side, user) {
@@ -31,11 +28,11 @@ async function openStation(page, side, user) {
 async function startTripWithJonas(page, users, destinationName) {
   await page.goto('/');
   const theo = await openStation(page, 'left', users.theo);
-  await getButton(theo.panel, 'Simulate Jonas').click();
+  await pressButton(theo.panel, 'Simulate Jonas');
   await openRoutePreview(theo.phone, destinationName);
-  await getButton(theo.phone, 'Start with team').click();
-  await getButton(theo.phone, /^Coast weekend/).click();
-  await getButton(theo.phone, 'Got it').click();
+  await pressButton(theo.phone, 'Start with team');
+  await pressButton(theo.phone, /^Coast weekend/);
+  await pressButton(theo.phone, 'Got it');
   await getButton(theo.phone, 'Team, 2 members').waitFor();
   return { ...theo, jonasControls: theo.panel.getByRole('region', { name: 'Teammate Jonas' }) };
 }
@@ -43,16 +40,15 @@ async function startTripWithJonas(page, users, destinationName) {
 test('a team of three drives, exchanges a message and arrives', async ({ page, users }) => {
   const theo = await startTripWithJonas(page, users, NEAR_DESTINATION);
   const mara = await openStation(page, 'right', users.mara);
-  await getButton(mara.phone, /^Join the team trip/).click();
-  for (const { panel } of [theo, mara]) await getButton(panel, '6×').click();
+  await pressButton(mara.phone, /^Join the team trip/);
+  for (const { panel } of [theo, mara]) await pressButton(panel, '6×');
 
-  await getButton(mara.phone, 'Reply').click();
-  await getButton(mara.phone, 'Need fuel').click();
+  await pressButton(mara.phone, 'Need fuel');
   await expect(getButton(theo.phone, 'Reply')).toContainText('Need fuel');
-  await getButton(theo.jonasControls, 'Voice').click();
+  await pressButton(theo.jonasControls, 'Voice');
   await expect(getButton(mara.phone, 'Reply')).toContainText('Voice note');
 
-  await getButton(theo.phone, 'Team, 3 members').click();
+  await pressButton(theo.phone, 'Team, 3 members');
   await expect(theo.phone.getByText('Everyone has arrived')).toBeVisible({ timeout: DRIVE_TIMEOUT_MS });
 });
 
@@ -62,12 +58,12 @@ test('a stopped teammate raises the alert, and a regroup brings the team togethe
 }) => {
   const { phone, panel, jonasControls } = await startTripWithJonas(page, users, FAR_DESTINATION);
 
-  await getButton(jonasControls, 'Pull over').click();
-  await getButton(panel, '3×').click();
+  await pressButton(jonasControls, 'Pull over');
+  await pressButton(panel, '3×');
   await phone.getByText(/^Jonas stopped · .+ back$/).click();
-  await getButton(panel, 'Stop').click();
-  await getButton(phone, 'Regroup').click();
-  await getButton(phone, 'Where I am now').click();
+  await pressButton(panel, 'Stop');
+  await pressButton(phone, 'Regroup');
+  await pressButton(phone, 'Where I am now');
 
   await expect(phone.getByText('2 of 2 there')).toBeVisible({ timeout: DRIVE_TIMEOUT_MS });
 });

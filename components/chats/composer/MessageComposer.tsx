@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,8 +12,7 @@ import { spacing } from '@/constants/theme';
 import { MAX_MESSAGE_LENGTH } from '@/domain/chats/limits';
 import { countCharacters } from '@/domain/text';
 import { useMessageDraft } from '@/lib/hooks/chats/useMessageDraft';
-import { useSendMessage } from '@/lib/hooks/chats/useSendMessage';
-import { useAudioRecorder } from '@/lib/hooks/media/useAudioRecorder';
+import { useVoiceNoteRecorder } from '@/lib/hooks/chats/useVoiceNoteRecorder';
 
 import { AttachButton } from './AttachButton';
 import { SEND_BUTTON_SIZE, VoiceNoteButton } from './VoiceNoteButton';
@@ -23,25 +21,11 @@ const BAR_HEIGHT = 52;
 
 export function MessageComposer({ chatId }: { chatId: string }): ReactElement {
   const { t } = useTranslation('chats');
-  const navigation = useNavigation();
-  const { draft, setDraft } = useMessageDraft(chatId);
-  const sendMessage = useSendMessage(chatId);
-  const recorder = useAudioRecorder((media) => void sendMessage({ kind: 'voice', body: { media } }));
+  const { draft, setDraft, sendDraft } = useMessageDraft(chatId);
+  const recorder = useVoiceNoteRecorder(chatId);
   const [isHeld, setIsHeld] = useState(false);
   const text = draft.trim();
   const excessLength = countCharacters(text) - MAX_MESSAGE_LENGTH;
-
-  // Behind another screen the recording would continue unseen, and be sent at the duration limit.
-  useEffect(
-    () => navigation.addListener('blur', recorder.cancelRecording),
-    [navigation, recorder.cancelRecording],
-  );
-
-  async function sendText(): Promise<void> {
-    setDraft('');
-    const isAccepted = await sendMessage({ kind: 'text', body: { text } });
-    if (!isAccepted) setDraft(draft);
-  }
 
   return (
     <View style={styles.composer}>
@@ -87,7 +71,7 @@ export function MessageComposer({ chatId }: { chatId: string }): ReactElement {
               size={SEND_BUTTON_SIZE}
               label={t('composer.send')}
               isDisabled={excessLength > 0}
-              onPress={() => void sendText()}
+              onPress={sendDraft}
             />
           )}
         </FloatingSurface>

@@ -45,9 +45,9 @@ export function FriendChecklist({
 
   function toggleFriend(friendId: string): void {
     if (selectedIds.includes(friendId)) onChange(selectedIds.filter((id) => id !== friendId));
-    else if (memberIds.length + selectedIds.length < MAX_GROUP_MEMBER_COUNT)
+    else if (memberIds.length + selectedIds.length < MAX_GROUP_MEMBER_COUNT) {
       onChange([...selectedIds, friendId]);
-    else showToast(t('errors.GROUP_FULL', { max: MAX_GROUP_MEMBER_COUNT }));
+    } else showToast(t('errors.GROUP_FULL', { max: MAX_GROUP_MEMBER_COUNT }));
   }
 
   return (

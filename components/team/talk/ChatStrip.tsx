@@ -12,9 +12,8 @@ import { FLOATING_SHADOW, radius, spacing } from '@/constants/theme';
 import { useChatMessages } from '@/lib/hooks/chats/useChatMessages';
 import { useChatTitle } from '@/lib/hooks/chats/useChatTitle';
 import { useMessagePreview } from '@/lib/hooks/chats/useMessagePreview';
-import { useSendMessage } from '@/lib/hooks/chats/useSendMessage';
 import { useSuppressChatPush } from '@/lib/hooks/chats/useSuppressChatPush';
-import { useAudioRecorder } from '@/lib/hooks/media/useAudioRecorder';
+import { useVoiceNoteRecorder } from '@/lib/hooks/chats/useVoiceNoteRecorder';
 
 import { MessageSummary } from './MessageSummary';
 import { ReplySheet } from './ReplySheet';
@@ -22,11 +21,10 @@ import { ReplySheet } from './ReplySheet';
 const STRIP_HEIGHT = 64;
 const RECENT_MESSAGE_COUNT = 3;
 
-/** The chat on the navigation screen: its latest message, replies and the voice-note button. */
+/** The trip's chat: its latest message, which opens the reply sheet, and the voice-note button. */
 export function ChatStrip({ chatId }: { chatId: string }): ReactElement {
   const { t } = useTranslation('team');
-  const sendMessage = useSendMessage(chatId);
-  const recorder = useAudioRecorder((media) => void sendMessage({ kind: 'voice', body: { media } }));
+  const recorder = useVoiceNoteRecorder(chatId);
   useSuppressChatPush(chatId);
 
   return (

@@ -25,8 +25,9 @@ export function useSendAttachment(chatId: string): AttachmentActions {
   const nameCoordinate = useNameCoordinate();
 
   async function sendPhotos(source: PickSource): Promise<void> {
-    for (const media of await pickImages({ source, maxCount: MAX_IMAGE_COUNT }))
+    for (const media of await pickImages({ source, maxCount: MAX_IMAGE_COUNT })) {
       await sendMessage({ kind: 'image', body: { media } });
+    }
   }
 
   async function sendPlace(place: NamedCoordinate): Promise<void> {
@@ -34,8 +35,9 @@ export function useSendAttachment(chatId: string): AttachmentActions {
   }
 
   async function sendCurrentLocation(): Promise<void> {
-    if (await ensureLocationPermission())
+    if (await ensureLocationPermission()) {
       await location.getCurrentFix().then(nameCoordinate).then(sendPlace, showError);
+    }
   }
 
   return { sendPhotos, sendPlace, sendCurrentLocation };

@@ -1,4 +1,4 @@
-import { fireEvent } from '@testing-library/react-native';
+import { act, fireEvent } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { waitUntil } from '@/dev/simulated/waitUntil';
@@ -82,6 +82,21 @@ describe('a direct chat', () => {
 
     expect(await app.findByText(/^Couldn’t save to this phone/)).toBeOnTheScreen();
     expect(await app.findByDisplayValue('On my way')).toBeOnTheScreen();
+  });
+
+  test('sends a text once when Send is tapped twice before the next render', async () => {
+    await openChat(app, 'Mara');
+    await app.enterText('Message', 'On my way');
+    const button = await app.findByRole('button', { name: 'Send' });
+    const enqueueMessage = jest.spyOn(phone.session.outbox, 'enqueueMessage');
+
+    act(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    await waitForStoredKinds(['text']);
+    expect(enqueueMessage).toHaveBeenCalledTimes(1);
   });
 
   test('says by how much a text is too long', async () => {

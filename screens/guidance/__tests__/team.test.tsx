@@ -1,3 +1,5 @@
+import { fireEvent } from '@testing-library/react-native';
+
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { readStoredMessages, readStoredTexts } from '@/tests/support/chats';
 import { getCameraMove } from '@/tests/support/map';
@@ -120,6 +122,7 @@ describe('the Join banner', () => {
 describe('a chat attached without a team', () => {
   async function attachChat() {
     const {
+      users,
       chatId,
       phones: [phone],
     } = await createGroupPhones(['Theo']);
@@ -128,19 +131,39 @@ describe('a chat attached without a team', () => {
     await app.pressControl(/^Trip options/);
     await app.pressControl(/^Attach a chat/);
     await app.pressControl(/^Coast weekend/);
-    return { app, phone, chatId };
+    return { app, phone, chatId, userId: users[0].id };
   }
 
   test('shows a one-tap reply as sending while offline, then delivers it', async () => {
     const { app, phone, chatId } = await attachChat();
     await phone.setOnline(false);
 
-    await app.pressControl('Reply');
     await app.pressControl('Wait for me');
     await app.findByText('You · Sending');
     await phone.setOnline(true);
 
     await waitUntil(async () => expect(await readStoredTexts(chatId)).toEqual(['Wait for me']));
+  });
+
+  test('sends a one-tap reply once when it is tapped twice', async () => {
+    const { app, phone } = await attachChat();
+    const button = await app.findByRole('button', { name: 'Need fuel' });
+    const enqueueMessage = jest.spyOn(phone.session.outbox, 'enqueueMessage');
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+
+    expect(enqueueMessage).toHaveBeenCalledTimes(1);
+  });
+
+  test('stops the microphone when another screen covers the navigation', async () => {
+    const { app, phone, chatId, userId } = await attachChat();
+    await app.pressControl('Record a voice note');
+    await app.findByLabelText('Send voice note');
+
+    phone.pushService.openNotification({ recipientId: userId, target: { kind: 'chat', chatId } });
+
+    await waitUntil(() => expect(phone.microphone.isRecording).toBe(false));
   });
 
   test('sends a voice note with two taps', async () => {
