@@ -10,7 +10,7 @@ import type { Coordinate } from '@/domain/geo/coordinate';
 import { listRegroupCandidates } from '@/domain/team/regroup';
 import { useUserProfiles } from '@/lib/hooks/account/useUserProfiles';
 import { useSetRegroupStop } from '@/lib/hooks/team/useLeaderActions';
-import { useTeam, useTeamRoster } from '@/lib/hooks/team/useTeam';
+import { useTeamRoster } from '@/lib/hooks/team/useTeam';
 
 import { TripLayers } from './TripLayers';
 
@@ -62,7 +62,6 @@ interface RegroupOptionsProps {
 
 function RegroupOptions({ isOpen, onSelect, onOpenPicker, onClose }: RegroupOptionsProps): ReactElement {
   const { t } = useTranslation('team');
-  const isTransit = useTeam((state) => state.session?.mode === 'transit');
   const candidates = listRegroupCandidates(useTeamRoster());
   const profiles = useUserProfiles(candidates.map(({ userId }) => userId));
 
@@ -77,7 +76,7 @@ function RegroupOptions({ isOpen, onSelect, onOpenPicker, onClose }: RegroupOpti
     <ActionSheet
       isOpen={isOpen}
       title={t('regroup.title')}
-      subtitle={t(isTransit ? 'regroup.transitSubtitle' : 'regroup.subtitle')}
+      subtitle={t('regroup.subtitle')}
       actions={[
         ...memberActions,
         { icon: 'map-search-outline', title: t('regroup.elsewhere'), onPress: onOpenPicker },

@@ -1,10 +1,10 @@
-import { fetchRegionInfo } from '@/dev/region/regionClient';
 import type { SimulatedPhone } from '@/dev/simulated/SimulatedPhone';
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { createDirectPlan } from '@/domain/routing/routePlan';
 
 import { createGroup } from './chats';
 import { startPhone } from './phones';
+import { findRegionPlace } from './routePlanning';
 import { adminContext, createUser } from './users';
 
 /** Creates a group with a signed-in phone for each nickname. */
@@ -17,7 +17,7 @@ export async function createGroupPhones(nicknames = ['Theo', 'Mara']) {
 
 /** Returns the options for a drive from where `phone` is. */
 export async function planDrive(phone: SimulatedPhone, placeName = 'Alder Lighthouse') {
-  const place = (await fetchRegionInfo()).places.find(({ name }) => name === placeName);
+  const place = await findRegionPlace(placeName);
   return {
     ...(await phone.session.guidance.planRoute(createDirectPlan(place, 'drive'))),
     isRecording: false,
@@ -38,8 +38,9 @@ export async function startTeamTrip(nicknames?: string[]) {
   const [leader, ...members] = group.phones;
   await leader.session.team.startTeam(group.chatId, await planDrive(leader));
   for (const member of members) await joinTeamTrip(member);
-  for (const phone of group.phones)
+  for (const phone of group.phones) {
     await waitUntil(() => getTeamState(phone).roster.filter(({ gap }) => gap).length === group.phones.length);
+  }
   return { ...group, teamSessionId: getTeamState(leader).session.id };
 }
 

@@ -19,16 +19,15 @@ async function fetchRoutes(context: ServerContext, request: RouteRequest): Promi
   return paths.map((path) => ({ ...path, id: randomUUID(), mode, origin: request.origin, destination }));
 }
 
-/** Returns null if no route passes the via points. Public transport never does. */
+/** Returns null if no route passes the via points. */
 async function fetchRoutesThroughViaPoints(
   context: ServerContext,
   request: RouteRequest,
 ): Promise<Route[] | null> {
-  if (request.plan.mode === 'transit') return null;
   try {
     return await fetchRoutes(context, request);
   } catch (error) {
-    if (hasErrorCode(error, 'routing/NO_ROUTE', 'routing/NO_SEGMENT')) return null;
+    if (hasErrorCode(error, 'routing/NO_ROUTE', 'routing/NO_SEGMENT', 'routing/NO_CONNECTION')) return null;
     throw error;
   }
 }

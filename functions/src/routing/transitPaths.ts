@@ -7,8 +7,9 @@ import type { UnitSystem } from '@/domain/settings';
 import type { ServerContext } from '@/functions/src/serverContext';
 
 import { createTransitPath } from './paths/transitPath';
-import type { ItineraryLeg } from './providers/motisItineraries';
+import type { Itinerary, ItineraryLeg } from './providers/motisItineraries';
 import type { StreetRouter } from './providers/streetRouter';
+import { fetchStopoverItinerary } from './stopoverItinerary';
 import { createStreetRequest } from './streetRequest';
 
 const MAX_WALK_DETOUR_RATIO = 1.3;
@@ -30,19 +31,34 @@ async function fetchWalkPath(
   return path && path.lengthM <= maxLengthM ? path : null;
 }
 
-export async function fetchTransitPaths(
-  { transitPlanner, streetRouter, getNowMs }: ServerContext,
-  { origin, plan, units }: RouteRequest,
-): Promise<RoutePath[]> {
-  const itineraries = await transitPlanner.fetchItineraries(origin, plan.destination, new Date(getNowMs()));
+/** Public transport passes at most one via point, which has to be a place rather than a point on a road. */
+async function fetchItineraries(
+  { transitPlanner, getNowMs }: ServerContext,
+  { origin, plan: { destination, viaPoints } }: RouteRequest,
+): Promise<Itinerary[]> {
+  const departureAt = new Date(getNowMs());
+  const [stopover] = viaPoints;
+  if (!stopover) return transitPlanner.fetchItineraries(origin, destination, departureAt);
+  if (viaPoints.length > 1 || stopover.headingDeg !== null) return [];
+  const itinerary = await fetchStopoverItinerary(transitPlanner, {
+    origin,
+    stopover,
+    destination,
+    departureAt,
+  });
+  return itinerary ? [itinerary] : [];
+}
+
+export async function fetchTransitPaths(context: ServerContext, request: RouteRequest): Promise<RoutePath[]> {
+  const itineraries = await fetchItineraries(context, request);
   if (itineraries.length === 0) throw new AppError('routing/NO_CONNECTION');
 
   return Promise.all(
     itineraries.map(async (itinerary) => {
       const walkPaths = await Promise.all(
-        itinerary.legs.map((leg) => fetchWalkPath(streetRouter, leg, units)),
+        itinerary.legs.map((leg) => fetchWalkPath(context.streetRouter, leg, request.units)),
       );
-      return createTransitPath(itinerary, walkPaths, plan.destination.name);
+      return createTransitPath(itinerary, walkPaths, request.plan.destination.name);
     }),
   );
 }

@@ -76,11 +76,6 @@ export class PlanSynchronizer {
     return session.regroupStop?.id === reachedStopId ? null : session.regroupStop;
   }
 
-  /** Public transport cannot be planned through a via point, so there the stop is only a marker. */
-  private getStopToRoute(): RegroupStop | null {
-    return this.owner.getMembership().session.mode === 'transit' ? null : this.getPendingStop();
-  }
-
   private detectStopArrival(): void {
     const { routeIndex, progress } = this.dependencies.guidance.store.getState();
     const stop = this.getPendingStop();
@@ -113,7 +108,7 @@ export class PlanSynchronizer {
     if (!trip || !progress) return false;
     if (getDistanceM(trip.plan.destination, session.routeDestination) > 0) return true;
     if (progress.hasArrived) return false;
-    if ((this.getStopToRoute()?.id ?? null) !== this.routedStopId) return true;
+    if ((this.getPendingStop()?.id ?? null) !== this.routedStopId) return true;
     return session.leaderId !== this.context.userId && session.planRevision !== this.routedRevision;
   }
 
@@ -121,7 +116,7 @@ export class PlanSynchronizer {
     const { guidance } = this.dependencies;
     const { session } = this.owner.getMembership();
     const plan = getTeamPlan(session);
-    const stop = this.getStopToRoute();
+    const stop = this.getPendingStop();
 
     await guidance.changePlan(plan, (viaPointsAhead): ViaPoint[] => {
       const { routeIndex, progress } = guidance.store.getState();

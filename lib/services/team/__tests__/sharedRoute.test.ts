@@ -3,7 +3,9 @@ import { getDistanceM } from '@/domain/geo/spherical';
 import { projectWithinRadius } from '@/domain/guidance/lineIndex';
 import { createRouteIndex } from '@/domain/guidance/routeIndex';
 import { getPointAlongLine } from '@/domain/routing/measuredLine';
+import { createDirectPlan } from '@/domain/routing/routePlan';
 import { planRoutes } from '@/lib/api/routing';
+import { findRegionPlace } from '@/tests/support/routePlanning';
 import {
   createGroupPhones,
   getTeamState,
@@ -125,6 +127,24 @@ describe('a regroup stop', () => {
     await mara.movement.skipAhead(400);
 
     await waitForSpeech(theo, 'Everyone has reached the regroup stop.');
+  });
+
+  test('enters a public transport route', async () => {
+    const {
+      chatId,
+      phones: [theo],
+    } = await createGroupPhones(['Theo']);
+    const { guidance, team } = theo.session;
+    const trip = await guidance.planRoute(
+      createDirectPlan(await findRegionPlace('Harbour Market'), 'transit'),
+    );
+    await team.startTeam(chatId, { ...trip, isRecording: false });
+    const stop = createRouteIndex((await planDrive(theo, 'Botanic Garden')).route).line.vertices.at(-1);
+    expect(isOnRoute(theo, stop)).toBe(false);
+
+    await team.setRegroupStop({ ...stop, name: 'Botanic Garden' });
+
+    await waitUntil(() => expect(isOnRoute(theo, stop)).toBe(true));
   });
 
   test('is refused where no road leads', async () => {
