@@ -45,6 +45,7 @@ export class TeamService implements SessionService {
   private activeTeam: ActiveTeam | null = null;
   /** A start whose response was lost is retried with the same session id. */
   private lastStart: { key: string; teamSessionId: string } | null = null;
+  private isEnteringTeam = false;
   private unsubscribeFromGuidance: Unsubscribe | null = null;
   readonly store: ReadableStore<TeamState> = this.state;
 
@@ -85,8 +86,12 @@ export class TeamService implements SessionService {
     const { teamSessionId } = this.lastStart;
     const teamPlan = createSharedPlan(plan, route);
 
+    const { backend, userId } = this.context;
+    const currentSession = this.state.getState().session;
+    // A chat has one trip at a time, so its leader has to end the current one first.
+    if (currentSession?.chatId === chatId && currentSession.leaderId === userId) this.leaveTeam();
     await this.dependencies.teamDepartures.sendDepartures();
-    const session = await startTeam(this.context.backend, { teamSessionId, chatId, plan: teamPlan });
+    const session = await this.awaitEntry(startTeam(backend, { teamSessionId, chatId, plan: teamPlan }));
     this.lastStart = null;
     this.startTeamTrip(session, { route, plan: teamPlan, isRecording });
   }
@@ -105,7 +110,7 @@ export class TeamService implements SessionService {
       guidance.planRoute(getTeamPlan(session)),
       teamDepartures.sendDepartures(),
     ]);
-    const { memberIds } = await joinTeam(this.context.backend, session.id);
+    const { memberIds } = await this.awaitEntry(joinTeam(this.context.backend, session.id));
     // The route follows `session`; the listener delivers any later change to the plan.
     this.startTeamTrip({ ...session, memberIds }, { ...plannedTrip, isRecording });
   }
@@ -121,6 +126,7 @@ export class TeamService implements SessionService {
   async setRegroupStop(place: NamedCoordinate | null): Promise<void> {
     const session = this.getActiveSession();
     // Rejects a stop without a road to it, which would make every phone drop all of its via points.
+    // A transit plan has none to lose.
     if (place && session.mode !== 'transit') await this.planRouteTo(place, session);
     const stop = place && { ...place, id: this.context.createId() };
     await setRegroupStop(this.context.backend, { teamSessionId: session.id, stop });
@@ -130,6 +136,16 @@ export class TeamService implements SessionService {
     const session = this.getActiveSession();
     const viaPoints = getRouteViaPoints(await this.planRouteTo(destination, session));
     await changeTeamDestination(this.context.backend, { teamSessionId: session.id, destination, viaPoints });
+  }
+
+  /** During `request` the server removes the user from their previous team, which needs no announcement. */
+  private async awaitEntry(request: Promise<TeamSession>): Promise<TeamSession> {
+    this.isEnteringTeam = true;
+    try {
+      return await request;
+    } finally {
+      this.isEnteringTeam = false;
+    }
   }
 
   private async planRouteTo(destination: NamedCoordinate, session: TeamSession): Promise<Route> {
@@ -164,7 +180,7 @@ export class TeamService implements SessionService {
       onRoster: (roster) => this.handleRoster(roster),
       onEnd: () => {
         this.clearMembership();
-        teamAnnouncer.announceAlert({ kind: 'ended' });
+        if (!this.isEnteringTeam) teamAnnouncer.announceAlert({ kind: 'ended' });
       },
     });
     this.activeTeam.start();
