@@ -66,8 +66,9 @@ export async function deleteUserChatsData(context: ServerContext, userId: string
 
   const messages = await findMessagesOfUser(context, userId);
   const deletedIds = new Set(messages.map(({ id }) => id));
-  for (const chatId of new Set(messages.map((message) => String(message.get('chatId')))))
+  for (const chatId of new Set(messages.map((message) => String(message.get('chatId'))))) {
     await replaceLastMessage(context, chatId, deletedIds);
+  }
 
   const writer = firestore.bulkWriter();
   await Promise.all([...messages.map(({ ref }) => writer.delete(ref)), writer.close()]);

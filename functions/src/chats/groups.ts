@@ -40,8 +40,9 @@ export async function createGroup(
     createGroupChat(context, transaction, { chatId, name, mode, ownerId: userId, memberIds: friendIds });
     return true;
   });
-  if (isCreated)
+  if (isCreated) {
     await pushAddedToGroup(context, { id: chatId, name }, { actorId: userId, userIds: friendIds });
+  }
   return null;
 }
 
@@ -53,12 +54,13 @@ export async function updateGroup(
   await context.firestore.runTransaction(async (transaction) => {
     const chat = await readChatAsMember(context, transaction, chatId, userId);
     transaction.update(getChatReference(context, chatId), { name, mode });
-    if (name !== chat.name)
+    if (name !== chat.name) {
       writeSystemMessage(context, transaction, chat, {
         event: 'groupRenamed',
         actorId: userId,
         groupName: name,
       });
+    }
   });
   return null;
 }

@@ -80,8 +80,9 @@ export function addChatMembers(
 ): string[] {
   const addedIds = [...new Set(userIds)].filter((userId) => !chat.memberIds.includes(userId));
   if (addedIds.length === 0) return [];
-  if (chat.memberIds.length + addedIds.length > MAX_GROUP_MEMBER_COUNT)
+  if (chat.memberIds.length + addedIds.length > MAX_GROUP_MEMBER_COUNT) {
     throw new AppError('chats/GROUP_FULL', { max: MAX_GROUP_MEMBER_COUNT });
+  }
 
   transaction.update(getChatReference(context, chat.id), {
     memberIds: [...chat.memberIds, ...addedIds],

@@ -6,14 +6,9 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '@/functions/src/serverContext';
 
-import { getChatReference, readChat } from './chatDocuments';
+import { getChatReference } from './chatDocuments';
 
 type ChatHead = Pick<Chat, 'id' | 'lastMessage'>;
-
-/** The rules keep underscores out of clients' message ids, so a client cannot take such an id first. */
-function getSystemMessageId(eventId: string): string {
-  return `system_${eventId}`;
-}
 
 /** Returns the current time, moved past the last message if Firestore's clock is ahead of this one. */
 export function getEventTime(context: ServerContext, { lastMessage }: ChatHead): Date {
@@ -37,29 +32,13 @@ export function writeSystemMessage(
   transaction: Transaction,
   chat: ChatHead,
   body: SystemBody,
-  eventId: string = randomUUID(),
 ): void {
   writeMessage(context, transaction, {
-    id: getSystemMessageId(eventId),
+    id: `system_${randomUUID()}`,
     chatId: chat.id,
     senderId: body.actorId,
     sentAt: getEventTime(context, chat),
     kind: 'system',
     body,
-  });
-}
-
-/** Posts one system line for each `eventId`. Does nothing if the chat has been deleted. */
-export function postSystemMessage(
-  context: ServerContext,
-  chatId: string,
-  body: SystemBody,
-  eventId: string,
-): Promise<void> {
-  const reference = getChatReference(context, chatId).collection('messages').doc(getSystemMessageId(eventId));
-  return context.firestore.runTransaction(async (transaction) => {
-    const chat = await readChat(context, transaction, chatId);
-    const isPosted = (await transaction.get(reference)).exists;
-    if (chat && !isPosted) writeSystemMessage(context, transaction, chat, body, eventId);
   });
 }

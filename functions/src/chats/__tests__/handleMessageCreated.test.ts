@@ -28,8 +28,9 @@ beforeEach(async () => {
   }
   context = createIsolatedContext({ pushGateway: { sendNotifications } });
   await context.firestore.doc('users/theo').set({ publicId: '48K27QPM', nickname: 'Theo', avatarUrl: null });
-  for (const { id } of [THEO, MARA, JONAS])
+  for (const { id } of [THEO, MARA, JONAS]) {
     await registerPushToken(context, createCaller(id), { platform: 'ios', token: id });
+  }
 });
 
 test('an event that arrives late does not replace a newer last message', async () => {
