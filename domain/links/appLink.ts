@@ -5,11 +5,12 @@ import type { OutgoingContent } from '@/domain/chats/outgoingMessage';
 import { AppError } from '@/domain/errors';
 import { type Coordinate, namedCoordinateSchema } from '@/domain/geo/coordinate';
 import { idSchema } from '@/domain/id';
-import { type RoutePlan, routePlanSchema } from '@/domain/routing/routePlan';
+import { type RoutePlan, routePlanSchema, type ViaPoint } from '@/domain/routing/routePlan';
 
 /** Matches `scheme` in app.config.ts. */
 const LINK_PREFIX = 'flockway://';
 const COORDINATE_DECIMAL_COUNT = 6;
+const RECORDED_PREFIX = 'r';
 const DECIMAL_PATTERN = /^-?\d+(\.\d+)?$/;
 
 const appLinkSchema = z.discriminatedUnion('kind', [
@@ -20,15 +21,24 @@ const appLinkSchema = z.discriminatedUnion('kind', [
 ]);
 export type AppLink = z.infer<typeof appLinkSchema>;
 
-/** A point is `lat_lon` or `lat_lon_heading`. The underscore needs no escaping, which keeps links short. */
-function formatPoint({ lat, lon, headingDeg }: Coordinate & { headingDeg?: number | null }): string {
+/**
+ * A point is `lat_lon` or `lat_lon_heading`, after `RECORDED_PREFIX` if it comes from a recording. The
+ * underscore needs no escaping, which keeps links short.
+ */
+function formatPoint({ lat, lon, headingDeg, isRecorded }: Coordinate & Partial<ViaPoint>): string {
   const values = typeof headingDeg === 'number' ? [lat, lon, Math.round(headingDeg)] : [lat, lon];
-  return values.map((value) => Number(value.toFixed(COORDINATE_DECIMAL_COUNT))).join('_');
+  const text = values.map((value) => Number(value.toFixed(COORDINATE_DECIMAL_COUNT))).join('_');
+  return isRecorded ? RECORDED_PREFIX + text : text;
 }
 
 function parsePoint(text: string | null): object {
   const values = (text ?? '').split('_').map((value) => (DECIMAL_PATTERN.test(value) ? Number(value) : NaN));
   return { lat: values[0], lon: values[1], headingDeg: values[2] ?? null };
+}
+
+function parseViaPoint(text: string): object {
+  if (!text.startsWith(RECORDED_PREFIX)) return parsePoint(text);
+  return { ...parsePoint(text.slice(RECORDED_PREFIX.length)), isRecorded: true };
 }
 
 /** `mode` is required and comes last, so that a truncated link is refused and opens no other roads. */
@@ -79,7 +89,7 @@ export function parseLink(url: string): AppLink {
     plan: {
       destination: place,
       mode: parameters.get('mode'),
-      viaPoints: parameters.getAll('via').map(parsePoint),
+      viaPoints: parameters.getAll('via').map(parseViaPoint),
       avoidsMotorways: parameters.getAll('avoid').includes('motorways'),
       avoidsTolls: parameters.getAll('avoid').includes('tolls'),
     },

@@ -1,4 +1,5 @@
 import { createDirectPlan } from '@/domain/routing/routePlan';
+import { createRoutePlan } from '@/tests/support/routes';
 
 import { formatLink, hasLinkTarget, parseLink } from '../appLink';
 import { splitTextAtUrls } from '../textLinks';
@@ -46,4 +47,15 @@ test('a URL in a message ends before the punctuation of its sentence', () => {
 
 test('a URL with another scheme stays text', () => {
   expect(splitTextAtUrls('intent://scan')).toEqual([{ text: 'intent://scan', isUrl: false }]);
+});
+
+test('a route link keeps which via points come from a recording', () => {
+  const viaPoints = [
+    { lat: 43.73, lon: 7.41, headingDeg: null },
+    { lat: 43.74, lon: 7.42, headingDeg: 90, isRecorded: true },
+  ];
+
+  const link = parseLink(formatLink({ kind: 'route', plan: { ...createRoutePlan(), viaPoints } }));
+
+  expect(link.plan.viaPoints).toEqual(viaPoints);
 });
