@@ -37,6 +37,8 @@ beforeEach(() => seedDocuments({ 'tracks/track': TRACK }));
 test('nine images and an audio clip at their limits are allowed', () =>
   assertSucceeds(writeMedia(FULL_LIST)));
 
+test('an empty list is allowed', () => assertSucceeds(writeMedia([])));
+
 test('a video at its limits is allowed', () => assertSucceeds(writeMedia([VIDEO])));
 
 test.each([IMAGE, AUDIO, VIDEO])('an oversize $kind is denied', (mediaRef) =>

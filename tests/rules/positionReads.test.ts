@@ -44,7 +44,7 @@ async function expectDenialBefore(listener, routeId) {
 describe.each([
   ['livePositions', POSITION],
   ['liveRoutes', LIVE_ROUTE],
-])('a friend’s document in %s', (collectionName, fields) => {
+])('a document in %s', (collectionName, fields) => {
   const path = `${collectionName}/owner`;
   const getReference = () => getReferenceAs('friend', path);
 
@@ -56,6 +56,9 @@ describe.each([
 
   describe('once it exists', () => {
     beforeEach(() => seedDocuments({ ...ROLE_DOCUMENTS, [path]: { ...fields, at: getDateInHours(-2) } }));
+
+    test('is readable by its owner outside a team', () =>
+      assertSucceeds(getDoc(getReferenceAs('owner', path))));
 
     test('is readable under a share without an expiry', async () => {
       await seedShare({ expiresAt: null });
