@@ -44,6 +44,7 @@ export function AuthorHeader({
               variant="surface"
               size="medium"
               label={t('author.block')}
+              accessibilityLabel={t('menu.block', { nickname: author.nickname })}
               onPress={() => void blockUser(author)}
             />
           )}

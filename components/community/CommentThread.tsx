@@ -58,8 +58,9 @@ export function CommentThread({
 
   function renderStatus(): ReactElement | null {
     if (error) return <RetryNotice message={t('comments.failed')} onRetry={reloadComments} />;
-    if (!hasLoaded)
+    if (!hasLoaded) {
       return isOnline ? <ListSkeleton rowCount={2} /> : <OfflineNotice message={t('comments.offline')} />;
+    }
     if (hasComments) return null;
     return (
       <Notice

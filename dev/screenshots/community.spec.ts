@@ -67,9 +67,10 @@ test('Work offline, and a blocked author', async ({ openPhone, users }) => {
 
   await page.evaluate(() => window.phone.setOnline(true));
   await page.getByRole('link', { name: /^Mara/ }).click();
+  await pressButton(page, 'Block Mara');
   await pressButton(page, 'Block');
-  await pressButton(page.getByRole('alertdialog'), /^Block/);
-  await expect(page.getByText('You blocked this traveller').last()).toBeVisible();
+  await expect(page.getByText('Mara is blocked.')).toBeVisible();
+  await expect(page.getByText('Mara is blocked.')).toBeHidden();
   await captureState(page, 'community/author-blocked');
 });
 

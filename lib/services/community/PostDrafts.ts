@@ -81,8 +81,9 @@ export class PostDrafts implements SessionService {
   async discardDraft(initialDraft: PostDraft): Promise<void> {
     const { attachments } = this.getDraft(initialDraft);
     await this.state.updateValue((stored) => removeDraft(stored, this.getDraft(initialDraft), []));
-    for (const media of attachments.filter(isLocalMedia))
+    for (const media of attachments.filter(isLocalMedia)) {
       await this.dependencies.uploads.discardAttachment(media);
+    }
     this.startCleanup();
   }
 
@@ -136,8 +137,9 @@ export class PostDrafts implements SessionService {
     for (const postId of new Set(this.store.getState().detachedMedia.map((media) => media.postId))) {
       if (this.findDraft(postId)) continue;
       this.discardUnusedMedia(postId).catch((error: unknown) => {
-        if (this.unsubscribe && !hasErrorCode(error, 'common/UNREACHABLE'))
+        if (this.unsubscribe && !hasErrorCode(error, 'common/UNREACHABLE')) {
           this.context.errorReporter.reportError(error);
+        }
       });
     }
   }

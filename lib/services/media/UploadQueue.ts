@@ -157,8 +157,9 @@ export class UploadQueue implements SessionService {
     for (const { media } of this.stored.store.getState().uploads) {
       const isWaiting = this.state.getState()[media.id]?.status === 'waiting';
       const hasFreeSlot = this.transfersByUrl.size < MAX_TRANSFER_COUNTS[media.kind];
-      if (isWaiting && hasFreeSlot && !this.transfersByUrl.has(this.getUrl(media)))
+      if (isWaiting && hasFreeSlot && !this.transfersByUrl.has(this.getUrl(media))) {
         void this.transferMedia(media);
+      }
     }
   }
 

@@ -104,8 +104,9 @@ test('a voice note does not wait for earlier videos', async () => {
   const { upload } = context.mediaStore;
   context.mediaStore.upload = (file, kind, options) =>
     kind === 'video' ? new Promise(() => {}) : upload(file, kind, options);
-  for (let index = 0; index < 5; index += 1)
+  for (let index = 0; index < 5; index += 1) {
     await queue.enqueueUpload(await importMedia(context, SAMPLE_FILES.video));
+  }
   const voiceNote = await importMedia(context, SAMPLE_FILES.audio);
 
   await expect(queue.waitForUpload(voiceNote)).resolves.toHaveProperty('id', voiceNote.id);
