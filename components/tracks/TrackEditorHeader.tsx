@@ -5,14 +5,10 @@ import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
 
 import { ShareToChatSheet } from '@/components/chats/ShareToChatSheet';
 import { BackButton } from '@/components/ui/BackButton';
-import { Button } from '@/components/ui/Button';
-import { FloatingSurface } from '@/components/ui/FloatingSurface';
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { IconButton } from '@/components/ui/IconButton';
-import { MIN_TOUCH_TARGET } from '@/constants/theme';
 import type { OutgoingContent } from '@/domain/chats/outgoingMessage';
-import { hasRecordedLine, type Track } from '@/domain/tracks/track';
-import { useFollowTrack } from '@/lib/hooks/tracks/useFollowTrack';
+import type { Track } from '@/domain/tracks/track';
 import type { TrackPublication } from '@/lib/hooks/tracks/useTrackPublication';
 
 import { useMapHeaderHeight } from './TrackMapHeader';
@@ -31,30 +27,21 @@ export function TrackEditorHeader({
   scrollOffset,
 }: TrackEditorHeaderProps): ReactElement {
   const { t } = useTranslation('tracks');
-  const followTrack = useFollowTrack();
   const mapHeight = useMapHeaderHeight();
   const offsetPastMap = useDerivedValue(() => scrollOffset.get() - mapHeight / 2);
   const [sharedContent, setSharedContent] = useState<OutgoingContent | null>(null);
 
   async function shareTrack(): Promise<void> {
-    if (await publication.ensurePublished(track))
+    if (await publication.ensurePublished(track)) {
       setSharedContent({ kind: 'track', body: { trackId: track.id, title: track.title } });
+    }
   }
 
   return (
     <View style={styles.header}>
       <HeaderBar scrollOffset={offsetPastMap}>
         <BackButton />
-        <FloatingSurface style={styles.follow}>
-          <Button
-            variant="text"
-            size="small"
-            icon="navigation-variant"
-            label={t('editor.follow')}
-            onPress={() => followTrack({ ...track, hasRecordedLine: hasRecordedLine(track) })}
-            style={styles.followButton}
-          />
-        </FloatingSurface>
+        <View style={styles.spacer} />
         {track.status !== 'hidden' && (
           <IconButton
             icon="share-outline"
@@ -72,6 +59,5 @@ export function TrackEditorHeader({
 
 const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, right: 0, left: 0, zIndex: 1 },
-  follow: { flexShrink: 1, marginLeft: 'auto' },
-  followButton: { minHeight: MIN_TOUCH_TARGET },
+  spacer: { flex: 1 },
 });

@@ -4,7 +4,7 @@ import Animated, { type SharedValue, useAnimatedStyle, useReducedMotion } from '
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MapView } from '@/components/map/MapView';
-import { radius, spacing } from '@/constants/theme';
+import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Coordinate } from '@/domain/geo/coordinate';
 
@@ -40,7 +40,7 @@ export function TrackMapHeader({ coordinates, scrollOffset, children }: TrackMap
         <MapView
           isInteractive={false}
           camera={{ mode: 'fit', coordinates }}
-          padding={{ top: top + spacing.xxl, bottom: PANEL_OVERLAP }}
+          padding={{ top: top + MIN_TOUCH_TARGET, bottom: PANEL_OVERLAP }}
         >
           {children}
         </MapView>

@@ -37,7 +37,12 @@ export function TrackMenu({ track, onUnpublish }: TrackMenuProps): ReactElement 
   return (
     <>
       <IconButton icon="dots-horizontal" label={t('common:actions.more')} onPress={() => setIsOpen(true)} />
-      <ActionSheet isOpen={isOpen} title={track.title} actions={actions} onClose={() => setIsOpen(false)} />
+      <ActionSheet
+        isOpen={isOpen}
+        title={t('editor.options')}
+        actions={actions}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

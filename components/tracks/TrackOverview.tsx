@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { TrackLine } from '@/components/map/TrackLine';
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { PressTarget } from '@/components/ui/PressTarget';
@@ -14,6 +15,7 @@ import type { Coordinate } from '@/domain/geo/coordinate';
 import { decodePolyline } from '@/domain/geo/polyline';
 import { hasRecordedLine, hasUnpublishedChanges, type Track } from '@/domain/tracks/track';
 import { useSetting } from '@/lib/hooks/account/useSettings';
+import { useFollowTrack } from '@/lib/hooks/tracks/useFollowTrack';
 import { useTrackSyncStatus } from '@/lib/hooks/tracks/useTrack';
 import { formatTrackSize } from '@/lib/i18n/trackTexts';
 import { useMainNavigation } from '@/navigation/useMainNavigation';
@@ -34,6 +36,7 @@ export function TrackOverview({ track, publicLine, scrollOffset }: TrackOverview
   const { t } = useTranslation('tracks');
   const { colors } = useTheme();
   const navigation = useMainNavigation();
+  const followTrack = useFollowTrack();
   const units = useSetting('units');
   const syncStatus = useTrackSyncStatus(track);
   const line = useMemo(() => decodePolyline(track.polyline), [track.polyline]);
@@ -71,6 +74,13 @@ export function TrackOverview({ track, publicLine, scrollOffset }: TrackOverview
             <TrackStatusChip status={track.status} />
           </View>
         </View>
+        <Button
+          variant="tonal"
+          size="small"
+          icon="navigation-variant"
+          label={t('editor.follow')}
+          onPress={() => followTrack({ ...track, hasRecordedLine: isRecorded })}
+        />
         {track.status === 'hidden' && (
           <Notice icon="eye-off-outline" iconColor="error" message={t('errors.WORK_HIDDEN')} />
         )}

@@ -1,15 +1,14 @@
 import { expect, type Page } from '@playwright/test';
 
+import { getSeedTrackId } from '@/dev/seed/seedTracks';
+import { hideWork } from '@/functions/src/tracks/hideWork';
+import { getButton, pressButton } from '@/tests/browser/controls';
 import { test } from '@/tests/browser/fixtures';
 import { openRoutePreview, pickPlace } from '@/tests/browser/routePlanning';
 
 import { captureContent, captureState } from './capture';
 
 const LONG_TITLE = 'Harbour walk with everyone from the 港町ツーリング weekend, day 2';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openTracks(page: Page) {
   await page.getByRole('tab', { name: 'Tracks' }).click();
@@ -86,6 +85,29 @@ test('Track editor', async ({ openPhone, users }) => {
   await captureContent(page, 'tracks/list-offline');
 });
 
+test('Track editor after publishing', async ({ adminContext, openPhone, users }) => {
+  const trackId = getSeedTrackId(users.theo.id, 'river-ride');
+  const page = await openTracks(await openPhone(users.theo));
+  await pressButton(page, /^Mill and river,/);
+  await pressButton(page, 'Publish');
+  await expect(getButton(page, 'View work')).toBeVisible();
+  await page.evaluate(
+    (id) =>
+      window.phone.session.tracks.editTrack(id, (content) => ({ ...content, intro: 'Flat all the way.' })),
+    trackId,
+  );
+  await expect(page.getByText('Published to Community')).toBeHidden();
+  await captureContent(page, 'tracks/editor-update');
+
+  await hideWork(adminContext, trackId);
+  await expect(page.getByText(/^A moderator hid this track/)).toBeVisible();
+  await captureState(page, 'tracks/editor-hidden');
+
+  await page.evaluate((id) => window.phone.session.tracks.deleteTrack(id), trackId);
+  await expect(page.getByText('This track is gone')).toBeVisible();
+  await captureState(page, 'tracks/editor-missing');
+});
+
 test('Track save', async ({ openPhone, users }) => {
   const page = await openPhone(users.noor);
   await openRoutePreview(page, 'Alder Lighthouse');
@@ -95,4 +117,8 @@ test('Track save', async ({ openPhone, users }) => {
   await pressButton(page, 'End navigation');
   await expect(page.getByText('Save your track')).toBeVisible();
   await captureContent(page, 'tracks/save');
+
+  await page.reload();
+  await expect(page.getByText('We kept your track')).toBeVisible();
+  await captureState(page, 'tracks/save-recovered');
 });

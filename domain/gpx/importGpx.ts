@@ -70,8 +70,9 @@ function getStartDate(points: readonly TrackPoint[], nowMs: number): Date {
 
 /** Turns a file's tracks, or else its routes, and its waypoints into a draft. Rejects only with an AppError. */
 export async function importGpx(file: GpxFile, { defaultMode, nowMs }: ImportOptions): Promise<GpxImport> {
-  if (file.sizeBytes > MAX_GPX_SIZE_BYTES)
+  if (file.sizeBytes > MAX_GPX_SIZE_BYTES) {
     throw new AppError('tracks/GPX_TOO_LARGE', { max: MAX_GPX_SIZE_MB });
+  }
   const text = await file.readText().catch((cause: unknown) => {
     throw new AppError('tracks/GPX_UNREADABLE', {}, { cause });
   });
@@ -82,8 +83,9 @@ export async function importGpx(file: GpxFile, { defaultMode, nowMs }: ImportOpt
   const segments = trackSegments.length > 0 ? trackSegments : routeSegments;
   const points = segments.flat();
   const waypoints = selectWaypoints(document);
-  if (points.length === 0 && waypoints.length === 0)
+  if (points.length === 0 && waypoints.length === 0) {
     throw new AppError(invalidPointCount > 0 ? 'tracks/GPX_INVALID_COORDINATES' : 'tracks/GPX_NO_POINTS');
+  }
 
   const title = labels.line.name || labels.file.name || file.name.replace(/\.\w+$/, '');
   const draft = createTrackDraft(

@@ -95,8 +95,9 @@ function acceptFix(previous: PointFilterState, lastPoint: RecordedPoint, rawFix:
 
 function confirmFirstFix(state: PointFilterState, firstFix: LocationFix, fix: LocationFix): FilterResult {
   const isRecent = fix.timestampMs - firstFix.timestampMs <= MAX_FIRST_FIX_AGE_MS;
-  if (!isRecent || !isReachable(state, firstFix, fix))
+  if (!isRecent || !isReachable(state, firstFix, fix)) {
     return { state: { ...state, lastFix: fix }, points: [] };
+  }
 
   const firstPoint = { ...createPoint(firstFix, firstFix.timestampMs), startsSegment: true };
   const result = acceptFix({ ...state, lastMovedAtMs: firstFix.timestampMs }, firstPoint, fix);
@@ -110,7 +111,8 @@ export function filterFix(state: PointFilterState, fix: LocationFix): FilterResu
   if (lastFix === null) return { state: { ...state, lastFix: fix }, points: [] };
   if (fix.timestampMs <= lastFix.timestampMs) return { state, points: [] };
   if (lastPoint === null) return confirmFirstFix(state, lastFix, fix);
-  if (!isReachable(state, lastFix, fix))
+  if (!isReachable(state, lastFix, fix)) {
     return { state: { ...state, outlierCount: state.outlierCount + 1 }, points: [] };
+  }
   return acceptFix(state, lastPoint, fix);
 }

@@ -22,8 +22,9 @@ export function createFollowPlan(
   if (!end) throw new AppError('tracks/TOO_FEW_PLACES', { min: MIN_PLACE_COUNT });
 
   const { lat, lon } = end;
-  if (track.hasRecordedLine)
+  if (track.hasRecordedLine) {
     return { mode, destination: { lat, lon, name: title }, viaPoints: getLineViaPoints(line) };
+  }
   const name = places.at(-1)?.name ?? title;
   return { mode, destination: { lat, lon, name }, viaPoints: getPlaceViaPoints(places.slice(0, -1)) };
 }

@@ -64,8 +64,9 @@ function getVisibleLine(fullLine: readonly Coordinate[], getClearanceM: GetClear
  */
 export function getPublicView(track: ViewedTrack): PublicView {
   const fullLine = decodePolyline(track.polyline);
-  if (!track.hidesEnds || fullLine.length === 0)
+  if (!track.hidesEnds || fullLine.length === 0) {
     return { line: fullLine, places: track.places, distanceM: track.distanceM };
+  }
 
   const getClearanceM = createClearanceGetter(track, fullLine);
   const line = getVisibleLine(fullLine, getClearanceM);
@@ -85,7 +86,8 @@ export function getPublicView(track: ViewedTrack): PublicView {
 /** Throws the reason, if any, why `track` cannot be published. */
 export function assertPublishable(track: ViewedTrack & Pick<Track, 'status'>): void {
   if (track.status === 'hidden') throw new AppError('tracks/WORK_HIDDEN');
-  if (track.places.length < MIN_PLACE_COUNT)
+  if (track.places.length < MIN_PLACE_COUNT) {
     throw new AppError('tracks/TOO_FEW_PLACES', { min: MIN_PLACE_COUNT });
+  }
   if (getPublicView(track).line.length < 2) throw new AppError('tracks/NOTHING_VISIBLE');
 }

@@ -29,8 +29,9 @@ export function assertPlaceCapacity(placeCount: number): void {
 export function setPlaces(content: TrackContent, places: TrackPlace[]): TrackContent {
   assertPlaceCapacity(places.length);
   if (hasRecordedLine(content)) return { ...content, places };
-  if (places.length < Math.min(MIN_PLACE_COUNT, content.places.length))
+  if (places.length < Math.min(MIN_PLACE_COUNT, content.places.length)) {
     throw new AppError('tracks/TOO_FEW_PLACES', { min: MIN_PLACE_COUNT });
+  }
   return { ...content, places, polyline: encodePolyline(places), distanceM: getLineLengthM(places) };
 }
 

@@ -50,8 +50,9 @@ export function TrackSaveScreen({ navigation }: MainScreenProps<'TrackSave'>): R
         }),
         confirmLabel: t('save.shortConfirm'),
       }));
-    if (isConfirmed)
+    if (isConfirmed) {
       save.mutate(title, { onSuccess: () => navigation.replace('TrackEditor', { trackId: recording.id }) });
+    }
   }
 
   async function discardRecording(): Promise<void> {

@@ -56,16 +56,14 @@ test.each([1.5, null])(
       minLength: WALK.length,
       maxLength: WALK.length,
     });
-    const walks = fc
-      .sample(fc.noBias(offsets), { seed: 1, numRuns: 50 })
-      .map((walkOffsets) =>
-        WALK.map((fix, index) => ({
-          ...fix,
-          ...offsetCoordinate(fix, ...walkOffsets[index]),
-          accuracyM: 10,
-          speedMps,
-        })),
-      );
+    const walks = fc.sample(fc.noBias(offsets), { seed: 1, numRuns: 50 }).map((walkOffsets) =>
+      WALK.map((fix, index) => ({
+        ...fix,
+        ...offsetCoordinate(fix, ...walkOffsets[index]),
+        accuracyM: 10,
+        speedMps,
+      })),
+    );
 
     const relativeErrors = walks.map((fixes) => Math.abs(getDistanceM(fixes) / 300 - 1));
 

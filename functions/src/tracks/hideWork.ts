@@ -8,7 +8,8 @@ export async function hideWork({ firestore }: ServerContext, trackId: string): P
     const track = await transaction.get(firestore.doc(`tracks/${trackId}`));
     const work = await transaction.get(firestore.doc(`works/${trackId}`));
     if (work.exists) transaction.update(work.ref, { status: 'hidden' });
-    if (track.exists && !track.get('deletedAt'))
+    if (track.exists && !track.get('deletedAt')) {
       transaction.update(track.ref, { status: 'hidden', updatedAt: FieldValue.serverTimestamp() });
+    }
   });
 }

@@ -40,8 +40,9 @@ function createWorkContent(track: LiveTrackDocument, view: PublicView): Omit<Wor
 
 /** The rules cannot decode a polyline, and a vertex out of range would break every reader's map. */
 function assertValidLine(polyline: string): void {
-  if (!coordinateSchema.array().safeParse(decodePolyline(polyline)).success)
+  if (!coordinateSchema.array().safeParse(decodePolyline(polyline)).success) {
     throw new AppError('common/INVALID_REQUEST');
+  }
 }
 
 /** Creates or updates the public copy of a track. */

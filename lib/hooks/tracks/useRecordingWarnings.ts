@@ -18,8 +18,9 @@ export function useRecordingWarnings(): void {
     };
     return recorder.store.subscribe((state, previous) => {
       const isForegroundOnly = location.store.getState().permission.background !== 'granted';
-      if (state.isRecording && !previous.isRecording && isForegroundOnly)
+      if (state.isRecording && !previous.isRecording && isForegroundOnly) {
         showToast(t('recording.foregroundOnly'), settingsAction);
+      }
       if (!state.isSuspended && previous.isSuspended) showToast(t('recording.wasSuspended'), settingsAction);
       if (state.isStorageFailing && !previous.isStorageFailing) showToast(t('recording.storageFailing'));
     });

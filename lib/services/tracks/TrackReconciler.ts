@@ -70,11 +70,12 @@ export class TrackReconciler {
     const revision = canUpload ? createRevision(track, changeId, document) : null;
     if (revision) await this.server.uploadRevision(revision);
     const storedDocument = revision?.document ?? document;
-    if (storedDocument)
+    if (storedDocument) {
       await this.tracks.updateTrack(
         track.id,
         (latest) => latest && acknowledgeRevision(latest, storedDocument),
       );
+    }
   }
 
   private async uploadPointChunks(trackId: string): Promise<void> {

@@ -151,8 +151,9 @@ export class TrackSynchronizer implements SessionService {
     if (!this.canSync()) return;
     // One refusal is routine: another phone wrote between this phone's read and its write.
     const isRepeated = this.failureCount === 1;
-    if (isRepeated && !hasErrorCode(error, 'common/UNREACHABLE'))
+    if (isRepeated && !hasErrorCode(error, 'common/UNREACHABLE')) {
       this.context.errorReporter.reportError(error);
+    }
     this.failureCount += 1;
     this.state.setState({ error });
     this.schedulePass();
