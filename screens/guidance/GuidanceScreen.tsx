@@ -10,7 +10,7 @@ import { QuickReplies } from '@/components/team/talk/QuickReplies';
 import { TeamCamera, TeamLayers } from '@/components/team/TeamLayers';
 import { TeamListButton } from '@/components/team/TeamListButton';
 import { TeamPanel } from '@/components/team/TeamPanel';
-import { TeamPills } from '@/components/team/TeamPills';
+import { TeamPill } from '@/components/team/TeamPill';
 import { RecordingIndicator } from '@/components/tracks/RecordingIndicator';
 import type { SheetAction } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
@@ -52,7 +52,7 @@ export function GuidanceScreen(): ReactElement {
         pill={
           <>
             <GuideNotice />
-            {teamView !== 'list' && <TeamPills onPress={() => setTeamView('list')} />}
+            {teamView !== 'list' && <TeamPill onPress={() => setTeamView('list')} />}
           </>
         }
         sideButtons={

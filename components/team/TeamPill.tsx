@@ -18,16 +18,12 @@ import { formatAlertLabel } from '@/lib/i18n/teamAlerts';
 const DISC_SIZE = 32;
 const PILL_RADIUS = MIN_TOUCH_TARGET / 2;
 
-/** The progress of a regroup and the latest team alert. Pressing either calls `onPress`. */
-export function TeamPills({ onPress }: { onPress: () => void }): ReactElement {
+/** The latest team alert, or else the progress of a regroup. Both together would cover a small map. */
+export function TeamPill({ onPress }: { onPress: () => void }): ReactElement | null {
   const alert = useTeamAlert();
   const stopName = useTeam((state) => state.session?.regroupStop?.name);
-  return (
-    <>
-      {stopName !== undefined && <RegroupPill stopName={stopName} onPress={onPress} />}
-      {alert && alert.kind !== 'regroupSet' && <AlertPill alert={alert} onPress={onPress} />}
-    </>
-  );
+  if (alert && alert.kind !== 'regroupSet') return <AlertPill alert={alert} onPress={onPress} />;
+  return stopName === undefined ? null : <RegroupPill stopName={stopName} onPress={onPress} />;
 }
 
 function RegroupPill({ stopName, onPress }: { stopName: string; onPress: () => void }): ReactElement {
