@@ -19,8 +19,9 @@ interface ChatStates {
 
 function applyChanges(states: StatesByChatId, changesByChatId: StatesByChatId): StatesByChatId {
   const changedStates = { ...states };
-  for (const [chatId, changes] of Object.entries(changesByChatId))
+  for (const [chatId, changes] of Object.entries(changesByChatId)) {
     changedStates[chatId] = { ...states[chatId], ...changes };
+  }
   return changedStates;
 }
 

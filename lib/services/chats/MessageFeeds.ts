@@ -49,8 +49,9 @@ export class MessageFeeds implements SessionService {
     feed.setRange(this.getReadableRange(chatId));
     // The refusal of a removed member's listener can arrive before the change to their chats does.
     feed.store.subscribe(({ error }, previousState) => {
-      if (error !== previousState.error && hasErrorCode(error, 'common/FORBIDDEN'))
+      if (error !== previousState.error && hasErrorCode(error, 'common/FORBIDDEN')) {
         this.dependencies.chats.reloadChats();
+      }
     });
     this.feeds.set(chatId, feed);
     return feed;
@@ -89,10 +90,11 @@ export class MessageFeeds implements SessionService {
     const { fileStore, storage, errorReporter } = this.context;
     this.feeds.forEach((feed, chatId) => feed.setRange(this.getReadableRange(chatId)));
     const leftChats = previousState.chats.filter(({ id }) => !this.dependencies.chats.findChat(id));
-    for (const { id } of leftChats)
+    for (const { id } of leftChats) {
       fileStore
         .deleteDirectory(storage.resolvePath(getChatDirectoryPath(id)))
         .catch(errorReporter.reportError);
+    }
     this.schedulePrefetch();
   }
 
@@ -104,8 +106,9 @@ export class MessageFeeds implements SessionService {
     this.prefetchTimer = null;
     const { chats, isFromServer } = this.dependencies.chats.store.getState();
     if (!isFromServer || !this.context.deviceStatus.getState().isOnline) return;
-    for (const { id, lastMessage } of chats.slice(0, PREFETCHED_CHAT_COUNT))
+    for (const { id, lastMessage } of chats.slice(0, PREFETCHED_CHAT_COUNT)) {
       if (lastMessage) this.getFeed(id).prefetchMessages(lastMessage);
+    }
   }
 }
 

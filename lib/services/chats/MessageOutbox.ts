@@ -172,8 +172,9 @@ export class MessageOutbox implements SessionService {
     const content = this.getDeliverableContent(entry);
     const media = getLocalMedia(entry);
     if (content) void this.runChatTask(entry.chatId, () => this.deliverEntry(entry, content));
-    else if (media && this.getUploadStatus(entry) === null)
+    else if (media && this.getUploadStatus(entry) === null) {
       void this.runChatTask(entry.chatId, () => uploads.enqueueUpload(media));
+    }
   }
 
   private async runChatTask(chatId: string, task: () => Promise<void>): Promise<void> {

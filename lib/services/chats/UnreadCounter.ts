@@ -70,8 +70,9 @@ export class UnreadCounter implements SessionService {
       const countedRange = this.countedRanges[chat.id];
       const hasSameStart = countedRange?.sinceMs === range.sinceMs;
       if (hasSameStart) counts[chat.id] = countedRange.count;
-      if (!hasSameStart || countedRange.lastMessageId !== range.lastMessageId)
+      if (!hasSameStart || countedRange.lastMessageId !== range.lastMessageId) {
         void this.countRange(chat.id, range);
+      }
     }
     this.state.setState(counts, true);
   }
