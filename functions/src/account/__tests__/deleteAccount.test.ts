@@ -1,12 +1,11 @@
 import { readFileSync } from 'node:fs';
 
+import { getUserKeyPrefix } from '@/domain/media/mediaUrl';
 import { storePost } from '@/tests/support/community';
 import { fillAccount } from '@/tests/support/filledAccount';
 import { createCaller, createIsolatedContext } from '@/tests/support/serverContext';
 import { storeImage } from '@/tests/support/storedMedia';
 import { createUser } from '@/tests/support/users';
-
-import { getUserKeyPrefix } from '@/functions/src/media/mediaObjects';
 
 import { deleteAccount, FINAL_PASS_DELAY_MS, finishAccountDeletions } from '../deleteAccount';
 
