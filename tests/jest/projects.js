@@ -38,6 +38,7 @@ exports.createNodeProject = (testMatch) => ({
   ...projectOptions,
   displayName: 'Node',
   testEnvironment: 'node',
+  setupFilesAfterEnv: ['<rootDir>/tests/jest/emulatorSetup.js'],
   testMatch,
   transform: {
     '\\.[jt]sx?$': [
@@ -54,5 +55,5 @@ exports.createPhoneProject = (platform, testMatch) => ({
   testMatch,
   testEnvironment: '<rootDir>/tests/jest/phoneEnvironment.js',
   resolver: '<rootDir>/tests/jest/phoneResolver.js',
-  setupFilesAfterEnv: ['<rootDir>/tests/jest/phoneSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/jest/emulatorSetup.js', '<rootDir>/tests/jest/phoneSetup.js'],
 });
