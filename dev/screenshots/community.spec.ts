@@ -4,6 +4,7 @@ import { seedCommunity } from '@/dev/seed/seedCommunity';
 import { getSeedImage } from '@/dev/seed/seedMedia';
 import { SEED_USERS } from '@/dev/seed/testLogins';
 import { formatLink } from '@/domain/links/appLink';
+import { getBlockReference } from '@/functions/src/friends/relationships';
 import { openFeed } from '@/tests/browser/communityScreens';
 import { getButton, pressButton } from '@/tests/browser/controls';
 import { test } from '@/tests/browser/fixtures';
@@ -210,4 +211,50 @@ test('Moderation queue', async ({ openPhone, adminContext }) => {
   await captureState(page, 'community/moderation-empty');
   // Reopens the sample reports.
   await seedCommunity(adminContext, SEED_USERS);
+});
+
+test('Moderation queue while loading, and after the role is revoked', async ({ openPhone, adminContext }) => {
+  const revocation = adminContext.firestore.doc(`revokedModerators/${SEED_USERS.lena.id}`);
+  const page = await openPhone(SEED_USERS.lena);
+  await page.getByRole('tab', { name: /^Me\b/ }).click();
+  await getButton(page, /^Moderation queue/).waitFor();
+  await page.evaluate(() => window.phone.setOnline(false));
+  await page.evaluate(() => window.phone.deviceStatus.setState({ isOnline: true }));
+  await pressButton(page, /^Moderation queue/);
+  await captureState(page, 'community/moderation-loading');
+
+  await revocation.set({});
+  await page.evaluate(() => window.phone.setOnline(true));
+  await expect(page.getByText('For moderators only')).toBeVisible();
+  await revocation.delete();
+  await captureState(page, 'community/moderation-denied');
+});
+
+test('A post and a work while loading', async ({ context, openPhone }) => {
+  const page = await openPhone(SEED_USERS.noor);
+  await page.getByRole('tab', { name: /^Me\b/ }).click();
+  await context.route(/firestore/i, () => {});
+
+  for (const link of [
+    { kind: 'post', postId: 'any' },
+    { kind: 'work', trackId: 'any' },
+  ]) {
+    await page.evaluate((url) => window.phone.openLink(url), formatLink(link));
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    await captureState(page, `community/${link.kind}-loading`);
+    await pressButton(page, 'Back');
+  }
+});
+
+test('An empty feed', async ({ openPhone, users, adminContext }) => {
+  for (const author of Object.values(SEED_USERS)) {
+    await getBlockReference(adminContext.firestore, users.noor.id, author.id).set({
+      blockerId: users.noor.id,
+      blockedId: author.id,
+    });
+  }
+  const page = await openPhone(users.noor);
+  await openFeed(page, 'Tips');
+  await expect(page.getByRole('heading', { name: 'No posts yet' })).toBeVisible();
+  await captureState(page, 'community/feed-empty');
 });

@@ -122,3 +122,21 @@ test('Track save', async ({ openPhone, users }) => {
   await expect(page.getByText('We kept your track')).toBeVisible();
   await captureState(page, 'tracks/save-recovered');
 });
+
+test('A partial import and a failed upload', async ({ openPhone, users }) => {
+  const page = await openTracks(await openPhone(users.theo));
+  const points = ['38.5', 'north', '38.51'].map((lat) => `<trkpt lat="${lat}" lon="-12.5"/>`).join('');
+  const buffer = Buffer.from(`<gpx><trk><trkseg>${points}</trkseg></trk></gpx>`);
+  page.once('filechooser', (chooser) => chooser.setFiles({ name: 'ride.gpx', mimeType: 'text/xml', buffer }));
+  await pressButton(page, /^Import/);
+  await expect(getButton(page, 'Import the rest')).toBeVisible();
+  await captureState(page, 'tracks/import-warning');
+  await pressButton(page, 'Cancel');
+
+  await page.evaluate(() => window.phone.uploadFaults.setState({ shouldFail: true }));
+  for (const name of [/^Harbour walk,/, /^Place 2,/, 'Add media', 'Choose photos']) {
+    await pressButton(page, name);
+  }
+  await expect(page.getByText(/· Upload failed/)).toBeVisible();
+  await captureState(page, 'tracks/editor-upload-failed');
+});

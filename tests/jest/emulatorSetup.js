@@ -1,16 +1,19 @@
 /* global jest */
 
-// The Firestore emulator occasionally corrupts a gRPC stream (firebase/firebase-tools#8654). Simulated
-// phones recover from it in dev/simulated/emulatorBackend.ts, so the SDK's two reports are dropped.
+// The Firestore emulator occasionally corrupts a gRPC stream. Simulated phones recover from it in
+// dev/simulated/emulatorBackend.ts, so the SDK's reports of it are dropped.
 const CORRUPT_STREAM_PATTERN = /Received message larger than max|Using maximum backoff delay/;
 
-const printError = console.error;
-console.error = (...values) => {
-  const isCorruptStream = values.some(
-    (value) => typeof value === 'string' && CORRUPT_STREAM_PATTERN.test(value),
-  );
-  if (!isCorruptStream) printError(...values);
-};
+function isCorruptStreamReport(value) {
+  return typeof value === 'string' && CORRUPT_STREAM_PATTERN.test(value);
+}
 
-// A one-time read that is in flight on that stream still fails.
+for (const level of ['warn', 'error']) {
+  const printMessage = console[level];
+  console[level] = (...values) => {
+    if (!values.some(isCorruptStreamReport)) printMessage(...values);
+  };
+}
+
+// A one-time read that is in flight on that stream can still fail.
 if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
