@@ -9,15 +9,15 @@ import { type EdgeInsets, SafeAreaInsetsContext, SafeAreaProvider } from 'react-
 import { useStore } from 'zustand';
 
 import type { DesignLanguage } from '@/constants/theme';
+import { MapProviderContext } from '@/contexts/MapProviderContext';
 import { QueryProvider } from '@/contexts/QueryProvider';
 import { RuntimeContext, UserSessionContext } from '@/contexts/RuntimeContext';
 import { ThemeProvider } from '@/contexts/ThemeContext';
+import type { MapProvider } from '@/lib/platform/map/mapProvider';
 import type { AppRuntime } from '@/lib/services/AppRuntime';
 import { i18n } from '@/locales';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { CrashScreen } from '@/screens/CrashScreen';
-import type { MapProvider } from '@/lib/platform/map/mapProvider';
-import { MapProviderContext } from '@/contexts/MapProviderContext';
 
 const PLATFORM_DESIGN_LANGUAGE: DesignLanguage = Platform.OS === 'android' ? 'material' : 'glass';
 

@@ -6,15 +6,15 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { readEnvironment } from '@/config/environment';
 import { createBackend } from '@/lib/api/backend';
+import { createPresignedMediaStore } from '@/lib/api/mediaStore';
 import { secureCredentialStorage } from '@/lib/platform/credentials/secureCredentialStorage';
 import { createDeviceServices } from '@/lib/platform/deviceServices';
 import { createSentryErrorReporter } from '@/lib/platform/errors/sentryErrorReporter';
+import { createMapboxProvider } from '@/lib/platform/map/mapboxProvider';
+import { putExpoFile } from '@/lib/platform/media/expoMediaFiles';
 import { AppRuntime } from '@/lib/services/AppRuntime';
 
 import { App } from './App';
-import { createMapboxProvider } from '@/lib/platform/map/mapboxProvider';
-import { createPresignedMediaStore } from '@/lib/api/mediaStore';
-import { putExpoFile } from '@/lib/platform/media/expoMediaFiles';
 
 void preventAutoHideAsync();
 

@@ -4,13 +4,13 @@ import { AUTH_ERROR_CODES } from './auth/errorCodes';
 import { CHATS_ERROR_CODES } from './chats/errorCodes';
 import { COMMUNITY_ERROR_CODES } from './community/errorCodes';
 import { FRIENDS_ERROR_CODES } from './friends/errorCodes';
+import { GUIDANCE_ERROR_CODES } from './guidance/errorCodes';
 import { MEDIA_ERROR_CODES } from './media/errorCodes';
 import { RADAR_ERROR_CODES } from './radar/errorCodes';
 import { ROUTING_ERROR_CODES } from './routing/errorCodes';
 import { SHARING_ERROR_CODES } from './sharing/errorCodes';
 import { TEAM_ERROR_CODES } from './team/errorCodes';
 import { TRACKS_ERROR_CODES } from './tracks/errorCodes';
-import { GUIDANCE_ERROR_CODES } from './guidance/errorCodes';
 
 const COMMON_ERROR_CODES = [
   'common/UNAUTHENTICATED',

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { ReturnBarLayout } from '@/components/guidance/ReturnBarLayout';
+
 import { chatsScreens } from './groups/chats';
 import { communityScreens } from './groups/community';
 import { friendsScreens } from './groups/friends';
@@ -9,9 +11,8 @@ import { routingScreens } from './groups/routing';
 import { sharingScreens } from './groups/sharing';
 import { tracksScreens } from './groups/tracks';
 import { MainTabs } from './MainTabs';
-import { Stack } from './stack';
-import { ReturnBarLayout } from '@/components/guidance/ReturnBarLayout';
 import { SessionEffects } from './SessionEffects';
+import { Stack } from './stack';
 
 export function MainStack(): ReactElement {
   return (

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import { TabBarProvider } from '@/contexts/TabBarContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useTotalUnreadCount } from '@/lib/hooks/chats/useTotalUnreadCount';
+import { useIncomingRequestCount } from '@/lib/hooks/friends/useIncomingRequestCount';
 import { ChatsScreen } from '@/screens/chats/ChatsScreen';
 import { CommunityScreen } from '@/screens/community/CommunityScreen';
 import { MapScreen } from '@/screens/map/MapScreen';
@@ -13,8 +15,6 @@ import { DockedTabBar } from './tabBar/DockedTabBar';
 import { FloatingTabBar } from './tabBar/FloatingTabBar';
 import { getTabItems } from './tabBar/tabItems';
 import type { TabParamList } from './types';
-import { useTotalUnreadCount } from '@/lib/hooks/chats/useTotalUnreadCount';
-import { useIncomingRequestCount } from '@/lib/hooks/friends/useIncomingRequestCount';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 

@@ -27,8 +27,9 @@ export function ManeuverIcon({ routeIndex, stepIndex, size, color }: ManeuverIco
   if (ride) return <Icon name={LEG_MODE_ICONS[ride.mode]} size={size} color={color} />;
 
   const turnDeg = getRoundaboutTurnDeg(routeIndex, stepIndex);
-  if (turnDeg === null)
+  if (turnDeg === null) {
     return <MaterialIcons aria-hidden name={getManeuverIcon(step)} size={size} color={colors[color]} />;
+  }
   return (
     <RoundaboutIcon
       turnDeg={turnDeg}

@@ -36,12 +36,13 @@ export function SelectedFriendDetails({
   );
 
   function planRouteToFriend(): void {
-    if (location)
+    if (location) {
       onRoute({
         lat: location.position.lat,
         lon: location.position.lon,
         name: t('friend.placeName', { name }),
       });
+    }
   }
 
   return (

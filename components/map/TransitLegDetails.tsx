@@ -29,8 +29,9 @@ const LAYERS: MapLayer[] = [
 ];
 
 function createLegFeatures(line: readonly Coordinate[], leg: TransitLeg): MapFeature[] {
-  if (leg.mode === 'walk')
+  if (leg.mode === 'walk') {
     return createLineFeatures(line.slice(leg.startIndex, leg.endIndex + 1), { kind: 'walk' });
+  }
   const properties = { kind: 'stop', color: leg.color ?? mapColors.route };
   return [
     ...leg.intermediateStops.map((stop) => createPointFeature(stop, { ...properties, radius: 2.5 })),

@@ -32,8 +32,9 @@ export async function startBackend({
   name: string;
   shouldWatch: boolean;
 }): Promise<void> {
-  if (await isBackendRunning())
+  if (await isBackendRunning()) {
     throw new Error(`A backend is already running at ${getDevServerUrl()}; stop it first`);
+  }
   console.log('Starting the emulators and the dev server…');
 
   const directory = join(CACHE_DIRECTORY, name);

@@ -5,11 +5,11 @@ import './preview.css';
 
 import { getDevServerUrl } from '@/dev/backend/addresses';
 import { registerRootComponent } from 'expo';
+import { TextInput } from 'react-native';
 
 import { PreviewPage } from './panel/PreviewPage';
 import { createBrowserPhone } from './phone/createBrowserPhone';
 import { PhoneScreen } from './phone/PhoneScreen';
-import { TextInput } from 'react-native';
 
 // Stand-ins for the system fonts of iOS and Android.
 for (const family of ['inter', 'roboto']) {

@@ -11,8 +11,9 @@ function findLanAddress(): string {
   const lanInterface = Object.values(networkInterfaces())
     .flat()
     .find((candidate) => candidate?.family === 'IPv4' && !candidate.internal);
-  if (!lanInterface)
+  if (!lanInterface) {
     throw new Error('No LAN address found; set EXPO_PUBLIC_DEV_HOST to the address that the phone reaches');
+  }
   return lanInterface.address;
 }
 

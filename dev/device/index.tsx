@@ -2,17 +2,17 @@
 import 'intl-pluralrules';
 
 import { App } from '@/App';
+import { requireSetting } from '@/config/environment';
+import { getDevMediaBaseUrl } from '@/dev/media/mediaAddresses';
 import { connectToEmulators, EMULATOR_OPTIONS } from '@/dev/simulated/emulatorBackend';
 import { createBackend } from '@/lib/api/backend';
+import { createPresignedMediaStore } from '@/lib/api/mediaStore';
 import { secureCredentialStorage } from '@/lib/platform/credentials/secureCredentialStorage';
 import { createDeviceServices } from '@/lib/platform/deviceServices';
+import { createMapboxProvider } from '@/lib/platform/map/mapboxProvider';
+import { putExpoFile } from '@/lib/platform/media/expoMediaFiles';
 import { AppRuntime } from '@/lib/services/AppRuntime';
 import { registerRootComponent } from 'expo';
-import { createMapboxProvider } from '@/lib/platform/map/mapboxProvider';
-import { requireSetting } from '@/config/environment';
-import { createPresignedMediaStore } from '@/lib/api/mediaStore';
-import { putExpoFile } from '@/lib/platform/media/expoMediaFiles';
-import { getDevMediaBaseUrl } from '@/dev/media/mediaAddresses';
 
 const backend = connectToEmulators(createBackend(EMULATOR_OPTIONS, secureCredentialStorage));
 const runtime = new AppRuntime({

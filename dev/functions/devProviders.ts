@@ -1,9 +1,9 @@
 import { getDevServerUrl } from '@/dev/backend/addresses';
+import { createDevObjectStorage } from '@/dev/media/devObjectStorage';
 import { createGatewaySmsSender } from '@/functions/src/auth/smsSender';
-import type { ServerProviders } from '@/functions/src/serverContext';
 import { createGorushGateway } from '@/functions/src/push/pushGateway';
 import { createRoutingProviders } from '@/functions/src/routing/routingProviders';
-import { createDevObjectStorage } from '@/dev/media/devObjectStorage';
+import type { ServerProviders } from '@/functions/src/serverContext';
 
 /** Points the server's adapters at the stand-ins on the dev server. */
 export function createDevProviders(): ServerProviders {

@@ -73,8 +73,9 @@ export async function createFerrostarRun(
 
   return () => {
     let state = initialState;
-    for (const location of locations)
+    for (const location of locations) {
       state = controller.updateUserLocation(location, state) as Ferrostar.TripState;
+    }
     if (typeof state === 'string') throw new Error(`Ferrostar's trip state is ${state}, expected Navigating`);
     return state.Navigating.progress.distanceRemaining;
   };

@@ -126,12 +126,13 @@ async function measureGuidance(): Promise<void> {
     { atLeast: 2 },
   );
   for (const { size, getOnRouteUs, getFerrostarUs } of results) {
-    if (getFerrostarUs)
+    if (getFerrostarUs) {
       checkTarget(`Ferrostar / guidance, ${size}`, getFerrostarUs() / getOnRouteUs(), { atLeast: 20 });
-    else
+    } else {
       checkTarget(`Guidance / pointOnLine on a window, ${size}`, getOnRouteUs() / getWindowUs(), {
         atMost: 3,
       });
+    }
   }
 }
 

@@ -1,13 +1,13 @@
 import { closeAdminContext, createAdminContext } from '@/dev/backend/adminContext';
 import type { ServerContext } from '@/functions/src/serverContext';
 
-import { seedUser } from './seedUsers';
-import { SEED_USERS, type SeedUsers } from './testLogins';
-import { seedFriends } from './seedFriends';
 import { seedChats } from './seedChats';
+import { seedCommunity } from './seedCommunity';
+import { seedFriends } from './seedFriends';
 import { seedSharing } from './seedSharing';
 import { seedTracks, seedWorks } from './seedTracks';
-import { seedCommunity } from './seedCommunity';
+import { seedUser } from './seedUsers';
+import { SEED_USERS, type SeedUsers } from './testLogins';
 
 /** Seeds `users` and the data that only they can see. */
 export async function seedPrivateData(context: ServerContext, users: SeedUsers): Promise<void> {

@@ -47,6 +47,7 @@ function seedConversation(
 
 /** Needs the direct chats that `seedFriends` creates. */
 export async function seedChats(context: ServerContext, users: SeedUsers): Promise<void> {
-  for (const conversation of await createConversations(context, users))
+  for (const conversation of await createConversations(context, users)) {
     await seedConversation(context, conversation, users.theo.id);
+  }
 }

@@ -5,12 +5,12 @@ import express from 'express';
 
 import { getBackendHost, getDevServerUrl, getPort } from '@/dev/backend/addresses';
 import { PROJECT_DIRECTORY } from '@/dev/backend/paths';
+import { createBaseMapRouter } from '@/dev/map/baseMap/baseMapRouter';
+import { createMediaRouter } from '@/dev/media/mediaRouter';
+import { createPushRouter } from '@/dev/push/pushRouter';
+import { createRegionRouter } from '@/dev/region/regionRouter';
 
 import { createInboxRouter } from './inboxRouter';
-import { createPushRouter } from '@/dev/push/pushRouter';
-import { createBaseMapRouter } from '@/dev/map/baseMap/baseMapRouter';
-import { createRegionRouter } from '@/dev/region/regionRouter';
-import { createMediaRouter } from '@/dev/media/mediaRouter';
 
 /** Serves the stand-ins for the outside services that production reaches over HTTP. */
 async function startDevServer(): Promise<void> {

@@ -1,5 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
+import { SimulatedMediaPicker } from '@/dev/media/SimulatedMediaPicker';
+import { createSimulatedMediaServices } from '@/dev/media/simulatedMediaServices';
+import { SimulatedMicrophone } from '@/dev/media/SimulatedMicrophone';
+import type { UploadFaults } from '@/dev/media/uploadFaults';
+import { fetchRegionInfo } from '@/dev/region/regionClient';
+import { SimulatedDocumentExchange } from '@/dev/simulated/SimulatedDocumentExchange';
 import type { AppServices } from '@/lib/platform/appServices';
 import type { DeviceStatus } from '@/lib/platform/device/deviceStatus';
 import { AppRuntime } from '@/lib/services/AppRuntime';
@@ -7,18 +13,12 @@ import type { SessionServices } from '@/lib/services/sessionServices';
 
 import { closeBackend, createEmulatorBackend, setBackendReachable, signInAsUser } from './emulatorBackend';
 import { MemoryFileStore } from './MemoryFileStore';
-import { waitUntil } from './waitUntil';
-import { SimulatedLocationProvider } from './SimulatedLocationProvider';
+import { MovementSimulator } from './MovementSimulator';
 import { SimulatedAudioOutput } from './SimulatedAudioOutput';
-import { fetchRegionInfo } from '@/dev/region/regionClient';
+import { SimulatedLocationProvider } from './SimulatedLocationProvider';
 import { SimulatedPermissions } from './SimulatedPermissions';
 import { SimulatedPushService } from './SimulatedPushService';
-import { SimulatedMediaPicker } from '@/dev/media/SimulatedMediaPicker';
-import { SimulatedMicrophone } from '@/dev/media/SimulatedMicrophone';
-import type { UploadFaults } from '@/dev/media/uploadFaults';
-import { createSimulatedMediaServices } from '@/dev/media/simulatedMediaServices';
-import { MovementSimulator } from './MovementSimulator';
-import { SimulatedDocumentExchange } from '@/dev/simulated/SimulatedDocumentExchange';
+import { waitUntil } from './waitUntil';
 
 /** The app's runtime on stand-ins, with the controls of its hardware. It runs in Node and in a browser. */
 export class SimulatedPhone {
@@ -66,8 +66,9 @@ export class SimulatedPhone {
   /** The signed-in user's services. */
   get session(): SessionServices {
     const { session, status } = this.runtime.store.getState();
-    if (!session)
+    if (!session) {
       throw new Error(`No session is running; status is ${status}`, { cause: this.reportedErrors.at(-1) });
+    }
     return session.services;
   }
 

@@ -10,8 +10,9 @@ export async function waitUntil<Result>(
   for (;;) {
     try {
       const result = await check();
-      if (result === false)
+      if (result === false) {
         throw new Error(`Condition was still false after ${timeoutMs} ms: ${check.toString()}`);
+      }
       return result;
     } catch (error) {
       if (performance.now() > deadlineMs) throw error;

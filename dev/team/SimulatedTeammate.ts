@@ -112,12 +112,17 @@ export class SimulatedTeammate {
   }
 
   private handleTeamChange({ session }: TeamState, { session: previousSession }: TeamState): void {
-    if (session?.id !== previousSession?.id || session?.regroupStop?.id !== previousSession?.regroupStop?.id)
+    if (
+      session?.id !== previousSession?.id ||
+      session?.regroupStop?.id !== previousSession?.regroupStop?.id
+    ) {
       this.phone.movement.setStopped(false);
+    }
 
     const guidance = this.phone.runtime.store.getState().session?.services.guidance;
-    if (!session && previousSession && guidance?.store.getState().trip?.chatId === previousSession.chatId)
+    if (!session && previousSession && guidance?.store.getState().trip?.chatId === previousSession.chatId) {
       guidance.endTrip();
+    }
   }
 
   private parkAtRegroupStop({ progress }: GuidanceSessionState, previousState: GuidanceSessionState): void {

@@ -13,10 +13,10 @@ import { createModerationFunctions } from './moderation';
 import { createPushFunctions } from './push';
 import { createRadarFunctions } from './radar';
 import { createRoutingFunctions } from './routing';
+import type { FunctionGroup, ServerContext, ServerProviders } from './serverContext';
 import { createSharingFunctions } from './sharing';
 import { createTeamFunctions } from './team';
 import { createTracksFunctions } from './tracks';
-import type { FunctionGroup, ServerContext, ServerProviders } from './serverContext';
 
 /**
  * Defines every Cloud Function. `createProviders` runs on the first invocation, because parameters and

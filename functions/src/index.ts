@@ -4,9 +4,9 @@ import { defineSecret, defineString } from 'firebase-functions/params';
 import { createSmtpMailSender } from './auth/mailSender';
 import { createGatewaySmsSender } from './auth/smsSender';
 import { createFunctions } from './createFunctions';
+import { createS3ObjectStorage } from './media/objectStorage';
 import { createGorushGateway } from './push/pushGateway';
 import { createRoutingProviders } from './routing/routingProviders';
-import { createS3ObjectStorage } from './media/objectStorage';
 
 const mailFrom = defineString('MAIL_FROM');
 const smsGatewayUrl = defineString('SMS_GATEWAY_URL');

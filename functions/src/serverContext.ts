@@ -3,9 +3,9 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import type { MailSender } from './auth/mailSender';
 import type { SmsSender } from './auth/smsSender';
+import type { ObjectStorage } from './media/objectStorage';
 import type { PushGateway } from './push/pushGateway';
 import type { RoutingProviders } from './routing/routingProviders';
-import type { ObjectStorage } from './media/objectStorage';
 
 /** The outside services and secrets that a server entry point supplies. */
 export interface ServerProviders extends RoutingProviders {

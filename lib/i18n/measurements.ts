@@ -22,8 +22,9 @@ const integerFormat = new Intl.NumberFormat('en', { maximumFractionDigits: 0 });
 export function formatDistanceParts(distanceM: number, units: UnitSystem): { value: string; unit: string } {
   const scale = SCALES[units];
   const smallValue = Math.round(distanceM / scale.smallUnitM / 10) * 10;
-  if (smallValue < scale.smallUnitLimit)
+  if (smallValue < scale.smallUnitLimit) {
     return { value: String(smallValue), unit: i18n.t(`units.${scale.smallUnit}`) };
+  }
 
   const largeValue = Math.round((distanceM / scale.largeUnitM) * 10) / 10;
   const value = largeValue < 100 ? largeValue.toFixed(1) : integerFormat.format(largeValue);

@@ -27,8 +27,9 @@ function formatAlertDetail({ kind, gap }: MemberAlert, units: UnitSystem): strin
 
 /** "Jonas stopped · 770 m back", "3 teammates arrived". */
 export function formatAlertLabel(alert: TeamAlert, nicknames: readonly string[], units: UnitSystem): string {
-  if (!('userIds' in alert))
+  if (!('userIds' in alert)) {
     return i18n.t(`team:alerts.${alert.kind}`, { place: 'placeName' in alert ? alert.placeName : '' });
+  }
 
   const names =
     nicknames.length > 2

@@ -25,8 +25,9 @@ export function formatMarkerLabel({ status, isLeader }: TeamMember, name: string
 /** "770 m behind · 3 min · catching up". */
 function formatGap({ distanceM, durationS, trend }: Gap, member: TeamMember, units: UnitSystem): string {
   if (isBesideUser(member)) return i18n.t('team:gap.together');
-  if (Math.abs(distanceM) < TOGETHER_DISTANCE_M)
+  if (Math.abs(distanceM) < TOGETHER_DISTANCE_M) {
     return i18n.t('team:gap.away', { distance: formatDistance(member.separationM ?? 0, units) });
+  }
 
   const side = distanceM > 0 ? 'ahead' : 'behind';
   const parts: string[] = [

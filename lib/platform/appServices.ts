@@ -1,15 +1,15 @@
 import type { Backend } from '@/lib/api/backend';
 
+import type { AudioOutput } from './audio/audioOutput';
 import type { DeviceStatusStore } from './device/deviceStatus';
+import type { DocumentExchange } from './documents/documentExchange';
 import type { ErrorReporter } from './errors/errorReporter';
 import type { FileStore } from './files/fileStore';
-import type { LocationProvider } from './location/locationProvider';
-import type { AudioOutput } from './audio/audioOutput';
-import type { PushService } from './push/pushService';
-import type { DevicePermissions } from './permissions/devicePermissions';
-import type { MediaServices } from './media/mediaServices';
 import type { PendingLinkStore } from './links/pendingLink';
-import type { DocumentExchange } from './documents/documentExchange';
+import type { LocationProvider } from './location/locationProvider';
+import type { MediaServices } from './media/mediaServices';
+import type { DevicePermissions } from './permissions/devicePermissions';
+import type { PushService } from './push/pushService';
 
 /** Everything outside the JavaScript runtime that the app uses. An entry point supplies it. */
 export interface AppServices extends MediaServices {

@@ -3,18 +3,18 @@ import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
 import type { AppServices } from './appServices';
-import { createNativeDeviceStatus } from './device/nativeDeviceStatus';
-import { expoFileStore } from './files/expoFileStore';
-import { ExpoLocationProvider } from './location/ExpoLocationProvider';
 import { expoAudioOutput } from './audio/expoAudioOutput';
-import { expoPushService } from './push/expoPushService';
-import { expoDevicePermissions } from './permissions/expoDevicePermissions';
+import { createNativeDeviceStatus } from './device/nativeDeviceStatus';
+import { expoDocumentExchange } from './documents/expoDocumentExchange';
+import { expoFileStore } from './files/expoFileStore';
+import { createExpoPendingLink } from './links/expoPendingLink';
+import { ExpoLocationProvider } from './location/ExpoLocationProvider';
+import { ExpoClipPlayer } from './media/ExpoClipPlayer';
 import { expoMediaFiles } from './media/expoMediaFiles';
 import { expoMediaPicker } from './media/expoMediaPicker';
 import { expoMicrophone } from './media/expoMicrophone';
-import { ExpoClipPlayer } from './media/ExpoClipPlayer';
-import { createExpoPendingLink } from './links/expoPendingLink';
-import { expoDocumentExchange } from './documents/expoDocumentExchange';
+import { expoDevicePermissions } from './permissions/expoDevicePermissions';
+import { expoPushService } from './push/expoPushService';
 
 /** Returns the adapters for the phone itself, which do not depend on the server in use. */
 export function createDeviceServices(): Omit<AppServices, 'backend' | 'errorReporter' | 'mediaStore'> {

@@ -5,9 +5,9 @@ import type { AppServices } from '@/lib/platform/appServices';
 import { SerialQueue } from '@/lib/utils/SerialQueue';
 import type { ReadableStore, Unsubscribe } from '@/lib/utils/store';
 
+import { forwardFixesToSession } from './location/forwardFixes';
 import { revokePushWhileSignedOut } from './push/revokePushWhileSignedOut';
 import { UserSession } from './UserSession';
-import { forwardFixesToSession } from './location/forwardFixes';
 
 type RuntimeState =
   | { status: 'loading' | 'signedOut' | 'failed'; session: null }
@@ -61,8 +61,9 @@ export class AppRuntime {
     const session = new UserSession(this.services, userId);
     session.services.ownProfile.store.subscribe(({ profile }, previousState) => {
       // Deleting an account, from this phone or another, removes its profile last.
-      if (previousState.profile && !profile)
+      if (previousState.profile && !profile) {
         this.removeDeletedAccount(session).catch(this.services.errorReporter.reportError);
+      }
     });
 
     try {

@@ -6,9 +6,9 @@ import { createDirectChat, createGroup } from '@/tests/support/chats';
 import { storePost } from '@/tests/support/community';
 import { startPhone } from '@/tests/support/phones';
 import { renderApps } from '@/tests/support/renderApps';
+import { openRoutePreview } from '@/tests/support/routePlanning';
 import { adminContext } from '@/tests/support/users';
 import { createWork } from '@/tests/support/works';
-import { openRoutePreview } from '@/tests/support/routePlanning';
 
 const APP_SOURCE_PATTERN = new RegExp(`${process.cwd()}/(components|contexts|lib|navigation|screens)/`);
 

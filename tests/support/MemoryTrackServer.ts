@@ -24,8 +24,9 @@ export class MemoryTrackServer {
   uploadRevision({ document, places }) {
     return this.runRequest(() => {
       const stored = this.tracks.get(document.id);
-      if (stored?.document.deletedAt || document.revision !== (stored?.document.revision ?? 0) + 1)
+      if (stored?.document.deletedAt || document.revision !== (stored?.document.revision ?? 0) + 1) {
         throw new AppError('common/FORBIDDEN');
+      }
       this.tracks.set(document.id, { document, places, chunks: stored?.chunks ?? {} });
     });
   }

@@ -27,8 +27,9 @@ export async function createDirectChat() {
 /** Writes the documents that the senders' phones would write. */
 export async function storeMessages(messages: Message[], { firestore } = adminContext) {
   const batch = firestore.batch();
-  for (const { id, ...fields } of messages)
+  for (const { id, ...fields } of messages) {
     batch.create(firestore.doc(`chats/${fields.chatId}/messages/${id}`), { ...fields, clientId: id });
+  }
   await batch.commit();
 }
 

@@ -2,10 +2,10 @@ import { cleanup, fireEvent, render, screen, within } from '@testing-library/rea
 import { View } from 'react-native';
 
 import { App } from '@/App';
+import { fakeMapProvider } from '@/dev/map/fakeMapProvider';
 import type { SimulatedPhone } from '@/dev/simulated/SimulatedPhone';
 
 import { registerCleanup } from './cleanup';
-import { fakeMapProvider } from '@/dev/map/fakeMapProvider';
 
 function createAppDriver(container) {
   const queries = within(container);

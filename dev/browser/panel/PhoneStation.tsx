@@ -4,9 +4,9 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 
 import { AccountControls } from './AccountControls';
 import { DeviceControls } from './DeviceControls';
-import { PushControls } from './PushControls';
-import { MediaControls } from './MediaControls';
 import { GpsControls } from './GpsControls';
+import { MediaControls } from './MediaControls';
+import { PushControls } from './PushControls';
 import { TeammateControls } from './TeammateControls';
 
 interface PhoneStationProps {

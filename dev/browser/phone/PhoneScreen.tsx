@@ -1,11 +1,11 @@
 import { App } from '@/App';
+import { mapLibreProvider } from '@/dev/map/mapLibre/mapLibreProvider';
 import type { SimulatedPhone } from '@/dev/simulated/SimulatedPhone';
 import { type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { displayStore } from './phoneWindow';
 import { SystemBars } from './SystemBars';
-import { mapLibreProvider } from '@/dev/map/mapLibre/mapLibreProvider';
 
 const SAFE_AREA_INSETS = {
   glass: { top: 48, bottom: 30, left: 0, right: 0 },

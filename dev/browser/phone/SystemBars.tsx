@@ -1,9 +1,8 @@
-import type { ReactElement } from 'react';
-
 import { Icon } from '@/components/ui/Icon';
 import { SECOND_MS } from '@/domain/time';
 import { useNowMs } from '@/lib/hooks/useNowMs';
 import { formatClockTime } from '@/lib/i18n/dates';
+import type { ReactElement } from 'react';
 
 interface SystemBarsProps {
   statusBarHeight: number;

@@ -1,13 +1,13 @@
+import { browserMediaPicker, browserMicrophone } from '@/dev/media/browserCapture';
+import { browserMediaFiles, createBrowserMediaStore } from '@/dev/media/browserMediaFiles';
 import { createEmulatorBackend } from '@/dev/simulated/emulatorBackend';
 import { type FileTable, MemoryFileStore } from '@/dev/simulated/MemoryFileStore';
 import { SimulatedPhone } from '@/dev/simulated/SimulatedPhone';
+import { browserDocumentExchange } from '@/dev/tracks/browserDocumentExchange';
+import { ExpoClipPlayer } from '@/lib/platform/media/ExpoClipPlayer';
 import { browserSessionPersistence } from 'firebase/auth';
 
 import { displayStore } from './phoneWindow';
-import { browserMediaFiles, createBrowserMediaStore } from '@/dev/media/browserMediaFiles';
-import { browserMediaPicker, browserMicrophone } from '@/dev/media/browserCapture';
-import { ExpoClipPlayer } from '@/lib/platform/media/ExpoClipPlayer';
-import { browserDocumentExchange } from '@/dev/tracks/browserDocumentExchange';
 
 function createSessionFileTable(prefix: string): FileTable {
   return {

@@ -44,8 +44,9 @@ export async function issueCode(context: ServerContext, address: SignInAddress):
     const nowMs = context.getNowMs();
     const previousCode = parseDocument(await transaction.get(reference), storedCodeSchema);
     const remainingMs = previousCode ? previousCode.issuedAt.getTime() + CODE_RESEND_INTERVAL_MS - nowMs : 0;
-    if (remainingMs > 0)
+    if (remainingMs > 0) {
       throw new AppError('auth/RESEND_TOO_EARLY', { count: Math.ceil(remainingMs / SECOND_MS) });
+    }
 
     transaction.set(reference, {
       codeHash: computeKeyedHash(context, address.value, code),
@@ -73,8 +74,9 @@ export async function consumeCode(
   // The transaction returns its error: throwing would roll back the attempt count.
   const error = await context.firestore.runTransaction(async (transaction) => {
     const storedCode = parseDocument(await transaction.get(reference), storedCodeSchema);
-    if (!storedCode || storedCode.expiresAt.getTime() <= context.getNowMs())
+    if (!storedCode || storedCode.expiresAt.getTime() <= context.getNowMs()) {
       return new AppError('auth/CODE_EXPIRED');
+    }
     if (storedCode.attemptCount >= MAX_CODE_ATTEMPT_COUNT) return new AppError('auth/ATTEMPTS_EXHAUSTED');
 
     if (timingSafeEqual(Buffer.from(codeHash), Buffer.from(storedCode.codeHash))) {

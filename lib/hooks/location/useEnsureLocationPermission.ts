@@ -26,8 +26,9 @@ export function useEnsureLocationPermission(): (requirements?: PermissionRequire
   const ensureForegroundAccess = useCallback(
     async (allowsApproximate: boolean) => {
       let access = getLocationAccess(await location.refreshPermission());
-      if (access === 'undetermined')
+      if (access === 'undetermined') {
         access = getLocationAccess(await location.requestPermission('foreground'));
+      }
       if (access === 'precise' || (access === 'approximate' && allowsApproximate)) return true;
 
       // After a first refusal, Android still reports that it can ask again.

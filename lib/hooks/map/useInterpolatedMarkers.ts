@@ -36,8 +36,9 @@ function interpolateMarkers<Marker extends MovingMarker>(
   if (fraction === 1) return targets;
   return targets.map((target) => {
     const origin = origins.find(({ id }) => id === target.id);
-    if (!origin || getDistanceM(origin.coordinate, target.coordinate) > MAX_INTERPOLATED_DISTANCE_M)
+    if (!origin || getDistanceM(origin.coordinate, target.coordinate) > MAX_INTERPOLATED_DISTANCE_M) {
       return target;
+    }
     return {
       ...target,
       coordinate: {

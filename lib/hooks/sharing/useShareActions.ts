@@ -15,8 +15,9 @@ export function useShareActions(): ShareActions {
   const ensureLocationPermission = useEnsureLocationPermission();
 
   async function startSharing(viewerIds: readonly string[], duration: ShareDuration): Promise<void> {
-    if (await ensureLocationPermission({ needsBackground: true }))
+    if (await ensureLocationPermission({ needsBackground: true })) {
       await sharing.startSharing(viewerIds, duration);
+    }
   }
 
   return {

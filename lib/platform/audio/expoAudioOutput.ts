@@ -63,9 +63,9 @@ export const expoAudioOutput: AudioOutput = {
     const releaseSession = await acquireAudioSession('announcement');
     try {
       if (options.signal.aborted) return;
-      if (sound.kind === 'clip')
+      if (sound.kind === 'clip') {
         await runWithPlayer({ uri: sound.url }, (player) => playToEnd(player, options));
-      else if (Platform.OS === 'android') await speakTextWithAudioFocus(sound.text, options);
+      } else if (Platform.OS === 'android') await speakTextWithAudioFocus(sound.text, options);
       else await speakText(sound.text, options);
     } finally {
       await releaseSession();

@@ -6,8 +6,8 @@ import { subscribeToUserProfile, updateUserProfile } from '@/lib/api/users';
 import type { SessionContext, SessionService } from '@/lib/services/sessionService';
 import { ownProfileFormat } from '@/lib/storage/formats/account';
 import type { JsonFile } from '@/lib/storage/JsonFile';
-import type { ReadableStore, Unsubscribe } from '@/lib/utils/store';
 import { assertOnline } from '@/lib/utils/assertOnline';
+import type { ReadableStore, Unsubscribe } from '@/lib/utils/store';
 
 interface OwnProfileState {
   /** Null until the first load on this phone. */

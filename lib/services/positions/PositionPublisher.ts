@@ -141,8 +141,9 @@ export class PositionPublisher implements SessionService {
     // Registering again puts this consumer after that of guidance, whose progress it reads.
     this.removeConsumer = location.addConsumer({ level: 'sharing', onFix: (fix) => this.handleFix(fix) });
     const { lastFix } = location.store.getState();
-    if (lastFix && Date.now() - lastFix.timestampMs < IDLE_POSITION_INTERVAL_MS)
+    if (lastFix && Date.now() - lastFix.timestampMs < IDLE_POSITION_INTERVAL_MS) {
       await this.handleFix(lastFix);
+    }
   }
 
   private async handleFix(fix: LocationFix): Promise<void> {

@@ -118,8 +118,9 @@ export class GuideRequests implements SessionService {
       .find(({ fromFriendId }) => isSharingWith(viewers, fromFriendId));
     if (!request) return;
     this.handleRequest(request).catch((error: unknown) => {
-      if (!hasErrorCode(error, 'sharing/GUIDE_REQUEST_EXPIRED'))
+      if (!hasErrorCode(error, 'sharing/GUIDE_REQUEST_EXPIRED')) {
         this.context.errorReporter.reportError(error);
+      }
     });
   }
 

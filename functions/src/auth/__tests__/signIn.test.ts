@@ -92,8 +92,9 @@ describe('requestCode', () => {
 
   test('refuses a caller that has requested codes for 30 addresses', async () => {
     const context = createContext();
-    for (let index = 0; index < 30; index += 1)
+    for (let index = 0; index < 30; index += 1) {
       await receiveCode(context, { ...EMAIL, value: `user${index}@example.com` });
+    }
 
     await expect(receiveCode(context)).rejects.toMatchObject({ code: 'common/RATE_LIMITED' });
   });
@@ -156,8 +157,9 @@ describe('verifyCode', () => {
   test('refuses the correct code after five incorrect ones', async () => {
     const context = createContext();
     const code = await receiveCode(context);
-    for (let index = 0; index < 5; index += 1)
+    for (let index = 0; index < 5; index += 1) {
       await submitCode(context, getIncorrectCode(code)).catch(() => {});
+    }
 
     await expect(submitCode(context, code)).rejects.toMatchObject({ code: 'auth/ATTEMPTS_EXHAUSTED' });
   });

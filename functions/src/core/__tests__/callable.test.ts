@@ -1,7 +1,6 @@
+import { AppError } from '@/domain/errors';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
-
-import { AppError } from '@/domain/errors';
 
 import { createAnonymousCallable, createCallable } from '../callable';
 

@@ -69,8 +69,9 @@ test.each([
   const phone = await startPublishingPhone({ isNavigating });
   const { timestampMs } = phone.session.location.store.getState().lastFix;
 
-  for (let second = 1; second <= 60; second += 1)
+  for (let second = 1; second <= 60; second += 1) {
     await phone.gps.emitFix({ ...ROUTE.origin, timestampMs: timestampMs + second * 1000 });
+  }
 
   expect(writeLiveDocuments).toHaveBeenCalledTimes(expectedCount);
 });

@@ -11,8 +11,9 @@ async function openStore(fileStore = new MemoryFileStore()) {
 }
 
 async function addPlaces(recentPlaces, names) {
-  for (const name of names)
+  for (const name of names) {
     await recentPlaces.addPlace({ id: name, name, lat: 48, lon: 11, subtitle: '', category: 'other' });
+  }
 }
 
 function getNames(recentPlaces) {
