@@ -11,6 +11,8 @@ const fixedColors = {
   onMedia: '#FFFFFF',
   mediaScrim: 'rgba(0, 0, 0, 0.6)',
   mediaBackground: '#000000',
+  /** The darkest green of the sign-in illustration. */
+  illustrationShade: '#06302B',
   transparent: 'transparent',
 };
 

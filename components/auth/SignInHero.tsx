@@ -13,20 +13,11 @@ import { useTheme } from '@/contexts/ThemeContext';
 
 export function SignInHero(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
-  const { scrim, mediaScrim, transparent } = useTheme().colors;
+  const { illustrationShade, transparent } = useTheme().colors;
   return (
     <Card color="primary" style={styles.hero}>
-      <Image
-        source={signInImage}
-        contentFit="cover"
-        contentPosition="center"
-        style={StyleSheet.absoluteFill}
-      />
-      <LinearGradient
-        colors={[scrim, transparent, transparent, mediaScrim]}
-        locations={[0, 0.3, 0.5, 0.85]}
-        style={StyleSheet.absoluteFill}
-      />
+      <Image source={signInImage} contentFit="cover" contentPosition="top" style={StyleSheet.absoluteFill} />
+      <LinearGradient colors={[transparent, illustrationShade]} locations={[0, 0.5]} style={styles.shade} />
       <View style={styles.brand}>
         <BrandMark size={34} />
         <Text role="heading" variant="sheetTitle" color="onMedia">
@@ -48,5 +39,6 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
     borderRadius: radius.sheet,
   },
+  shade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 180 },
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

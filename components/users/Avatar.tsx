@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { type ColorName, getIdentityColor } from '@/constants/colors';
 import { radius } from '@/constants/theme';
@@ -24,6 +25,7 @@ export function Avatar({ user, size = 44, ringColor }: AvatarProps): ReactElemen
   const { colors } = useTheme();
   const backgroundColor = user.id === useUserId() ? colors.primary : getIdentityColor(user.id);
   const photoUri = useMediaUri(user.avatarUrl);
+  const initial = getInitial(user.nickname);
   const fontSize = Math.round(size * INITIAL_SIZE_RATIO);
 
   return (
@@ -36,14 +38,18 @@ export function Avatar({ user, size = 44, ringColor }: AvatarProps): ReactElemen
       ]}
     >
       <View style={[styles.disc, { backgroundColor }]}>
-        <Text
-          variant="rowTitle"
-          color="onPrimary"
-          allowFontScaling={false}
-          style={{ fontSize, lineHeight: fontSize * 1.25 }}
-        >
-          {getInitial(user.nickname)}
-        </Text>
+        {initial === '' ? (
+          <Icon name="account" size={size / 2} color="onPrimary" />
+        ) : (
+          <Text
+            variant="rowTitle"
+            color="onPrimary"
+            allowFontScaling={false}
+            style={{ fontSize, lineHeight: fontSize * 1.25 }}
+          >
+            {initial}
+          </Text>
+        )}
         {photoUri !== null && (
           <Image source={photoUri} recyclingKey={user.id} style={StyleSheet.absoluteFill} />
         )}

@@ -2,7 +2,7 @@ import { AppError, ERROR_CODES } from '@/domain/errors';
 
 import { getErrorMessage } from '../errorMessage';
 
-const GENERIC_MESSAGE = 'Something went wrong on our side. Try again.';
+const GENERIC_MESSAGE = 'Something went wrong. Try again.';
 
 test('every error code has its own message', () => {
   const genericCodes = ERROR_CODES.filter(
