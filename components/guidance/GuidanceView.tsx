@@ -107,7 +107,7 @@ export function GuidanceView({
         </View>
         <View style={styles.belowBanner}>
           <View style={styles.pills}>
-            <GuidanceStatus />
+            {hasControls && <GuidanceStatus />}
             {pill}
           </View>
           <View style={[styles.sideButtons, !hasControls && styles.hidden]}>

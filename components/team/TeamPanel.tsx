@@ -25,6 +25,8 @@ import { DestinationRow, RegroupStopRow } from './StopRows';
 import { TeamMemberRow } from './TeamMemberRow';
 
 const MAX_HEIGHT_RATIO = 0.52;
+/** Left for the banner and a usable part of the map, which limits the panel on a small phone. */
+const MIN_REMAINING_HEIGHT = 360;
 const CLOCK_INTERVAL_MS = 10 * SECOND_MS;
 
 interface TeamPanelProps {
@@ -40,7 +42,8 @@ export function TeamPanel({ session, onClose }: TeamPanelProps): ReactElement {
   const units = useSetting('units');
   const summary = useTeam(({ roster }) => formatTeamSummary(roster, units));
   const isOnline = useIsOnline();
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const windowHeight = useWindowDimensions().height;
+  const maxHeight = Math.min(windowHeight * MAX_HEIGHT_RATIO, windowHeight - MIN_REMAINING_HEIGHT);
   const leaveTeam = useLeaveTeam();
   useAndroidBackHandler(onClose);
 

@@ -13,7 +13,7 @@ export function ActionBar({ children }: { children: ReactNode }): ReactElement {
   return (
     <KeyboardStickyView
       offset={{ opened: bottom }}
-      style={[styles.bar, { paddingBottom: bottom + spacing.sm, backgroundColor: colors.background }]}
+      style={[styles.bar, { paddingBottom: bottom + spacing.md, backgroundColor: colors.background }]}
     >
       {children}
     </KeyboardStickyView>
