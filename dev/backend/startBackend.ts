@@ -29,7 +29,7 @@ export async function startBackend({
   name,
   shouldWatch,
 }: {
-  name: string;
+  name: 'dev' | 'test';
   shouldWatch: boolean;
 }): Promise<void> {
   if (await isBackendRunning()) {
@@ -62,7 +62,8 @@ export async function startBackend({
     startServer(process.execPath, [...(shouldWatch ? ['--watch'] : []), join(directory, 'server.js')], {
       logPath: join(directory, 'server.log'),
       readyPattern: /^Dev server is listening/,
-      echoPattern: /./,
+      // The sign-in codes that it prints are of use only in development.
+      echoPattern: name === 'dev' ? /./ : /Error/,
     }),
   ]);
 }
