@@ -65,8 +65,8 @@ export class ExpoClipPlayer implements ClipPlayer {
     else if (playing && status !== 'paused') {
       this.updatePlayback({ status: 'playing', positionS: currentTime });
     }
-    // A phone call or unplugged headphones paused the player.
-    else if (!playing && !isBuffering && status === 'playing') this.pauseClip();
+    // A phone call or unplugged headphones paused the player. At position 0 it is still loading.
+    else if (!playing && !isBuffering && currentTime > 0 && status === 'playing') this.pauseClip();
   }
 
   private failPlayback(): void {

@@ -70,7 +70,7 @@ test('a paused clip resumes on the same player', async () => {
 test.each([
   ['ends', { didJustFinish: true }],
   ['fails', { error: 'Source error' }],
-  ['is interrupted', { playing: false, isBuffering: false }],
+  ['is interrupted', { playing: false, isBuffering: false, currentTime: 1 }],
 ])('other apps’ audio resumes when the clip %s', async (_description, status) => {
   const player = await playClip('first');
   await player.emitStatus({ playing: true, currentTime: 1 });
@@ -78,6 +78,15 @@ test.each([
   await player.emitStatus(status);
 
   expect(releaseSession).toHaveBeenCalledTimes(1);
+});
+
+test('a load event that follows the play event does not pause the clip', async () => {
+  const player = await playClip('first');
+  await player.emitStatus({ playing: true, currentTime: 0 });
+
+  await player.emitStatus({ playing: false, isBuffering: false, currentTime: 0 });
+
+  expect(player.pause).not.toHaveBeenCalled();
 });
 
 test('a failed clip is loaded again on the next tap', async () => {
