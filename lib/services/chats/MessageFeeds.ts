@@ -1,5 +1,6 @@
 import { getJoinedAt } from '@/domain/chats/chat';
-import { isSentBefore, type Message, type MessageCursor } from '@/domain/chats/message';
+import type { Message } from '@/domain/chats/message';
+import { createNewMessageFilter } from '@/domain/chats/newMessageFilter';
 import { hasErrorCode } from '@/domain/errors';
 import { SECOND_MS } from '@/domain/time';
 import type { MessageRange } from '@/lib/api/messages';
@@ -65,13 +66,11 @@ export class MessageFeeds implements SessionService {
   /** Calls `onMessage` once for each message that others send from now on, in order. */
   subscribeToIncomingMessages(chatId: string, onMessage: (message: Message) => void): Unsubscribe {
     const { userId } = this.context;
-    // The phone's clock stands in for the newest message only until the server has answered.
-    let cursor: MessageCursor = { id: '', sentAt: new Date() };
+    const takeNewMessages = createNewMessageFilter(new Date());
 
     function emitNewMessages({ history, isLive }: MessageFeedState): void {
       if (!history || !isLive) return;
-      const newMessages = history.messages.filter((message) => isSentBefore(cursor, message));
-      cursor = history.messages.at(-1) ?? cursor;
+      const newMessages = takeNewMessages(history.messages);
       newMessages.filter(({ senderId }) => senderId !== userId).forEach((message) => onMessage(message));
     }
 
