@@ -36,7 +36,11 @@ beforeAll(async () => {
 
 beforeEach(() => environment.clearFirestore());
 
-afterAll(() => environment.cleanup());
+afterAll(async () => {
+  // `cleanup` does not wait for the clients' streams to close.
+  await Promise.all([...clientsByUserId.values()].map((client) => client.terminate()));
+  await environment.cleanup();
+});
 
 /** Returns a client under the rules. It is signed in as `userId`, unless that is `signedOut`. */
 export function getFirestoreAs(userId: string): Firestore {
@@ -65,6 +69,7 @@ export function seedDocuments(documentsByPath: Record<string, object>) {
     const batch = writeBatch(firestore);
     Object.entries(documentsByPath).forEach(([path, data]) => batch.set(doc(firestore, path), data));
     await batch.commit();
+    await firestore.terminate();
   });
 }
 
