@@ -1,8 +1,8 @@
-import { waitFor, within } from '@testing-library/react-native';
+import { within } from '@testing-library/react-native';
 
 import { openChat } from '@/tests/support/chatScreens';
 import { renderApps } from '@/tests/support/renderApps';
-import { startFriendPhones } from '@/tests/support/sharing';
+import { startFriendPhones, waitWhilePublishing } from '@/tests/support/sharing';
 
 it('shows the sharer on the friend’s map only, and says that it is not mutual', async () => {
   const { theoPhone, maraPhone } = await startFriendPhones();
@@ -12,7 +12,7 @@ it('shows the sharer on the friend’s map only, and says that it is not mutual'
   await theoApp.pressControl('Share location');
   await theoApp.pressControl('Share my location', 'switch');
 
-  await waitFor(() =>
+  await waitWhilePublishing(theoPhone, () =>
     expect(within(maraApp.getByTestId('peopleMarkers')).getByText('Theo')).toBeOnTheScreen(),
   );
   expect(theoApp.getByText('Not mutual · Mara isn’t sharing back')).toBeOnTheScreen();

@@ -15,5 +15,5 @@ for (const level of ['warn', 'error']) {
   };
 }
 
-// A one-time read that is in flight on that stream can still fail.
-if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
+// A read or write that coincides with it can still fail. A test's first failure is always logged.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });

@@ -1,7 +1,9 @@
 import type { SimulatedPhone } from '@/dev/simulated/SimulatedPhone';
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { getDirectChatId } from '@/domain/chats/chat';
+import { IDLE_POSITION_INTERVAL_MS } from '@/domain/positions/livePosition';
 import { createDirectPlan } from '@/domain/routing/routePlan';
+import { SECOND_MS } from '@/domain/time';
 
 import { createFriendship } from './friends';
 import { startPhone } from './phones';
@@ -24,6 +26,17 @@ export function getViewerStatuses(phone: SimulatedPhone) {
 export async function shareLocation(phone: SimulatedPhone, viewer: { id: string }) {
   await phone.session.sharing.startSharing([viewer.id], 'oneHour');
   await waitUntil(() => !getViewerStatuses(phone).includes('starting'));
+}
+
+/**
+ * Waits for `check` while the sharer keeps publishing, as a real phone does. A listener that is attached
+ * to the emulator during a write can miss that write.
+ */
+export function waitWhilePublishing(sharerPhone: SimulatedPhone, check: () => unknown) {
+  return waitUntil(async () => {
+    await sharerPhone.gps.remainStationary(IDLE_POSITION_INTERVAL_MS / SECOND_MS);
+    await waitUntil(check, SECOND_MS);
+  });
 }
 
 export async function startDriveTo({ session }: SimulatedPhone, placeName: string) {

@@ -5,7 +5,12 @@ import { changeRelationship } from '@/lib/api/friends';
 import * as livePositions from '@/lib/api/livePositions';
 import { createFriendship } from '@/tests/support/friends';
 import { restartPhone } from '@/tests/support/phones';
-import { getViewerStatuses, shareLocation, startFriendPhones } from '@/tests/support/sharing';
+import {
+  getViewerStatuses,
+  shareLocation,
+  startFriendPhones,
+  waitWhilePublishing,
+} from '@/tests/support/sharing';
 import { adminContext, createUser } from '@/tests/support/users';
 
 function getShareReference(owner, viewer) {
@@ -22,6 +27,12 @@ function waitForMarkerCount(phone, expectedCount: number) {
   );
 }
 
+function waitForSharerMarker({ theoPhone, maraPhone }) {
+  return waitWhilePublishing(theoPhone, () =>
+    expect(maraPhone.session.friendLocations.store.getState().locations).toHaveLength(1),
+  );
+}
+
 function waitForViewerStatuses(phone, expectedStatuses: string[]) {
   return waitUntil(() => expect(getViewerStatuses(phone)).toEqual(expectedStatuses));
 }
@@ -31,7 +42,7 @@ async function startVisibleShare() {
   const friends = await startFriendPhones();
   friends.maraPhone.session.friendLocations.addConsumer();
   await shareLocation(friends.theoPhone, friends.mara);
-  await waitForMarkerCount(friends.maraPhone, 1);
+  await waitForSharerMarker(friends);
   return friends;
 }
 
@@ -44,7 +55,7 @@ it('removes the marker on a stop and brings it back on a new share, without a re
   await waitForMarkerCount(maraPhone, 0);
   await shareLocation(theoPhone, mara);
 
-  await waitForMarkerCount(maraPhone, 1);
+  await waitForSharerMarker({ theoPhone, maraPhone });
 });
 
 it('ends a share on both phones when it expires', async () => {
