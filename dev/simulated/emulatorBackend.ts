@@ -54,7 +54,9 @@ export function createEmulatorBackend(
 }
 
 /** Disconnects Firestore and makes function calls fail as they do without a network, or restores both. */
-export function setBackendReachable(backend: Backend, isReachable: boolean): Promise<void> {
+export async function setBackendReachable(backend: Backend, isReachable: boolean): Promise<void> {
+  // Enabling an enabled network adds every listener a second time, which breaks the client.
+  if (isReachable === reachableBackends.has(backend)) return;
   connectFunctionsEmulator(
     backend.functions,
     getBackendHost(),
@@ -62,7 +64,7 @@ export function setBackendReachable(backend: Backend, isReachable: boolean): Pro
   );
   if (isReachable) reachableBackends.add(backend);
   else reachableBackends.delete(backend);
-  return isReachable ? enableNetwork(backend.firestore) : disableNetwork(backend.firestore);
+  await (isReachable ? enableNetwork(backend.firestore) : disableNetwork(backend.firestore));
 }
 
 /** Signs in without a code: the Auth emulator accepts unsigned JSON as a custom token. */
