@@ -1,5 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { waitUntil } from '@/dev/simulated/waitUntil';
 import type { LivePosition } from '@/domain/positions/livePosition';
 import { getPointAlongLine, type MeasuredLine } from '@/domain/routing/measuredLine';
 
@@ -36,6 +37,7 @@ export class ScriptedMembers {
       at: new Date(),
       ...overrides,
     };
-    await this.firestore.doc(`livePositions/${userId}`).set(position);
+    // The emulator occasionally fails a write with UNKNOWN while a phone listens, so it is repeated.
+    await waitUntil(() => this.firestore.doc(`livePositions/${userId}`).set(position));
   }
 }
