@@ -48,3 +48,7 @@ export function normalizeSearchText(text: string): string {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+export function matchesSearchQuery(text: string, query: string): boolean {
+  return normalizeSearchText(text).includes(normalizeSearchText(query));
+}

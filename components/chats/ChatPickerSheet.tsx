@@ -10,7 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useUserId } from '@/contexts/RuntimeContext';
 import { type Chat, getPeerId } from '@/domain/chats/chat';
-import { normalizeSearchText } from '@/domain/text';
+import { matchesSearchQuery } from '@/domain/text';
 import { useChatList } from '@/lib/hooks/chats/useChatList';
 import { useTitledChats } from '@/lib/hooks/chats/useChatTitle';
 import { useFriendIds } from '@/lib/hooks/friends/useFriendIds';
@@ -63,9 +63,7 @@ function ChatOptions({
       return peerId === null || friendIds.includes(peerId);
     }),
   );
-  const matches = options.filter(({ title }) =>
-    normalizeSearchText(title).includes(normalizeSearchText(query)),
-  );
+  const matches = options.filter(({ title }) => matchesSearchQuery(title, query));
 
   if (!isLoaded) {
     return error ? <ErrorState error={error} onRetry={reloadChats} /> : <ListSkeleton rowCount={3} />;

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement, ReactNode } from 'react';
 
+import { WakeLock } from '@/components/ui/WakeLock';
 import { ThemeProvider, useTheme } from '@/contexts/ThemeContext';
 import { isNight } from '@/domain/guidance/daylight';
 import { useSetting } from '@/lib/hooks/account/useSettings';
@@ -25,10 +25,4 @@ export function GuidanceLayout({ children }: { children: ReactNode }): ReactElem
       {children}
     </ThemeProvider>
   );
-}
-
-function WakeLock(): null {
-  // On Android, releasing the lock rejects if the activity has already been destroyed.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
 }

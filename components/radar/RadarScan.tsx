@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { ListCell } from '@/components/ui/ListCell';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { WakeLock } from '@/components/ui/WakeLock';
 import { spacing } from '@/constants/theme';
 import { useRadar } from '@/lib/hooks/radar/useRadar';
 import { useScreenScroll } from '@/lib/hooks/useScreenScroll';
@@ -44,6 +44,7 @@ export function RadarScan({ onOpenChat }: { onOpenChat: (chatId: string) => void
 
   return (
     <>
+      {/* An automatic screen lock would take a user who is waiting for the others off Radar. */}
       {phase !== 'expired' && <WakeLock />}
       <RadarHeader expiresAtMs={radar.nearbyUsers ? radar.expiresAtMs : null} scrollOffset={scrollOffset} />
       <FlashList
@@ -107,12 +108,6 @@ export function RadarScan({ onOpenChat }: { onOpenChat: (chatId: string) => void
       />
     </>
   );
-}
-
-/** An automatic screen lock would take a user who is waiting for the others off Radar. */
-function WakeLock(): null {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
 }
 
 const styles = StyleSheet.create({

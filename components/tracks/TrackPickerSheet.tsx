@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { radius } from '@/constants/theme';
-import { normalizeSearchText } from '@/domain/text';
+import { matchesSearchQuery } from '@/domain/text';
 import type { Track } from '@/domain/tracks/track';
 import { useSetting } from '@/lib/hooks/account/useSettings';
 import { useTrackPublication } from '@/lib/hooks/tracks/useTrackPublication';
@@ -35,9 +35,7 @@ export function TrackPickerSheet({ isOpen, onSelect, onClose }: TrackPickerSheet
   const [query, setQuery] = useState('');
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const tracks = useTrackSummaries().tracks.filter(({ status }) => status !== 'hidden');
-  const matches = tracks.filter(({ title }) =>
-    normalizeSearchText(title).includes(normalizeSearchText(query)),
-  );
+  const matches = tracks.filter(({ title }) => matchesSearchQuery(title, query));
 
   async function selectTrack(track: Track): Promise<void> {
     setSelectedId(track.id);

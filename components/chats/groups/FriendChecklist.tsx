@@ -15,7 +15,7 @@ import { Avatar } from '@/components/users/Avatar';
 import { spacing } from '@/constants/theme';
 import { useToast } from '@/contexts/ToastContext';
 import { MAX_GROUP_MEMBER_COUNT } from '@/domain/chats/limits';
-import { normalizeSearchText } from '@/domain/text';
+import { matchesSearchQuery } from '@/domain/text';
 import { useUserProfiles } from '@/lib/hooks/account/useUserProfiles';
 import { useRelationships } from '@/lib/hooks/friends/useRelationships';
 import { useMainNavigation } from '@/navigation/useMainNavigation';
@@ -40,7 +40,7 @@ export function FriendChecklist({
   const [query, setQuery] = useState('');
   const friends = useUserProfiles(useRelationships().friendIds.filter((id) => !memberIds.includes(id)));
   const matches = friends
-    .filter(({ nickname }) => normalizeSearchText(nickname).includes(normalizeSearchText(query)))
+    .filter(({ nickname }) => matchesSearchQuery(nickname, query))
     .sort((left, right) => left.nickname.localeCompare(right.nickname));
 
   function toggleFriend(friendId: string): void {

@@ -1,5 +1,6 @@
 import { splitIntoChunks } from '@/domain/chunks';
 import type { PushPayload } from '@/domain/push/pushPayload';
+import { countCharacters, truncateText } from '@/domain/text';
 
 import { logError } from '@/functions/src/core/logError';
 import type { ServerContext } from '@/functions/src/serverContext';
@@ -10,10 +11,9 @@ import { deletePushTokens, fetchPushTokens } from './pushTokens';
 /** APNs and FCM reject a payload over 4 KB, and JSON spends up to 6 bytes on a character. */
 export const MAX_PUSH_TEXT_LENGTH = 200;
 
-function truncateText(text: string): string {
-  const characters = Array.from(text);
-  if (characters.length <= MAX_PUSH_TEXT_LENGTH) return text;
-  return `${characters.slice(0, MAX_PUSH_TEXT_LENGTH - 1).join('')}…`;
+function truncatePushText(text: string): string {
+  if (countCharacters(text) <= MAX_PUSH_TEXT_LENGTH) return text;
+  return `${truncateText(text, MAX_PUSH_TEXT_LENGTH - 1)}…`;
 }
 
 async function sendNotifications(
@@ -41,7 +41,7 @@ export async function sendPush(
   { title, body, target }: PushPayload,
 ): Promise<void> {
   try {
-    const texts = { title: truncateText(title), body: truncateText(body) };
+    const texts = { title: truncatePushText(title), body: truncatePushText(body) };
     const tokens = await fetchPushTokens(context.firestore, userIds);
     const notifications = tokens.map(({ id, platform, token, userId }) => ({
       id,
