@@ -2,7 +2,7 @@ import type { MediaRef } from './media';
 
 export type UploadState =
   /** Behind other uploads, or offline. */
-  | { status: 'waiting' }
+  | { status: 'queued' }
   /** `progress` runs from 0 to 1. */
   | { status: 'uploading'; progress: number }
   | { status: 'retry' }

@@ -7,7 +7,7 @@ test.each([
   ['post', [], { imageCount: 9, canAddVideo: true, canAddAudio: false }],
   ['post', ['image'], { imageCount: 8, canAddVideo: false, canAddAudio: false }],
   ['post', ['video'], { imageCount: 0, canAddVideo: false, canAddAudio: false }],
-])('a %s with %j has room for %j', (owner, kinds, expectedCapacity) => {
+])('a %s with %j has the capacity %j', (owner, kinds, expectedCapacity) => {
   const attachments = kinds.map((kind) => ({ kind }));
 
   expect(getAttachmentCapacity(attachments, owner)).toEqual(expectedCapacity);

@@ -34,7 +34,7 @@ export function getUint64(view: DataView, offset: number): number {
 
 function readBox(file: RandomAccessFile, start: number, parentEnd: number): Box {
   const header = readView(file, start, Math.min(start + LARGE_HEADER_SIZE_BYTES, parentEnd));
-  // A size of 1 announces a 64-bit size, and a size of 0 extends to the end of the parent.
+  // A size of 1 indicates a 64-bit size, and a size of 0 extends to the end of the parent.
   const isLarge = header.getUint32(0) === 1;
   const size = isLarge ? getUint64(header, HEADER_SIZE_BYTES) : header.getUint32(0);
   const payloadStart = start + (isLarge ? LARGE_HEADER_SIZE_BYTES : HEADER_SIZE_BYTES);

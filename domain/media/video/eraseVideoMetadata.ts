@@ -11,7 +11,7 @@ import {
 } from './boxes';
 import { eraseSamples } from './eraseSamples';
 
-// Each camera maker stores the location in a box of its own, so only what playback needs is kept.
+// Each camera maker stores the location in a box of its own, hence an allowlist of the boxes that playback needs.
 const PLAYBACK_FILE_BOXES = ['ftyp', 'moov', 'mdat', 'moof', 'mfra', 'sidx'];
 const PLAYBACK_MOVIE_BOXES = ['mvhd', 'mvex', 'trak'];
 /** `tkhd` holds the rotation. */
@@ -20,8 +20,12 @@ const PLAYBACK_MEDIA_BOXES = ['mdhd', 'hdlr', 'minf'];
 const PLAYBACK_HANDLERS = ['vide', 'soun'];
 const HANDLER_TYPE_OFFSET = 8;
 
-function eraseOtherBoxes(file: RandomAccessFile, boxes: readonly Box[], keptTypes: readonly string[]): void {
-  boxes.filter(({ type }) => !keptTypes.includes(type)).forEach((box) => eraseBox(file, box));
+function eraseOtherBoxes(
+  file: RandomAccessFile,
+  boxes: readonly Box[],
+  allowedTypes: readonly string[],
+): void {
+  boxes.filter(({ type }) => !allowedTypes.includes(type)).forEach((box) => eraseBox(file, box));
 }
 
 function eraseTrackMetadata(file: RandomAccessFile, track: Box, isFragmented: boolean): void {
@@ -35,7 +39,7 @@ function eraseTrackMetadata(file: RandomAccessFile, track: Box, isFragmented: bo
     eraseOtherBoxes(file, readChildBoxes(file, media), PLAYBACK_MEDIA_BOXES);
   } else {
     // Action cameras and dashcams log their position in a metadata or subtitle track. The sample tables of
-    // a fragmented file do not list its samples, which would therefore keep the position.
+    // a fragmented file do not list its samples, which therefore cannot be erased.
     if (isFragmented) throw new AppError('media/UNSUPPORTED_FILE');
     eraseSamples(file, track);
     eraseBox(file, track);
@@ -44,7 +48,7 @@ function eraseTrackMetadata(file: RandomAccessFile, track: Box, isFragmented: bo
 
 /**
  * Erases the location, and all other metadata, of an MP4 or QuickTime file in place, without reading its
- * pictures. Throws `media/UNSUPPORTED_FILE` for any other file, since its location could not be removed.
+ * frames. Throws `media/UNSUPPORTED_FILE` for any other file, since its location could not be removed.
  */
 export function eraseVideoMetadata(file: RandomAccessFile): void {
   try {

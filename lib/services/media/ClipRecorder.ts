@@ -12,7 +12,7 @@ import type { ReadableStore } from '@/lib/utils/store';
 import { type ImportContext, importMedia } from './importMedia';
 
 const SAMPLE_INTERVAL_MS = 100;
-/** A shorter recording is a stray tap, for which Android writes no playable file. */
+/** A shorter recording is an accidental tap, for which Android writes no playable file. */
 const MIN_DURATION_S = 0.5;
 
 export interface RecorderState {

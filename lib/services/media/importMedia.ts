@@ -5,7 +5,7 @@ import type { SessionContext } from '@/lib/services/sessionService';
 
 export type ImportContext = Pick<SessionContext, 'storage' | 'fileStore' | 'mediaFiles' | 'createId'>;
 
-/** Moves `file` into the user's directory. Past a limit, it keeps nothing and rejects with an AppError. */
+/** Moves `file` into the user's directory. If it exceeds a limit, stores nothing and rejects. */
 export async function importMedia(
   { storage, fileStore, mediaFiles, createId }: ImportContext,
   file: CapturedFile,

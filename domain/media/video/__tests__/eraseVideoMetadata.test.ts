@@ -38,10 +38,10 @@ test.each(['user-data-location.mov', 'metadata-key-location.mov', 'subtitle-trac
 );
 
 test.each([
-  ['pictures', 'mdat'],
+  ['frames', 'mdat'],
   ['sample tables', 'stbl'],
   ['rotation', 'tkhd'],
-])('keeps the %s', (_description, boxType) => {
+])('preserves the %s', (_description, boxType) => {
   const original = readFixture('user-data-location.mov');
 
   expect(readBox(eraseCopy(original), boxType)).toEqual(readBox(original, boxType));
@@ -71,12 +71,15 @@ test('refuses a fragmented file with a subtitle track', () => {
   expect(() => eraseCopy(bytes)).toThrow('media/UNSUPPORTED_FILE');
 });
 
-test('a damaged file is processed or refused with a typed error', () => {
+test('a corrupted file is processed or refused with a typed error', () => {
   const original = readFixture('subtitle-track-location.mp4');
-  const damage = fc.array(fc.tuple(fc.nat(original.length - 1), fc.nat(255)), { maxLength: 40, size: 'max' });
+  const byteChanges = fc.array(fc.tuple(fc.nat(original.length - 1), fc.nat(255)), {
+    maxLength: 40,
+    size: 'max',
+  });
 
   fc.assert(
-    fc.property(damage, (changes) => {
+    fc.property(byteChanges, (changes) => {
       const bytes = Buffer.from(original);
       changes.forEach(([offset, value]) => bytes.writeUInt8(value, offset));
       try {

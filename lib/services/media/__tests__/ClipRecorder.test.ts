@@ -50,7 +50,7 @@ test('cancelling while the start is pending releases the microphone', async () =
   expect(microphone.isRecording).toBe(false);
 });
 
-test('a stray tap yields no clip', async () => {
+test('a recording of 0.1 s yields no clip', async () => {
   const { recorder, microphone } = createRecorder();
   const status = { durationS: 0.1, level: 0, hasEnded: false };
   microphone.startRecording = async () => ({
@@ -71,7 +71,7 @@ test('a second stop yields no second clip', async () => {
   expect(secondClip).toBeNull();
 });
 
-test('a recording that ends at the limit is kept', async () => {
+test('a recording that ends at the limit yields a clip', async () => {
   const { recorder, microphone } = createRecorder();
   microphone.durationS = 400;
   await recorder.startRecording();

@@ -11,7 +11,7 @@ import { PROPERTY_OPTIONS } from '@/tests/support/properties';
 import { importMedia } from '../importMedia';
 import { UploadQueue } from '../UploadQueue';
 
-/** The real queue between a user and a media store whose answers the schedule decides. */
+/** The real queue between a user and a media store whose responses the schedule determines. */
 class UploadSimulation {
   /** Media whose `enqueueUpload` resolved, in order. */
   acceptedMedia = [];
@@ -77,8 +77,8 @@ class UploadSimulation {
     await this.queue.releaseUpload(id);
   }
 
-  answerTransfer(index, answer) {
-    this.pendingTransfers.splice(index % this.pendingTransfers.length, 1)[0]?.(answer);
+  settleTransfer(index, outcome) {
+    this.pendingTransfers.splice(index % this.pendingTransfers.length, 1)[0]?.(outcome);
   }
 
   async runStep(name, index) {
@@ -88,9 +88,9 @@ class UploadSimulation {
       discard: () => this.discardMedia(index),
       release: () => this.releaseMedia(index),
       restart: () => this.restartQueue(),
-      complete: () => this.answerTransfer(index, { isStored: true, isAcknowledged: true }),
-      loseAcknowledgement: () => this.answerTransfer(index, { isStored: true }),
-      fail: () => this.answerTransfer(index, {}),
+      complete: () => this.settleTransfer(index, { isStored: true, isAcknowledged: true }),
+      loseAcknowledgement: () => this.settleTransfer(index, { isStored: true }),
+      fail: () => this.settleTransfer(index, {}),
       toggleOnline: () => deviceStatus.setState({ isOnline: !deviceStatus.getState().isOnline }),
       toggleDiskFull: () => (fileStore.isDiskFull = !fileStore.isDiskFull),
       kill: () => fileStore.scheduleKill(index),
@@ -101,7 +101,7 @@ class UploadSimulation {
     if (this.context.fileStore.isKilled) await this.restartQueue();
   }
 
-  /** Runs `schedule`, and then lets a healthy phone finish the work. */
+  /** Runs `schedule`, then restarts without faults and completes every transfer. */
   async runSchedule(schedule) {
     await this.restartQueue();
     for (const [name, index] of schedule) await this.runStep(name, index);
@@ -125,7 +125,7 @@ const stepNames = fc.oneof(
 );
 const schedules = fc.array(fc.tuple(stepNames, fc.nat(4)), { maxLength: 40, size: 'max' });
 
-test('no accepted upload is lost, repeated or reordered, and a deleted one leaves the store', () =>
+test('the store receives exactly the undiscarded uploads, once each and in order, under any fault schedule', () =>
   fc.assert(
     fc.asyncProperty(schedules, async (schedule) => {
       const simulation = new UploadSimulation();
@@ -133,13 +133,13 @@ test('no accepted upload is lost, repeated or reordered, and a deleted one leave
       await simulation.runSchedule(schedule);
 
       const { queue, storedObjects, releasedIds, discardedIds, deletedIds, transferredIds } = simulation;
-      const keptIds = simulation.acceptedMedia.map(({ id }) => id).filter((id) => !discardedIds.has(id));
+      const expectedIds = simulation.acceptedMedia.map(({ id }) => id).filter((id) => !discardedIds.has(id));
       const isDelivered = (id) => storedObjects.has(id) && (releasedIds.has(id) || queue.getMediaRef(id));
       expect({
-        delivered: [...transferredIds].filter((id) => keptIds.includes(id) && isDelivered(id)),
+        delivered: [...transferredIds].filter((id) => expectedIds.includes(id) && isDelivered(id)),
         repeated: simulation.repeatedIds,
         undeleted: [...deletedIds].filter((id) => storedObjects.has(id)),
-      }).toEqual({ delivered: keptIds, repeated: [], undeleted: [] });
+      }).toEqual({ delivered: expectedIds, repeated: [], undeleted: [] });
     }),
     PROPERTY_OPTIONS,
   ));

@@ -65,7 +65,7 @@ test('a failed upload succeeds on Retry', async () => {
   await waitForState({ status: 'uploaded' });
 });
 
-test('a failed upload is repeated when the connection returns', async () => {
+test('a failed upload is retried when the connection returns', async () => {
   await failUpload();
   context.deviceStatus.setState({ isOnline: false });
 
@@ -74,7 +74,7 @@ test('a failed upload is repeated when the connection returns', async () => {
   await waitForState({ status: 'uploaded' });
 });
 
-test('a failed upload is repeated after a restart', async () => {
+test('a failed upload is retried after a restart', async () => {
   await failUpload();
 
   await startQueue();
@@ -82,7 +82,7 @@ test('a failed upload is repeated after a restart', async () => {
   await waitForState({ status: 'uploaded' });
 });
 
-test('an upload that waits for a connection counts as unsent', async () => {
+test('an upload that is queued offline counts as unsent', async () => {
   context.deviceStatus.setState({ isOnline: false });
 
   await queue.enqueueUpload(media);
@@ -90,7 +90,7 @@ test('an upload that waits for a connection counts as unsent', async () => {
   expect(queue.countUnsentItems()).toBe(1);
 });
 
-test('waiting for an upload ends when the phone goes offline', async () => {
+test('waitForUpload rejects when the phone goes offline', async () => {
   context.uploadFaults.setState({ delayMs: 60_000 });
   const result = queue.waitForUpload(media);
   await waitForState({ status: 'uploading' });
@@ -100,7 +100,7 @@ test('waiting for an upload ends when the phone goes offline', async () => {
   await expect(result).rejects.toThrow('common/UNREACHABLE');
 });
 
-test('a voice note does not wait for earlier videos', async () => {
+test('earlier videos do not block a voice note', async () => {
   const { upload } = context.mediaStore;
   context.mediaStore.upload = (file, kind, options) =>
     kind === 'video' ? new Promise(() => {}) : upload(file, kind, options);
@@ -128,7 +128,7 @@ test('releasing an upload deletes its local file', async () => {
   await expect(context.fileStore.readText(media.path)).resolves.toBeNull();
 });
 
-test('releasing an unfinished upload keeps its local file', async () => {
+test('releasing an unfinished upload retains its local file', async () => {
   await failUpload();
 
   await queue.releaseUpload(media.id);
@@ -146,7 +146,7 @@ test('discarding aborts a running transfer', async () => {
   expect(upload.mock.calls[0][2].signal.aborted).toBe(true);
 });
 
-test('media that is discarded offline leaves the store after a restart', async () => {
+test('media that is discarded offline is deleted from the store after a restart', async () => {
   const mediaRef = await queue.waitForUpload(media);
   context.deviceStatus.setState({ isOnline: false });
   await queue.discardAttachment(mediaRef);
@@ -158,7 +158,7 @@ test('media that is discarded offline leaves the store after a restart', async (
   await waitForObjectCount(0);
 });
 
-test('media whose upload lost its acknowledgement leaves the store when it is discarded', async () => {
+test('media whose upload lost its acknowledgement is deleted from the store when it is discarded', async () => {
   await failUpload();
   await context.mediaStore.upload(media, media.kind, {});
   await waitForObjectCount(1);

@@ -31,13 +31,13 @@ test.each([
   ['at most 60 seconds', { ...SAMPLE_FILES.video, durationS: 61 }],
   ['at most 5 minutes', { ...SAMPLE_FILES.audio, durationS: 301 }],
   ['an MP4 or MOV video', { ...SAMPLE_FILES.video, durationS: null }],
-])('a refusal says "%s"', async (expectedText, file) => {
+])('the error message contains "%s"', async (expectedText, file) => {
   const message = await importMedia(createMediaContext(), file).catch(getErrorMessage);
 
   expect(message).toContain(expectedText);
 });
 
-test('a refused file is not kept', async () => {
+test('a refused file is deleted', async () => {
   const context = createMediaContext();
 
   await importMedia(context, createFile('image', 10 * MEGABYTE + 1)).catch(() => {});
