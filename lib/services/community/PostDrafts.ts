@@ -7,13 +7,15 @@ import {
   type LocalMedia,
   type MediaRef,
 } from '@/domain/media/media';
-import { fetchPostMediaUrls, savePost } from '@/lib/api/posts';
+import { savePost } from '@/lib/api/posts';
 import type { UploadQueue } from '@/lib/services/media/UploadQueue';
 import type { SessionContext, SessionService } from '@/lib/services/sessionService';
 import { postDraftsFormat, type StoredDrafts } from '@/lib/storage/formats/community';
 import type { PersistedState } from '@/lib/storage/PersistedState';
 import { assertOnline } from '@/lib/utils/assertOnline';
-import type { ReadableStore, Unsubscribe } from '@/lib/utils/store';
+import type { ReadableStore } from '@/lib/utils/store';
+
+import { DetachedMediaCleanup } from './DetachedMediaCleanup';
 
 type DraftContext = Pick<SessionContext, 'backend' | 'userId' | 'storage' | 'deviceStatus' | 'errorReporter'>;
 
@@ -24,8 +26,7 @@ type DraftContext = Pick<SessionContext, 'backend' | 'userId' | 'storage' | 'dev
 export class PostDrafts implements SessionService {
   private readonly state: PersistedState<StoredDrafts>;
   private readonly publishingIds = new Set<string>();
-  /** Null while the service is stopped. */
-  private unsubscribe: Unsubscribe | null = null;
+  private readonly mediaCleanup: DetachedMediaCleanup;
   readonly store: ReadableStore<StoredDrafts>;
 
   constructor(
@@ -33,18 +34,17 @@ export class PostDrafts implements SessionService {
     private readonly dependencies: { uploads: UploadQueue },
   ) {
     this.state = context.storage.openState(postDraftsFormat, { drafts: [], detachedMedia: [] });
+    this.mediaCleanup = new DetachedMediaCleanup(context, this.state, dependencies.uploads);
     this.store = this.state.store;
   }
 
   async start(): Promise<void> {
     await this.state.loadValue();
-    this.unsubscribe = this.context.deviceStatus.subscribe(() => this.startCleanup());
-    this.startCleanup();
+    this.mediaCleanup.start();
   }
 
   stop(): void {
-    this.unsubscribe?.();
-    this.unsubscribe = null;
+    this.mediaCleanup.stop();
   }
 
   countUnsentItems(): number {
@@ -55,7 +55,7 @@ export class PostDrafts implements SessionService {
     return this.store.getState().drafts.find(({ id }) => id === postId);
   }
 
-  /** Skips a draft that is being published, because its deletion would take further changes with it. */
+  /** Skips a draft that is being published, because further changes would be deleted with it. */
   findNewDraft(): PostDraft | undefined {
     return this.store.getState().drafts.find(({ id, isNew }) => isNew && !this.publishingIds.has(id));
   }
@@ -84,10 +84,10 @@ export class PostDrafts implements SessionService {
     for (const media of attachments.filter(isLocalMedia)) {
       await this.dependencies.uploads.discardAttachment(media);
     }
-    this.startCleanup();
+    this.mediaCleanup.runCleanup();
   }
 
-  /** Waits for the uploads and saves the post. A failure keeps the draft, and a repeat creates no second post. */
+  /** Uploads the attachments and saves the post. A failure retains the draft, and a retry is idempotent. */
   async publishDraft(initialDraft: PostDraft, fields: PostFields): Promise<void> {
     const { backend, userId, deviceStatus } = this.context;
     assertOnline(deviceStatus);
@@ -99,7 +99,7 @@ export class PostDrafts implements SessionService {
     } finally {
       this.publishingIds.delete(initialDraft.id);
     }
-    this.startCleanup();
+    this.mediaCleanup.runCleanup();
   }
 
   private async uploadAttachments(initialDraft: PostDraft): Promise<MediaRef[]> {
@@ -129,33 +129,6 @@ export class PostDrafts implements SessionService {
       const { drafts, detachedMedia } = removeDraft(stored, draft, nextDraft.attachments);
       return { drafts: [...drafts, nextDraft], detachedMedia };
     });
-  }
-
-  /** A post that still has a draft is skipped, because saving that draft changes its media. */
-  private startCleanup(): void {
-    if (!this.context.deviceStatus.getState().isOnline) return;
-    for (const postId of new Set(this.store.getState().detachedMedia.map((media) => media.postId))) {
-      if (this.findDraft(postId)) continue;
-      this.discardUnusedMedia(postId).catch((error: unknown) => {
-        if (this.unsubscribe && !hasErrorCode(error, 'common/UNREACHABLE')) {
-          this.context.errorReporter.reportError(error);
-        }
-      });
-    }
-  }
-
-  /** Only the server knows which media a post uses: a save that failed here can have succeeded there. */
-  private async discardUnusedMedia(postId: string): Promise<void> {
-    const candidates = this.store.getState().detachedMedia.filter((media) => media.postId === postId);
-    const usedUrls = await fetchPostMediaUrls(this.context.backend, postId);
-    if (!this.unsubscribe) return;
-    for (const { url } of candidates) {
-      if (!usedUrls.includes(url)) await this.dependencies.uploads.discardUrl(url);
-    }
-    await this.state.updateValue((stored) => ({
-      ...stored,
-      detachedMedia: stored.detachedMedia.filter((media) => !candidates.includes(media)),
-    }));
   }
 }
 

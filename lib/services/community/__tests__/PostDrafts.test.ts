@@ -22,7 +22,8 @@ function readPost() {
   return readFields(adminContext, `posts/${draft.id}`);
 }
 
-async function publishAndEdit() {
+/** Publishes the draft, and returns a draft that edits the post. */
+async function openEditDraft() {
   await drafts.publishDraft(draft, FIELDS);
   return createEditDraft({ ...(await readPost()), id: draft.id });
 }
@@ -73,13 +74,13 @@ describe('a draft with an image', () => {
     expect(await readPost()).toMatchObject({ ...FIELDS, media: [{ id: image.id, url: expect.any(String) }] });
   });
 
-  test('is gone once it is published', async () => {
+  test('is deleted once it is published', async () => {
     await drafts.publishDraft(draft, FIELDS);
 
     expect(drafts.countUnsentItems()).toBe(0);
   });
 
-  test('is refused at once while offline', async () => {
+  test('is rejected immediately while offline', async () => {
     await phone.setOnline(false);
 
     await expect(drafts.publishDraft(draft, FIELDS)).rejects.toThrow('common/UNREACHABLE');
@@ -120,7 +121,7 @@ describe('a draft with an image', () => {
     await waitUntil(async () => expect(await listStoredImages()).toEqual([]));
   });
 
-  test('keeps its upload when it is discarded after a save whose acknowledgement was lost', async () => {
+  test('retains its upload when it is discarded after a save whose acknowledgement was lost', async () => {
     await failPublication({ isStored: true });
 
     await drafts.discardDraft(draft);
@@ -136,8 +137,8 @@ describe('a draft with an image', () => {
     await publication;
   });
 
-  test('keeps its published image when an edit that removed it is discarded', async () => {
-    const editDraft = await publishAndEdit();
+  test('retains its published image when an edit that removed it is discarded', async () => {
+    const editDraft = await openEditDraft();
     await drafts.removeAttachment(editDraft, editDraft.attachments[0]);
 
     await drafts.discardDraft(editDraft);
@@ -146,8 +147,8 @@ describe('a draft with an image', () => {
     expect(await listStoredImages()).toHaveLength(1);
   });
 
-  test('loses its published image when an edit that removed it is saved', async () => {
-    const editDraft = await publishAndEdit();
+  test('deletes its published image when an edit that removed it is saved', async () => {
+    const editDraft = await openEditDraft();
     await drafts.removeAttachment(editDraft, editDraft.attachments[0]);
 
     await drafts.publishDraft(editDraft, FIELDS);
@@ -156,7 +157,7 @@ describe('a draft with an image', () => {
   });
 
   test('cannot change its post after a moderator hid it', async () => {
-    const editDraft = await publishAndEdit();
+    const editDraft = await openEditDraft();
     await adminContext.firestore.doc(`posts/${draft.id}`).update({ status: 'hidden' });
 
     await expect(drafts.publishDraft(editDraft, FIELDS)).rejects.toThrow('community/POST_HIDDEN');
