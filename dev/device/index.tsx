@@ -9,6 +9,7 @@ import { createBackend } from '@/lib/api/backend';
 import { createPresignedMediaStore } from '@/lib/api/mediaStore';
 import { secureCredentialStorage } from '@/lib/platform/credentials/secureCredentialStorage';
 import { createDeviceServices } from '@/lib/platform/deviceServices';
+import { createErrorReporter } from '@/lib/platform/errors/errorReporter';
 import { createMapboxProvider } from '@/lib/platform/map/mapboxProvider';
 import { putExpoFile } from '@/lib/platform/media/expoMediaFiles';
 import { AppRuntime } from '@/lib/services/AppRuntime';
@@ -19,7 +20,7 @@ const runtime = new AppRuntime({
   ...createDeviceServices(),
   backend,
   mediaStore: createPresignedMediaStore(backend, getDevMediaBaseUrl(), putExpoFile),
-  errorReporter: { reportError: console.error },
+  errorReporter: createErrorReporter(console.error),
 });
 const mapProvider = createMapboxProvider(
   requireSetting('EXPO_PUBLIC_MAPBOX_TOKEN', process.env.EXPO_PUBLIC_MAPBOX_TOKEN),

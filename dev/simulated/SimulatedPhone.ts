@@ -8,6 +8,7 @@ import { fetchRegionInfo } from '@/dev/region/regionClient';
 import { SimulatedDocumentExchange } from '@/dev/simulated/SimulatedDocumentExchange';
 import type { AppServices } from '@/lib/platform/appServices';
 import type { DeviceStatus } from '@/lib/platform/device/deviceStatus';
+import { createErrorReporter } from '@/lib/platform/errors/errorReporter';
 import { AppRuntime } from '@/lib/services/AppRuntime';
 import type { SessionServices } from '@/lib/services/sessionServices';
 
@@ -46,7 +47,7 @@ export class SimulatedPhone {
     this.services = {
       backend: overrides.backend ?? createEmulatorBackend(crypto.randomUUID()),
       fileStore,
-      errorReporter: { reportError: (error) => this.reportedErrors.push(error) },
+      errorReporter: createErrorReporter((error) => this.reportedErrors.push(error)),
       deviceStatus: this.deviceStatus,
       locationProvider: this.gps,
       audioOutput: this.audioOutput,

@@ -4,6 +4,7 @@ import { createEmulatorBackend } from '@/dev/simulated/emulatorBackend';
 import { type FileTable, MemoryFileStore } from '@/dev/simulated/MemoryFileStore';
 import { SimulatedPhone } from '@/dev/simulated/SimulatedPhone';
 import { browserDocumentExchange } from '@/dev/tracks/browserDocumentExchange';
+import { createErrorReporter } from '@/lib/platform/errors/errorReporter';
 import { ExpoClipPlayer } from '@/lib/platform/media/ExpoClipPlayer';
 import { browserSessionPersistence } from 'firebase/auth';
 
@@ -29,7 +30,7 @@ export function createBrowserPhone(name: string): SimulatedPhone {
     mediaFiles: browserMediaFiles,
     clipPlayer: new ExpoClipPlayer(),
     fileStore: new MemoryFileStore(createSessionFileTable(`${name}/`)),
-    errorReporter: { reportError: console.warn },
+    errorReporter: createErrorReporter(console.warn),
     restartApp: () => location.reload(),
   });
   phone.mediaPicker.delegate = browserMediaPicker;

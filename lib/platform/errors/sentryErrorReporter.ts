@@ -1,8 +1,6 @@
 import * as Sentry from '@sentry/react-native';
 
-import { hasErrorCode } from '@/domain/errors';
-
-import type { ErrorReporter } from './errorReporter';
+import { createErrorReporter, type ErrorReporter } from './errorReporter';
 import { redactBreadcrumb, redactEvent } from './redaction';
 
 // A native crash report bypasses `beforeSend`, and on iOS it would list the URLs of map tiles, which
@@ -20,10 +18,5 @@ export function createSentryErrorReporter(dsn: string): ErrorReporter {
     beforeSend: redactEvent,
   });
 
-  return {
-    reportError(error) {
-      // Losing the connection is normal on the road.
-      if (!hasErrorCode(error, 'common/UNREACHABLE')) Sentry.captureException(error);
-    },
-  };
+  return createErrorReporter(Sentry.captureException);
 }
