@@ -39,6 +39,9 @@ export const radius = {
 
 export const MIN_TOUCH_TARGET = 44;
 
+/** The minimum size of a control that is used while navigating, with gloves. */
+export const NAVIGATION_TOUCH_TARGET = 52;
+
 /** The gap between a sheet or map panel and the edges of the screen. */
 export const PANEL_MARGIN = 10;
 
@@ -61,3 +64,14 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+export const MAX_FONT_SCALE = 2;
+
+/** As in the systems' own type ramps, text that is already large grows less. */
+export const maxFontScales: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  pageTitle: 1.3,
+  figure: 1.4,
+  detailTitle: 1.5,
+  sheetTitle: 1.7,
+};

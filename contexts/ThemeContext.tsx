@@ -1,8 +1,8 @@
-import { StatusBar } from 'expo-status-bar';
 import { createContext, type ReactElement, type ReactNode, use, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
+import { StatusBar } from '@/components/ui/StatusBar';
 import { createTheme, type DesignLanguage, type Theme } from '@/constants/theme';
 import { createDefaultSettings } from '@/domain/settings';
 

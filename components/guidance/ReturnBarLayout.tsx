@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
+import { StatusBar } from '@/components/ui/StatusBar';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';

@@ -45,6 +45,7 @@ export function ConfirmationDialog({
     <Animated.View
       role="alertdialog"
       aria-modal
+      onAccessibilityEscape={() => onAnswer(false)}
       entering={FadeIn.duration(FADE_DURATION_MS)}
       style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.scrim }]}
     >

@@ -6,6 +6,8 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { FLOATING_SHADOW, radius } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
+import { CompactTextScope } from './CompactTextScope';
+
 interface FloatingSurfaceProps extends ViewProps {
   borderRadius?: number;
 }
@@ -33,7 +35,7 @@ export function FloatingSurface({
           style={[StyleSheet.absoluteFill, styles.outline, { borderRadius, borderColor: colors.stateLayer }]}
         />
       )}
-      {children}
+      <CompactTextScope>{children}</CompactTextScope>
     </View>
   );
 }

@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
+import { CompactTextScope } from './CompactTextScope';
+
 const FADE_SCROLL_DISTANCE = 24;
 
 interface HeaderBarProps {
@@ -32,7 +34,7 @@ export function HeaderBar({ scrollOffset, children }: HeaderBarProps): ReactElem
           fadeStyle,
         ]}
       />
-      {children}
+      <CompactTextScope>{children}</CompactTextScope>
     </View>
   );
 }

@@ -43,26 +43,24 @@ export function ListRow({
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'error' : 'primaryForeground'} />}
       {leading}
-      <View style={styles.texts}>
-        <Text
-          variant={leading ? 'rowTitle' : 'body'}
-          color={isDestructive ? 'error' : 'onSurface'}
-          numberOfLines={2}
-        >
-          {title}
-        </Text>
-        {Boolean(subtitle) && (
-          <Text variant="secondary" color="onSurfaceVariant" numberOfLines={subtitleLineCount}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text variant={leading ? 'rowTitle' : 'body'} color={isDestructive ? 'error' : 'onSurface'}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="secondary" color="onSurfaceVariant" numberOfLines={subtitleLineCount}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {Boolean(value) && (
+          <Text variant="secondary" color="onSurfaceVariant">
+            {value}
           </Text>
         )}
+        {trailing}
       </View>
-      {Boolean(value) && (
-        <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      )}
-      {trailing}
       {selection?.isSelected === true && <Icon name="check-circle" size={26} color="primaryForeground" />}
       {selection?.isSelected === false && <Icon name="circle-outline" size={26} color="outline" />}
       {hasChevron && <Icon name="chevron-right" size={20} color="onSurfaceVariant" />}
@@ -93,6 +91,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  texts: { flex: 1 },
-  value: { maxWidth: '45%' },
+  // The value or trailing control moves below the texts when it would leave them less than their basis.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexBasis: '50%' },
 });

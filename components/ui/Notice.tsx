@@ -43,11 +43,14 @@ const styles = StyleSheet.create({
   notice: {
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
   withAction: { paddingRight: spacing.sm },
-  message: { flex: 1 },
+  message: { flexGrow: 1, flexBasis: '42%' },
 });

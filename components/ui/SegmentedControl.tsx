@@ -6,11 +6,12 @@ import type { IconName } from '@/constants/icons';
 import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
+import { CompactTextScope } from './CompactTextScope';
 import { FloatingSurface } from './FloatingSurface';
 import { Icon } from './Icon';
 import { PressTarget } from './PressTarget';
 import { SlidingIndicator } from './SlidingIndicator';
-import { COMPACT_FONT_SCALE, Text } from './Text';
+import { Text } from './Text';
 
 /** The width of the selected segment relative to one that shows only its icon. */
 const EXPANDED_SEGMENT_WEIGHT = 1.8;
@@ -70,12 +71,7 @@ export function SegmentedControl<Value>({
           >
             {option.icon && <Icon name={option.icon} size={20} color={color} />}
             {(isSelected || !option.icon) && (
-              <Text
-                variant="label"
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-              >
+              <Text variant="label" color={color} numberOfLines={1}>
                 {option.label}
               </Text>
             )}
@@ -86,7 +82,11 @@ export function SegmentedControl<Value>({
   );
 
   if (isFloating) return <FloatingSurface style={styles.container}>{track}</FloatingSurface>;
-  return <View style={[styles.container, { backgroundColor: colors.outlineVariant }]}>{track}</View>;
+  return (
+    <View style={[styles.container, { backgroundColor: colors.outlineVariant }]}>
+      <CompactTextScope>{track}</CompactTextScope>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -98,6 +98,7 @@ function SheetPanel({
       role="dialog"
       aria-modal={isOpen}
       aria-hidden={!isOpen}
+      onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
       <BottomSheet

@@ -6,8 +6,9 @@ import type { IconName } from '@/constants/icons';
 import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
+import { CompactTextScope } from './CompactTextScope';
 import { Icon } from './Icon';
-import { COMPACT_FONT_SCALE, Text } from './Text';
+import { Text } from './Text';
 
 const TONE_COLORS = {
   neutral: { fill: 'outlineVariant', content: 'onSurfaceVariant' },
@@ -31,15 +32,11 @@ export function StatusChip({ label, tone = 'neutral', icon }: StatusChipProps): 
   return (
     <View style={[styles.chip, { backgroundColor: colors[fill] }]}>
       {icon && <Icon name={icon} size={14} color={content} />}
-      <Text
-        variant="caption"
-        color={content}
-        numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      <CompactTextScope>
+        <Text variant="caption" color={content} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+      </CompactTextScope>
     </View>
   );
 }

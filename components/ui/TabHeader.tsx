@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { HeaderBar } from './HeaderBar';
-import { COMPACT_FONT_SCALE, Text } from './Text';
+import { Text } from './Text';
 
 interface TabHeaderProps {
   title: string;
@@ -15,13 +15,7 @@ interface TabHeaderProps {
 export function TabHeader({ title, trailing, scrollOffset }: TabHeaderProps): ReactElement {
   return (
     <HeaderBar scrollOffset={scrollOffset}>
-      <Text
-        role="heading"
-        variant="pageTitle"
-        numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.title}
-      >
+      <Text role="heading" variant="pageTitle" numberOfLines={1} style={styles.title}>
         {title}
       </Text>
       {trailing}

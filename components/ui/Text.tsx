@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { type ReactElement, use } from 'react';
+import { type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
-import { type TextVariant, typography } from '@/constants/theme';
+import { maxFontScales, type TextVariant, typography } from '@/constants/theme';
+import { SystemComponentsContext } from '@/contexts/SystemComponentsContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
-const MAX_FONT_SCALE = 2;
+import { MaxFontScaleContext } from './CompactTextScope';
 
 /** The `maxFontSizeMultiplier` of text in a control whose size is fixed. */
 export const COMPACT_FONT_SCALE = 1.3;
@@ -27,9 +28,11 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const { SystemText } = use(SystemComponentsContext);
+  const maxFontScale = Math.min(use(MaxFontScaleContext), maxFontScales[variant] ?? Infinity);
   return (
-    <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    <SystemText
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         typography[variant],
         { color: colors[color] },

@@ -6,7 +6,7 @@ import {
   StyleSheet,
 } from 'react-native';
 
-import { type TextVariant, typography } from '@/constants/theme';
+import { MAX_FONT_SCALE, type TextVariant, typography } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 export interface TextInputProps extends NativeTextInputProps {
@@ -26,6 +26,7 @@ export function TextInput({ label, variant = 'body', style, ref, ...props }: Tex
 
   const inputProps: NativeTextInputProps = {
     'aria-label': label,
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
     placeholderTextColor: colors.onSurfaceVariant,
     selectionColor: colors.primaryForeground,
     keyboardAppearance: isDark ? 'dark' : 'light',

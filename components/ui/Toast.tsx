@@ -29,6 +29,7 @@ export function Toast({ message, action, onClose }: ToastContent & { onClose: ()
       style={[styles.container, { bottom: bottom + BOTTOM_BAR_CLEARANCE }, !action && styles.passive]}
     >
       <Animated.View
+        role="status"
         entering={FadeInDown.duration(FADE_DURATION_MS)}
         style={[styles.toast, { backgroundColor: colors.inverseSurface }]}
       >

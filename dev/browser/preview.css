@@ -1,10 +1,12 @@
 body {
   --system-font: 'Inter Variable', system-ui, sans-serif;
+  --x-height: 0.546;
   font-family: var(--system-font);
 }
 
 body.material {
   --system-font: 'Roboto Variable', system-ui, sans-serif;
+  --x-height: 0.528;
 }
 
 /* The phone */
@@ -19,6 +21,7 @@ body :is([dir='auto'], input, textarea) {
 
 :is(.glass, .material) :is(input, textarea) {
   outline: none;
+  font-size-adjust: calc(var(--x-height) * var(--font-scale));
 }
 
 /* A phone's multiline input grows with its text. */
@@ -29,15 +32,11 @@ textarea {
 .status-bar,
 .home-indicator {
   position: fixed;
-  filter: invert(1);
   pointer-events: none;
 }
 
-@media (prefers-color-scheme: dark) {
-  .status-bar,
-  .home-indicator {
-    filter: none;
-  }
+[data-bar-style='dark'] .status-bar {
+  filter: invert(1);
 }
 
 .status-bar {
@@ -61,7 +60,7 @@ textarea {
   width: 134px;
   height: 5px;
   border-radius: 3px;
-  background: white;
+  backdrop-filter: grayscale(1) invert(1) contrast(10);
 }
 
 /* The preview page */

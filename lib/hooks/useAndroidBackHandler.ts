@@ -1,14 +1,17 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Handles Android's back button in place of the navigator, while the calling component is mounted. */
-export function useAndroidBackHandler(onBack: () => void): void {
+/** Handles Android's back button in place of the navigator, while the caller is mounted and `isEnabled`. */
+export function useAndroidBackHandler(onBack: () => void, isEnabled: boolean = true): void {
+  // The newest listener runs first, so a re-render must not subscribe again.
+  const handleBack = useEffectEvent(onBack);
+
   useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
+    if (Platform.OS !== 'android' || !isEnabled) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [onBack]);
+  }, [isEnabled]);
 }

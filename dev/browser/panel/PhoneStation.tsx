@@ -18,12 +18,9 @@ interface PhoneStationProps {
 export function PhoneStation({ name, initialDesignLanguage }: PhoneStationProps): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [phone, setPhone] = useState<SimulatedPhone>();
-  const [designLanguage, setDesignLanguage] = useState(initialDesignLanguage);
+  const [display, setDisplay] = useState({ designLanguage: initialDesignLanguage, fontScale: 1 });
 
-  useEffect(
-    () => frameRef.current?.contentWindow?.displayStore?.setState({ designLanguage }),
-    [designLanguage, phone],
-  );
+  useEffect(() => frameRef.current?.contentWindow?.displayStore?.setState(display), [display, phone]);
 
   return (
     <div className="phone-station">
@@ -35,8 +32,8 @@ export function PhoneStation({ name, initialDesignLanguage }: PhoneStationProps)
             <TeammateControls phone={phone} />
             <DeviceControls
               phone={phone}
-              designLanguage={designLanguage}
-              onDesignLanguageChange={setDesignLanguage}
+              display={display}
+              onDisplayChange={(changes) => setDisplay({ ...display, ...changes })}
             />
             <PushControls phone={phone} />
             <MediaControls phone={phone} />

@@ -1,9 +1,11 @@
 import { App } from '@/App';
+import { SystemComponentsContext } from '@/contexts/SystemComponentsContext';
 import { mapLibreProvider } from '@/dev/map/mapLibre/mapLibreProvider';
 import type { SimulatedPhone } from '@/dev/simulated/SimulatedPhone';
 import { type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { browserSystemComponents } from './browserSystemComponents';
 import { displayStore } from './phoneWindow';
 import { SystemBars } from './SystemBars';
 
@@ -13,16 +15,17 @@ const SAFE_AREA_INSETS = {
 };
 
 export function PhoneScreen({ phone }: { phone: SimulatedPhone }): ReactElement {
-  const { designLanguage } = useStore(displayStore);
+  const { designLanguage, fontScale } = useStore(displayStore);
   const { isOnline } = useStore(phone.deviceStatus);
   const insets = SAFE_AREA_INSETS[designLanguage];
 
   useEffect(() => {
     document.body.className = designLanguage;
-  }, [designLanguage]);
+    document.body.style.setProperty('--font-scale', String(fontScale));
+  }, [designLanguage, fontScale]);
 
   return (
-    <>
+    <SystemComponentsContext value={browserSystemComponents}>
       <App
         runtime={phone.runtime}
         mapProvider={mapLibreProvider}
@@ -30,6 +33,6 @@ export function PhoneScreen({ phone }: { phone: SimulatedPhone }): ReactElement 
         safeAreaInsets={insets}
       />
       <SystemBars statusBarHeight={insets.top} isOnline={isOnline} />
-    </>
+    </SystemComponentsContext>
   );
 }
