@@ -3,7 +3,8 @@ import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 
 import type { LocationFix } from '@/domain/geo/fix';
-import type { LocationPermission, PermissionScope, PermissionStatus } from '@/domain/location/permission';
+import type { LocationPermission, PermissionScope } from '@/domain/location/permission';
+import { getPermissionStatus } from '@/lib/platform/permissions/permissionStatus';
 
 import type { FixHandler, LocationLevel, LocationProvider } from './locationProvider';
 import { DISPLAY_OPTIONS, getTaskOptions } from './updateOptions';
@@ -18,7 +19,7 @@ function parseMeasurement(value: number | null): number | null {
   return value === null || value < 0 ? null : value;
 }
 
-function toLocationFix({ coords, timestamp }: Location.LocationObject): LocationFix {
+function parseLocation({ coords, timestamp }: Location.LocationObject): LocationFix {
   return {
     lat: coords.latitude,
     lon: coords.longitude,
@@ -30,11 +31,6 @@ function toLocationFix({ coords, timestamp }: Location.LocationObject): Location
   };
 }
 
-function toPermissionStatus({ granted, canAskAgain }: Location.PermissionResponse): PermissionStatus {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
-}
-
 /** Construct it while the bundle loads: expo-task-manager unregisters a task that fires while undefined. */
 export class ExpoLocationProvider implements LocationProvider {
   private fixHandler: FixHandler | null = null;
@@ -43,7 +39,7 @@ export class ExpoLocationProvider implements LocationProvider {
   constructor() {
     defineTask<{ locations: Location.LocationObject[] }>(LOCATION_TASK_NAME, async ({ data, error }) => {
       // iOS reports each transient loss of signal as an error, and keeps trying.
-      if (!error) await this.fixHandler?.(data.locations.map(toLocationFix));
+      if (!error) await this.fixHandler?.(data.locations.map(parseLocation));
     });
   }
 
@@ -54,8 +50,8 @@ export class ExpoLocationProvider implements LocationProvider {
       Location.hasServicesEnabledAsync(),
     ]);
     return {
-      foreground: toPermissionStatus(foreground),
-      background: toPermissionStatus(background),
+      foreground: getPermissionStatus(foreground),
+      background: getPermissionStatus(background),
       isPrecise: foreground.ios?.accuracy !== 'reduced' && foreground.android?.accuracy !== 'coarse',
       isServiceEnabled,
     };
@@ -76,7 +72,7 @@ export class ExpoLocationProvider implements LocationProvider {
   }
 
   async getCurrentFix(): Promise<LocationFix> {
-    return toLocationFix(await Location.getCurrentPositionAsync(DISPLAY_OPTIONS));
+    return parseLocation(await Location.getCurrentPositionAsync(DISPLAY_OPTIONS));
   }
 
   setFixHandler(handler: FixHandler): void {
@@ -89,7 +85,7 @@ export class ExpoLocationProvider implements LocationProvider {
       await this.stopTask();
       this.displaySubscription = await Location.watchPositionAsync(
         DISPLAY_OPTIONS,
-        (location) => void this.fixHandler?.([toLocationFix(location)]),
+        (location) => void this.fixHandler?.([parseLocation(location)]),
       );
     } else {
       // For a task that is already running, this replaces its options and restarts its updates.
