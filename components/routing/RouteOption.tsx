@@ -9,10 +9,11 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { getRides } from '@/domain/guidance/transitRide';
 import type { Route } from '@/domain/routing/route';
 import { useSetting } from '@/lib/hooks/account/useSettings';
 import { formatDuration } from '@/lib/i18n/measurements';
-import { formatRouteDetail, getRides, getRouteStatus } from '@/lib/i18n/routeSummary';
+import { formatRouteDetail, getRouteStatus } from '@/lib/i18n/routeSummary';
 
 import { LineBadge } from './LineBadge';
 import { TransitItinerary } from './TransitItinerary';

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Actor } from '@valhallajs/valhallajs';
 import { z } from 'zod';
 
@@ -47,11 +49,11 @@ async function routeMovement(
   return { stops, polyline: route.geometry, offsetsMs: [0, ...arrivalOffsetsMs], durationMs };
 }
 
-function createLeg(mode: 'WALK' | 'BUS', movement: Movement, startMs: number): object {
-  const stops = movement.stops.map((stop, index) => ({
-    ...stop,
-    arrival: new Date(startMs + getElementAt(movement.offsetsMs, index)),
-  }));
+function createLeg(mode: 'WALK' | 'BUS', movement: Movement, startMs: number): Record<string, unknown> {
+  const stops = movement.stops.map((stop, index) => {
+    const time = new Date(startMs + getElementAt(movement.offsetsMs, index));
+    return { ...stop, arrival: time, departure: time, scheduledArrival: time, scheduledDeparture: time };
+  });
   const endTime = new Date(startMs + movement.durationMs);
   return {
     mode,
@@ -70,7 +72,7 @@ function createLeg(mode: 'WALK' | 'BUS', movement: Movement, startMs: number): o
 /** An itinerary in the format of MOTIS. */
 export interface MotisItinerary {
   duration: number;
-  legs: object[];
+  legs: { tripId?: string; [field: string]: unknown }[];
 }
 
 export async function createWalkItinerary(engine: Actor, journey: Journey): Promise<MotisItinerary> {
@@ -97,6 +99,7 @@ export async function createBusItinerary(
       createLeg('WALK', access, boardingMs - access.durationMs),
       {
         ...createLeg('BUS', ride, boardingMs),
+        tripId: randomUUID(),
         displayName: tags.ref,
         headsign: tags.to,
         agencyName: tags.operator,

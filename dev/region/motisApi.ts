@@ -26,6 +26,8 @@ const planQuerySchema = z.object({
   numItineraries: z.coerce.number(),
 });
 
+const tripQuerySchema = z.object({ tripId: z.string() });
+
 function convertToMatch({ vertices: _vertices, ...match }: RegionPlace): MotisMatch {
   return match;
 }
@@ -37,8 +39,9 @@ async function collectItineraries(candidates: Promise<MotisItinerary>[]): Promis
     .sort((first, second) => first.duration - second.duration);
 }
 
-/** Stands in for MOTIS, with the region's named places and its bus rides without a change. */
+/** Stands in for MOTIS, with the region's named places and its direct bus rides, which run on time. */
 export function createMotisApi(engine: Actor, places: RegionPlace[], busLines: BusLine[]): Router {
+  const ridesByTripId = new Map<string, MotisItinerary['legs'][number]>();
   return Router()
     .get('/api/v1/geocode', (request, response) => {
       const { text, place = null, numResults } = searchQuerySchema.parse(request.query);
@@ -60,6 +63,15 @@ export function createMotisApi(engine: Actor, places: RegionPlace[], busLines: B
         collectItineraries(rides.map((ride) => createBusItinerary(engine, journey, ride))),
         collectItineraries([createWalkItinerary(engine, journey)]),
       ]);
+      for (const leg of itineraries.flatMap(({ legs }) => legs)) {
+        if (leg.tripId) ridesByTripId.set(leg.tripId, leg);
+      }
       response.json({ itineraries, direct: walks.filter(({ duration }) => duration <= MAX_DIRECT_WALK_S) });
+    })
+    .get('/api/v6/trip', (request, response) => {
+      const { tripId } = tripQuerySchema.parse(request.query);
+      const ride = ridesByTripId.get(tripId);
+      if (ride) response.json({ duration: ride.duration, legs: [ride] });
+      else response.status(404).json({ error: `No planned ride has tripId ${tripId}` });
     });
 }

@@ -5,11 +5,11 @@ import { getPointAlongLine } from '@/domain/routing/measuredLine';
 import { SECOND_MS } from '@/domain/time';
 
 import type { GuidanceState } from './guidanceState';
-import { OFF_ROUTE_DISTANCE_M, RIDE_OFF_ROUTE_DISTANCE_M } from './limits';
+import { COARSE_SHAPE_OFF_ROUTE_DISTANCE_M, OFF_ROUTE_DISTANCE_M } from './limits';
 import { type LineIndex, type LineProjection, projectOnRange, projectWithinRadius } from './lineIndex';
 import { isAligned, selectProjection } from './lineMatching';
 import type { RouteIndex } from './routeIndex';
-import { findRide } from './transitRide';
+import { findRide, hasDetailedShape } from './transitRide';
 
 /** Below this speed, a receiver's heading is noise. */
 const MIN_MOVING_SPEED_MPS = 0.5;
@@ -32,7 +32,8 @@ export function getTravelHeadingDeg(fix: LocationFix): number | null {
 }
 
 function getToleranceM({ route }: RouteIndex, { segmentIndex }: GuidanceState): number {
-  return findRide(route, segmentIndex) ? RIDE_OFF_ROUTE_DISTANCE_M : OFF_ROUTE_DISTANCE_M;
+  const ride = findRide(route, segmentIndex);
+  return ride && !hasDetailedShape(ride) ? COARSE_SHAPE_OFF_ROUTE_DISTANCE_M : OFF_ROUTE_DISTANCE_M;
 }
 
 /** Returns the likely and the greatest distance along the route since the last fix. */

@@ -6,11 +6,29 @@ import type { GuidanceState } from './guidanceState';
 import { MISSED_RIDE_DELAY_MS, STOP_RADIUS_M } from './limits';
 import type { RouteIndex } from './routeIndex';
 
-/** Returns the leg on a vehicle that includes the segment starting at `vertexIndex`, or null. */
-export function findRide({ legs }: Route, vertexIndex: number): TransitLeg | null {
+/** A line with longer segments on average cuts the bends of the road or track. */
+const MAX_MEAN_SEGMENT_LENGTH_M = 200;
+
+/** False for a ride from a feed without shapes, whose line has one segment per stop, and for a coarse shape. */
+export function hasDetailedShape({
+  startIndex,
+  endIndex,
+  intermediateStops,
+  distanceM,
+}: TransitLeg): boolean {
+  const segmentCount = endIndex - startIndex;
+  return segmentCount > intermediateStops.length + 1 && distanceM / segmentCount <= MAX_MEAN_SEGMENT_LENGTH_M;
+}
+
+/** Returns the legs on a vehicle. */
+export function getRides({ legs }: Route): TransitLeg[] {
+  return legs.filter((leg) => leg.mode !== 'walk');
+}
+
+/** Returns the ride that includes the segment starting at `vertexIndex`, or null. */
+export function findRide(route: Route, vertexIndex: number): TransitLeg | null {
   return (
-    legs.find((leg) => leg.mode !== 'walk' && leg.startIndex <= vertexIndex && vertexIndex < leg.endIndex) ??
-    null
+    getRides(route).find((ride) => ride.startIndex <= vertexIndex && vertexIndex < ride.endIndex) ?? null
   );
 }
 
@@ -20,8 +38,8 @@ export function countRemainingStops(ride: TransitLeg, segmentIndex: number): num
 }
 
 /** Returns the first ride that ends after the segment `segmentIndex`: the current ride, or else the next. */
-export function findUnfinishedRide({ legs }: Route, segmentIndex: number): TransitLeg | null {
-  return legs.find((leg) => leg.mode !== 'walk' && segmentIndex < leg.endIndex) ?? null;
+export function findUnfinishedRide(route: Route, segmentIndex: number): TransitLeg | null {
+  return getRides(route).find((ride) => segmentIndex < ride.endIndex) ?? null;
 }
 
 /** Whether `progressM` is beyond the stop at which `ride` is boarded. */
@@ -29,9 +47,12 @@ export function hasBoarded({ line }: RouteIndex, ride: TransitLeg, progressM: nu
   return progressM > getElementAt(line.offsetsM, ride.startIndex) + STOP_RADIUS_M;
 }
 
-/** Never true with weak GPS, because progress stalls at the stop while a train runs underground. */
-export function hasMissedRide(index: RouteIndex, state: GuidanceState, nowMs: number): boolean {
+/**
+ * Whether the ride that the user is heading for is cancelled or has left. Never true with weak GPS, because
+ * progress stalls at the stop while a train runs underground.
+ */
+export function isNextRideUnavailable(index: RouteIndex, state: GuidanceState, nowMs: number): boolean {
   const ride = findUnfinishedRide(index.route, state.segmentIndex);
   if (!ride || state.isGpsWeak || hasBoarded(index, ride, state.progressM)) return false;
-  return nowMs > ride.departureAt.getTime() + MISSED_RIDE_DELAY_MS;
+  return ride.isCancelled || nowMs > ride.departureAt.getTime() + MISSED_RIDE_DELAY_MS;
 }

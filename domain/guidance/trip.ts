@@ -6,7 +6,7 @@ import { routePlanSchema, viaPointSchema } from '@/domain/routing/routePlan';
 export const tripSchema = z.object({
   /** Unchanged by a reroute, a change of plan and a resume. */
   id: z.string(),
-  /** A traffic refresh keeps its `id` and `polyline`. */
+  /** A refresh of traffic or rides preserves its `id` and `polyline`. */
   route: routeSchema,
   /** Its via points are those that `route` passes through. */
   plan: routePlanSchema,

@@ -9,6 +9,7 @@ import { MAX_PLACE_QUERY_LENGTH, MAX_ROUTE_COUNT, MIN_PLACE_QUERY_LENGTH } from 
 import { placeSchema } from './place';
 import { routeSchema } from './route';
 import { headingSchema, routePlanSchema } from './routePlan';
+import { rideStatusSchema, timetableEntrySchema } from './transitLeg';
 
 export const planRoutesContract = defineContract({
   name: 'planRoutes',
@@ -31,6 +32,13 @@ export const planRoutesContract = defineContract({
 });
 export type RouteRequest = RequestOf<typeof planRoutesContract>;
 export type PlannedRoutes = ResponseOf<typeof planRoutesContract>;
+
+export const getRideStatusContract = defineContract({
+  name: 'getRideStatus',
+  requestSchema: timetableEntrySchema,
+  /** Null if the vehicle's trip no longer has the ride's stops. */
+  responseSchema: rideStatusSchema.nullable(),
+});
 
 export const placeQuerySchema = createTextSchema(MIN_PLACE_QUERY_LENGTH, MAX_PLACE_QUERY_LENGTH);
 

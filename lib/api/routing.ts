@@ -1,5 +1,6 @@
 import type { Coordinate } from '@/domain/geo/coordinate';
 import {
+  getRideStatusContract,
   type PlaceSearchRequest,
   type PlannedRoutes,
   planRoutesContract,
@@ -8,16 +9,21 @@ import {
   searchPlacesContract,
 } from '@/domain/routing/contracts';
 import type { Place } from '@/domain/routing/place';
+import type { RideStatus, TimetableEntry } from '@/domain/routing/transitLeg';
 import { SECOND_MS } from '@/domain/time';
 
 import type { Backend } from './backend';
 import { callFunction } from './callFunction';
 
-/** Leaves the server time to give up on one provider and ask the next. */
+/** Covers one provider's timeout and the request to its fallback. */
 const PLAN_ROUTES_TIMEOUT_MS = 40 * SECOND_MS;
 
 export function planRoutes(backend: Backend, request: RouteRequest): Promise<PlannedRoutes> {
   return callFunction(backend, planRoutesContract, request, PLAN_ROUTES_TIMEOUT_MS);
+}
+
+export function getRideStatus(backend: Backend, entry: TimetableEntry): Promise<RideStatus | null> {
+  return callFunction(backend, getRideStatusContract, entry);
 }
 
 export function searchPlaces(backend: Backend, request: PlaceSearchRequest): Promise<Place[]> {

@@ -1,17 +1,18 @@
 import { getElementAt } from '@/domain/array';
 import { getNextManeuverIndex } from '@/domain/guidance/maneuvers';
 import type { RouteIndex } from '@/domain/guidance/routeIndex';
-import { countRemainingStops, findRide, hasBoarded } from '@/domain/guidance/transitRide';
+import { countRemainingStops, findRide, getRides, hasBoarded } from '@/domain/guidance/transitRide';
 import type { TripProgress } from '@/domain/guidance/tripProgress';
 import type { Route } from '@/domain/routing/route';
 import type { RouteStep } from '@/domain/routing/routeStep';
+import { MIN_NOTABLE_DELAY_S } from '@/domain/routing/traffic';
 import type { TransitLeg } from '@/domain/routing/transitLeg';
 import type { UnitSystem } from '@/domain/settings';
 import { i18n } from '@/locales';
 
 import { formatVehicle } from './announcements';
 import { formatClockTime } from './dates';
-import { formatDistanceParts } from './measurements';
+import { formatDistanceParts, formatDuration } from './measurements';
 
 interface ManeuverText {
   /** With `unit`, how far away the manoeuvre is: "120 m", "3 stops". */
@@ -41,6 +42,17 @@ function formatDeparture(ride: TransitLeg): string {
     : i18n.t('guidance:transit.departure', values);
 }
 
+function formatRideDetail(ride: TransitLeg, isOnBoard: boolean): string {
+  const detail = isOnBoard
+    ? i18n.t('guidance:transit.riding', { vehicle: formatVehicle(ride) })
+    : formatDeparture(ride);
+  if (ride.isCancelled) return i18n.t('guidance:transit.cancelled', { detail });
+  const latenessS = ride.latenessS ?? 0;
+  return latenessS >= MIN_NOTABLE_DELAY_S
+    ? i18n.t('guidance:transit.late', { detail, duration: formatDuration(latenessS) })
+    : detail;
+}
+
 export function getNextManeuverText(
   index: RouteIndex,
   progress: TripProgress,
@@ -53,9 +65,7 @@ export function getNextManeuverText(
   const currentRide = step.maneuver.type === 'alight' ? findRide(route, step.startIndex - 1) : null;
   if (currentRide) {
     const count = countRemainingStops(currentRide, progress.segmentIndex);
-    const transitDetail = hasBoarded(index, currentRide, progress.progressM)
-      ? i18n.t('guidance:transit.riding', { vehicle: formatVehicle(currentRide) })
-      : formatDeparture(currentRide);
+    const transitDetail = formatRideDetail(currentRide, hasBoarded(index, currentRide, progress.progressM));
     return {
       value: String(count),
       unit: i18n.t('guidance:transit.stopUnit', { count }),
@@ -64,7 +74,7 @@ export function getNextManeuverText(
     };
   }
 
-  const nextRide = route.legs.find((leg) => leg.mode !== 'walk' && leg.startIndex >= step.startIndex);
-  const transitDetail = nextRide ? formatDeparture(nextRide) : null;
+  const nextRide = getRides(route).find((ride) => ride.startIndex >= step.startIndex);
+  const transitDetail = nextRide ? formatRideDetail(nextRide, false) : null;
   return { ...formatDistanceParts(progress.maneuverDistanceM, units), title, transitDetail };
 }

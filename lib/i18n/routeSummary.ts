@@ -1,3 +1,4 @@
+import { getRides } from '@/domain/guidance/transitRide';
 import type { Route } from '@/domain/routing/route';
 import { isMotorizedMode } from '@/domain/routing/routePlan';
 import { MIN_NOTABLE_DELAY_S } from '@/domain/routing/traffic';
@@ -13,10 +14,6 @@ const SEVERE_DELAY_S = 15 * 60;
 interface RouteStatus {
   label: string;
   tone: 'neutral' | 'success' | 'warning' | 'error';
-}
-
-export function getRides(route: Route): TransitLeg[] {
-  return route.legs.filter((leg) => leg.mode !== 'walk');
 }
 
 /** "2.2 km · via Coast Road", or for public transport "9:43 – 9:59 · 3.4 km · no changes". */

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { getButton, pressButton } from './controls';
 import { test } from './fixtures';
 import { openRoutePreview } from './routePlanning';
 
@@ -20,3 +21,17 @@ test('a drive from the dev panel takes a detour, is rerouted and arrives', async
 
   await expect(phone.getByText('You’ve arrived')).toBeVisible({ timeout: 90_000 });
 });
+
+for (const modeLabel of ['Moto', 'Transit', 'Cycle', 'Walk']) {
+  test(`a trip in ${modeLabel} mode ends on Track save`, async ({ openPhone, users }) => {
+    const page = await openPhone(users.theo);
+    await openRoutePreview(page, 'Town Hall', modeLabel);
+    await pressButton(page, 'Start');
+    await pressButton(page, 'Got it');
+
+    await page.evaluate(() => window.phone.movement.skipAhead());
+    await pressButton(page, 'Done');
+
+    await expect(getButton(page, /^Save/)).toBeVisible();
+  });
+}

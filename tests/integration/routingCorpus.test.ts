@@ -3,8 +3,10 @@ import { join } from 'node:path';
 
 import { decodePolyline } from '@/domain/geo/polyline';
 import { getDistanceM } from '@/domain/geo/spherical';
+import { getRides, hasDetailedShape } from '@/domain/guidance/transitRide';
 import { planRoutesContract, searchPlacesContract } from '@/domain/routing/contracts';
 import { findRoutes } from '@/functions/src/routing/findRoutes';
+import { parseRideStatus } from '@/functions/src/routing/providers/motisTrips';
 import { createRouteRequest, startProviders } from '@/tests/support/providerServers';
 
 jest.mock('firebase-functions/logger');
@@ -123,6 +125,23 @@ function defineCorpusTests() {
 
   test.each(ERROR_RECORDINGS)('$file gives $code', async ({ file, status, code }) => {
     await expect(planFromRecording(file, status)).rejects.toThrow(code);
+  });
+
+  test.each([
+    ['motis/plan-angers-bus.json', true],
+    ['motis/plan-paris-transfer-v1-precision7.json', false],
+  ])('for the rides of %s, hasDetailedShape is %s', async (file, expected) => {
+    const rides = (await planFromRecording(file)).flatMap(getRides);
+
+    expect(new Set(rides.map(hasDetailedShape))).toEqual(new Set([expected]));
+  });
+
+  test('the timetable entry of a ride selects its stops in the recorded itinerary', async () => {
+    const file = 'motis/plan-angers-bus.json';
+    const [itinerary] = JSON.parse(readCorpusFile(file)).itineraries;
+    const [{ timetableEntry, departureAt, arrivalAt }] = (await planFromRecording(file)).flatMap(getRides);
+
+    expect(parseRideStatus(itinerary, timetableEntry)).toMatchObject({ departureAt, arrivalAt });
   });
 
   test('every recorded error has an expected code', () => {

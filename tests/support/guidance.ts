@@ -1,7 +1,7 @@
 import type { Coordinate } from '@/domain/geo/coordinate';
 import type { LocationFix } from '@/domain/geo/fix';
 import { offsetCoordinate } from '@/domain/geo/spherical';
-import type { TransitLeg } from '@/domain/routing/transitLeg';
+import type { RideStatus, TransitLeg } from '@/domain/routing/transitLeg';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import { createLine, createRoute } from './routes';
@@ -88,11 +88,24 @@ export function createBusRoute() {
     durationS: (to.vertexIndex - from.vertexIndex) * 60,
     departureAt: new Date(TIMETABLE_START_MS + from.vertexIndex * MINUTE_MS),
     arrivalAt: new Date(TIMETABLE_START_MS + to.vertexIndex * MINUTE_MS),
-    ...{ latenessS: null, lineName: null, headsign: null, agencyName: null, color: null },
+    latenessS: null,
+    isCancelled: false,
+    timetableEntry: null,
+    lineName: null,
+    headsign: null,
+    agencyName: null,
+    color: null,
     ...overrides,
   });
   const [quay, market] = [createStop('Quay', 4), createStop('Market', 34)];
   const intermediateStops = [createStop('Mill', 14), createStop('Park', 24)];
+  const timetableEntry = {
+    tripId: 'bus-2',
+    fromName: quay.name,
+    toName: market.name,
+    departureMs: TIMETABLE_START_MS + quay.vertexIndex * MINUTE_MS,
+    arrivalMs: TIMETABLE_START_MS + market.vertexIndex * MINUTE_MS,
+  };
 
   return createRoute({
     line,
@@ -104,8 +117,27 @@ export function createBusRoute() {
     ],
     legs: [
       createLeg(createStop('', 0), quay),
-      createLeg(quay, market, { mode: 'bus', lineName: '2', headsign: 'Harbour', intermediateStops }),
+      createLeg(quay, market, {
+        mode: 'bus',
+        lineName: '2',
+        headsign: 'Harbour',
+        intermediateStops,
+        timetableEntry,
+      }),
       createLeg(market, createStop('Museum', 40)),
     ],
   });
+}
+
+/** Returns a status for the ride of `createBusRoute`. */
+export function createBusStatus(delayMinutes: number, overrides: Partial<RideStatus> = {}): RideStatus {
+  const { departureMs, arrivalMs } = createBusRoute().legs[1].timetableEntry;
+  return {
+    departureAt: new Date(departureMs + delayMinutes * MINUTE_MS),
+    arrivalAt: new Date(arrivalMs + delayMinutes * MINUTE_MS),
+    latenessS: delayMinutes * 60,
+    isCancelled: false,
+    platform: null,
+    ...overrides,
+  };
 }

@@ -1,5 +1,12 @@
 import { replayGuidance } from '@/dev/guidance/replayGuidance';
-import { createFixAt, createFixes, createTrace, createTurnRoute } from '@/tests/support/guidance';
+import {
+  createBusRoute,
+  createFixAt,
+  createFixes,
+  createTrace,
+  createTurnRoute,
+} from '@/tests/support/guidance';
+import { createLine, createRoute } from '@/tests/support/routes';
 
 const route = createTurnRoute();
 
@@ -57,6 +64,28 @@ test('crossing a later part of the route is not rejoining it', () => {
   );
 
   expect(replayGuidance(route, trace).progress.at(-1).stepIndex).toBe(0);
+});
+
+describe('on a bus', () => {
+  const busRoute = createBusRoute();
+  const shapelessRoute = createRoute({
+    line: createLine([[90, 2000]], { intervalM: Infinity }),
+    legs: [
+      { ...busRoute.legs[1], startIndex: 0, endIndex: 1, from: { vertexIndex: 0 }, intermediateStops: [] },
+    ],
+  });
+
+  test('52 m off a detailed shape requests a reroute', () => {
+    expect(replayGuidance(busRoute, createParallelTrace(52, 15)).rerouteAtS).toEqual([11]);
+  });
+
+  test('480 m off a line that only joins the stops requests none', () => {
+    expect(replayGuidance(shapelessRoute, createParallelTrace(480, 60)).rerouteAtS).toEqual([]);
+  });
+
+  test('520 m off a line that only joins the stops requests a reroute', () => {
+    expect(replayGuidance(shapelessRoute, createParallelTrace(520, 15)).rerouteAtS).toEqual([11]);
+  });
 });
 
 describe('travelling parallel to the route, 200 m away and offline', () => {

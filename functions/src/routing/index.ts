@@ -1,9 +1,15 @@
-import { planRoutesContract, reverseGeocodeContract, searchPlacesContract } from '@/domain/routing/contracts';
+import {
+  getRideStatusContract,
+  planRoutesContract,
+  reverseGeocodeContract,
+  searchPlacesContract,
+} from '@/domain/routing/contracts';
 
 import { createCallable } from '@/functions/src/core/callable';
 import type { FunctionGroup, GetServerContext } from '@/functions/src/serverContext';
 
 import { reverseGeocode, searchPlaces } from './geocoding';
+import { getRideStatus } from './getRideStatus';
 import { planRoutes } from './planRoutes';
 
 export function createRoutingFunctions(getContext: GetServerContext): FunctionGroup {
@@ -13,6 +19,7 @@ export function createRoutingFunctions(getContext: GetServerContext): FunctionGr
       minInstances: 1,
       memory: '512MiB',
     }),
+    getRideStatus: createCallable(getContext, getRideStatusContract, getRideStatus),
     searchPlaces: createCallable(getContext, searchPlacesContract, searchPlaces),
     reverseGeocode: createCallable(getContext, reverseGeocodeContract, reverseGeocode),
   };

@@ -1,7 +1,8 @@
 import { createGuidanceState } from '@/domain/guidance/guidanceState';
+import { mergeRideStatuses } from '@/domain/guidance/rideRefresh';
 import { createRouteIndex } from '@/domain/guidance/routeIndex';
 import { getTripProgress } from '@/domain/guidance/tripProgress';
-import { createBusRoute } from '@/tests/support/guidance';
+import { createBusRoute, createBusStatus } from '@/tests/support/guidance';
 import { createRoute } from '@/tests/support/routes';
 
 import { getNextManeuverText } from '../maneuverText';
@@ -44,4 +45,13 @@ test.each([
   ['approaching the last stop', 1300, { value: '1', unit: 'stop' }],
 ])('the public transport banner describes %s', (_description, progressM, expectedText) => {
   expect(getText(createBusRoute(), progressM)).toMatchObject(expectedText);
+});
+
+test.each([
+  ['4 min late', createBusStatus(4)],
+  ['cancelled', createBusStatus(0, { isCancelled: true })],
+])('the public transport banner marks a ride as %s', (expectedSuffix, status) => {
+  const route = mergeRideStatuses(createBusRoute(), [null, status]);
+
+  expect(getText(route, 400).transitDetail).toBe(`On bus 2 towards Harbour · ${expectedSuffix}`);
 });

@@ -9,7 +9,7 @@ import {
 } from '@/domain/guidance/guidanceState';
 import { OFF_ROUTE_DURATION_MS, ROUTE_REFRESH_INTERVAL_MS } from '@/domain/guidance/limits';
 import { createRouteIndex, type RouteIndex } from '@/domain/guidance/routeIndex';
-import { hasMissedRide } from '@/domain/guidance/transitRide';
+import { isNextRideUnavailable } from '@/domain/guidance/transitRide';
 import type { PlannedTrip, Trip } from '@/domain/guidance/trip';
 import { getTripProgress, type TripProgress } from '@/domain/guidance/tripProgress';
 import { updateGuidance } from '@/domain/guidance/updateGuidance';
@@ -32,7 +32,7 @@ export interface TripSnapshot {
 export type ViaPointEditor = (viaPointsAhead: ViaPoint[]) => ViaPoint[];
 
 interface ActiveTripDependencies extends Pick<SessionContext, 'deviceStatus' | 'errorReporter'> {
-  planner: Pick<TripPlanner, 'planFromFix' | 'refreshTraffic'>;
+  planner: TripPlanner;
   /** Resolves once the update is saved and its announcements have started. */
   onUpdate: (snapshot: TripSnapshot, announcements: Announcement[]) => Promise<void>;
 }
@@ -75,7 +75,7 @@ export class ActiveTrip {
     this.state = state;
 
     const tasks = [this.publishUpdate(announcements)];
-    if (needsReroute) tasks.push(this.reroute(fix));
+    if (needsReroute) tasks.push(this.requestReroute(fix));
     else if (canRequest) tasks.push(this.refreshRouteIfDue(fix));
     await Promise.all(tasks);
   }
@@ -112,7 +112,7 @@ export class ActiveTrip {
   }
 
   private getViaPointsAhead(plan: RoutePlan, fix: LocationFix): ViaPoint[] {
-    // Progress along the current route says nothing about the way to another destination.
+    // Progress along the current route does not apply to a plan with another destination.
     if (getDistanceM(plan.destination, this.trip.plan.destination) > 0) return getViaPointsAhead(plan, fix);
     const viaPoints = excludeViaPoints(plan.viaPoints, this.trip.passedViaPoints);
     return getRemainingViaPoints(viaPoints, this.index.line, this.state.progressM, fix);
@@ -137,13 +137,13 @@ export class ActiveTrip {
     return announcements;
   }
 
-  private async reroute(fix: LocationFix): Promise<void> {
+  private async requestReroute(fix: LocationFix): Promise<void> {
     const { plan, passedViaPoints } = this.trip;
     try {
       await this.changePlan({ ...plan, viaPoints: [...passedViaPoints, ...plan.viaPoints] }, fix);
     } catch (error) {
       this.reportUnexpectedError(error);
-      // The server did not answer, so asking again from the same place can succeed.
+      // These errors are transient, so a retry from the same position can succeed.
       if (hasErrorCode(error, 'common/UNREACHABLE', 'routing/UNAVAILABLE')) {
         this.state = { ...this.state, lastRerouteFix: null };
         this.rerouteRetryAtMs = fix.timestampMs + OFF_ROUTE_DURATION_MS;
@@ -152,20 +152,26 @@ export class ActiveTrip {
   }
 
   private async refreshRouteIfDue(fix: LocationFix): Promise<void> {
-    const { index, state, trip } = this;
     this.refreshedAtMs ??= fix.timestampMs;
     const isDue = fix.timestampMs - this.refreshedAtMs >= ROUTE_REFRESH_INTERVAL_MS;
-    if (!isDue || state.deviationStartMs !== null || state.hasArrived) return;
+    if (!isDue || this.state.deviationStartMs !== null || this.state.hasArrived) return;
 
     this.refreshedAtMs = fix.timestampMs;
-    if (isMotorizedMode(trip.plan.mode)) await this.refreshTraffic();
-    else if (hasMissedRide(index, state, Date.now())) await this.reroute(fix);
+    // The refresh comes first, so that a late vehicle does not count as missed.
+    await this.refreshRoute();
+    if (this.routeRequest === null && isNextRideUnavailable(this.index, this.state, Date.now())) {
+      await Promise.all([this.publishUpdate([{ kind: 'rerouting' }]), this.requestReroute(fix)]);
+    }
   }
 
-  private async refreshTraffic(): Promise<void> {
+  /** Updates the route's traffic or the status of its rides. A walk or a cycle route has neither. */
+  private async refreshRoute(): Promise<void> {
     const { index, state, trip } = this;
+    const { planner } = this.dependencies;
     try {
-      const route = await this.dependencies.planner.refreshTraffic(index, trip.plan, state.progressM);
+      const route = isMotorizedMode(trip.plan.mode)
+        ? await planner.refreshTraffic(index, trip.plan, state.progressM)
+        : await planner.refreshRides(trip.route, state.segmentIndex);
       if (!route || this.index !== index) return;
       this.index = createRouteIndex(route, index.line);
       this.trip = { ...this.trip, route };

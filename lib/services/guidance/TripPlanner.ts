@@ -1,6 +1,7 @@
 import { getElementAt } from '@/domain/array';
 import type { LocationFix } from '@/domain/geo/fix';
 import { getTravelHeadingDeg } from '@/domain/guidance/fixMatching';
+import { mergeRideStatuses } from '@/domain/guidance/rideRefresh';
 import type { RouteIndex } from '@/domain/guidance/routeIndex';
 import { getRefreshViaPoints, mergeTraffic } from '@/domain/guidance/trafficRefresh';
 import type { PlannedTrip } from '@/domain/guidance/trip';
@@ -9,7 +10,7 @@ import { getPointAlongLine } from '@/domain/routing/measuredLine';
 import type { Route } from '@/domain/routing/route';
 import type { RoutePlan, ViaPoint } from '@/domain/routing/routePlan';
 import type { Backend } from '@/lib/api/backend';
-import { planRoutes } from '@/lib/api/routing';
+import { getRideStatus, planRoutes } from '@/lib/api/routing';
 import type { SettingsStore } from '@/lib/services/account/SettingsStore';
 
 /** The route requests that guidance makes. */
@@ -43,6 +44,16 @@ export class TripPlanner {
       viaPoints,
     });
     return mergeTraffic(index, progressM, route);
+  }
+
+  /** Returns `route` with the live status of each ride that ends after `segmentIndex`, or null without any. */
+  async refreshRides(route: Route, segmentIndex: number): Promise<Route | null> {
+    const statuses = await Promise.all(
+      route.legs.map(async ({ timetableEntry, endIndex }) =>
+        timetableEntry && segmentIndex < endIndex ? getRideStatus(this.backend, timetableEntry) : null,
+      ),
+    );
+    return statuses.some(Boolean) ? mergeRideStatuses(route, statuses) : null;
   }
 
   private async requestRoute(

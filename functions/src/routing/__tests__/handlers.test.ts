@@ -4,6 +4,7 @@ import { createRouteRequest, startProviders } from '@/tests/support/providerServ
 import { createCaller, createIsolatedContext } from '@/tests/support/serverContext';
 
 import { reverseGeocode, searchPlaces } from '../geocoding';
+import { getRideStatus } from '../getRideStatus';
 import { planRoutes } from '../planRoutes';
 
 const CALLER = createCaller('mara');
@@ -14,7 +15,11 @@ async function createContext(matches = []) {
     mapbox: { body: createDirectionsResponse() },
     motis: { body: matches },
   });
-  return createIsolatedContext({ trafficRouter: context.trafficRouter, geocoder: context.geocoder });
+  return createIsolatedContext({
+    trafficRouter: context.trafficRouter,
+    geocoder: context.geocoder,
+    transitPlanner: { fetchRideStatus: async () => null },
+  });
 }
 
 async function searchAmong(...matches) {
@@ -72,6 +77,7 @@ describe('reverseGeocode', () => {
 
 test.each([
   { handler: planRoutes, request: createRouteRequest(), maxCount: 30 },
+  { handler: getRideStatus, request: {}, maxCount: 30 },
   { handler: searchPlaces, request: SEARCH, maxCount: 90 },
   { handler: reverseGeocode, request: { coordinate: { lat: 48, lon: 11 } }, maxCount: 90 },
 ])('$handler.name refuses more than $maxCount calls a minute', async ({ handler, request, maxCount }) => {

@@ -90,6 +90,20 @@ test.each([
   expect(legs[0].latenessS).toBe(latenessS);
 });
 
+test('identifies a late ride by its scheduled times', async () => {
+  const schedule = { scheduledStartTime: '2027-01-09T09:58:00Z', scheduledEndTime: '2027-01-09T10:03:00Z' };
+
+  const { legs } = await planRouteWithLegs([{ ...RIDE, ...schedule, tripId: 'trip-6' }]);
+
+  expect(legs[0].timetableEntry).toEqual({
+    tripId: 'trip-6',
+    fromName: 'Castle',
+    toName: 'Pier',
+    departureMs: Date.parse(schedule.scheduledStartTime),
+    arrivalMs: Date.parse(schedule.scheduledEndTime),
+  });
+});
+
 test('accepts an unknown vehicle mode', async () => {
   expect((await planRouteWithLegs([{ ...RIDE, mode: 'MONORAIL' }])).legs[0].mode).toBe('other');
 });

@@ -2,10 +2,12 @@ import type { Coordinate } from '@/domain/geo/coordinate';
 import type { PlaceSearchRequest } from '@/domain/routing/contracts';
 import { MAX_ROUTE_COUNT } from '@/domain/routing/limits';
 import type { Place } from '@/domain/routing/place';
+import type { RideStatus, TimetableEntry } from '@/domain/routing/transitLeg';
 import { SECOND_MS } from '@/domain/time';
 
 import { type Itinerary, parseItineraries } from './motisItineraries';
 import { parsePlaces } from './motisPlaces';
+import { parseRideStatus } from './motisTrips';
 import { formatDegrees, type ProviderOptions, requestProvider } from './providerRequest';
 
 /** The default list would add flights and ride sharing. `RAIL` includes subways. */
@@ -17,6 +19,7 @@ const PLAN_REQUEST_TIMEOUT_MS = (PLAN_SEARCH_TIMEOUT_S + 5) * SECOND_MS;
 
 export interface TransitPlanner {
   fetchItineraries(origin: Coordinate, destination: Coordinate, departureAt: Date): Promise<Itinerary[]>;
+  fetchRideStatus(entry: TimetableEntry): Promise<RideStatus | null>;
 }
 
 export interface Geocoder {
@@ -48,6 +51,14 @@ export function createMotisPlanner(options: ProviderOptions): TransitPlanner {
           timeout: String(PLAN_SEARCH_TIMEOUT_S),
         },
         parseBody: parseItineraries,
+      }),
+
+    fetchRideStatus: (entry) =>
+      requestProvider(options, {
+        operation: 'MOTIS trip request',
+        path: '/api/v6/trip',
+        query: { tripId: entry.tripId, detailedLegs: 'false', language: 'en' },
+        parseBody: (body) => parseRideStatus(body, entry),
       }),
   };
 }

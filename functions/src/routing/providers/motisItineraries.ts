@@ -1,14 +1,12 @@
-import { type Coordinate, coordinateSchema } from '@/domain/geo/coordinate';
+import type { Coordinate } from '@/domain/geo/coordinate';
 import { getLineLengthM } from '@/domain/geo/spherical';
-import { magnitudeSchema } from '@/domain/routing/directions/directionsSchema';
 import { MAX_ROUTE_COUNT } from '@/domain/routing/limits';
 import { decodeProviderLine, parseProviderResponse } from '@/domain/routing/providerResponse';
 import type { LegMode, TransitLeg, TransitStop } from '@/domain/routing/transitLeg';
 import { SECOND_MS } from '@/domain/time';
 import { z } from 'zod';
 
-/** Responses of API version 1 do not state their precision. */
-const LEGACY_POLYLINE_PRECISION = 7;
+import { itinerarySchema, type MotisLeg, type MotisStop } from './motisSchema';
 
 /** The names that MOTIS gives to the requested origin and destination. */
 const ENDPOINT_NAMES = ['START', 'END'];
@@ -32,39 +30,6 @@ const LEG_MODE_BY_MOTIS_MODE = new Map<string, LegMode>([
   ['AERIAL_LIFT', 'cableway'],
 ]);
 
-const timeSchema = z.iso.datetime({ offset: true }).transform((text) => new Date(text));
-
-/** Feeds leave a field out or empty. */
-const optionalTextSchema = z.string().min(1).nullable().catch(null);
-
-const stopSchema = coordinateSchema.extend({
-  name: z.string().default(''),
-  arrival: timeSchema.optional(),
-  track: optionalTextSchema,
-  cancelled: z.boolean().default(false),
-});
-
-const legSchema = z.object({
-  mode: z.string(),
-  duration: magnitudeSchema,
-  distance: magnitudeSchema.optional(),
-  startTime: timeSchema,
-  endTime: timeSchema,
-  scheduledEndTime: timeSchema.optional(),
-  realTime: z.boolean().default(false),
-  cancelled: z.boolean().default(false),
-  displayName: optionalTextSchema,
-  routeShortName: optionalTextSchema,
-  headsign: optionalTextSchema,
-  agencyName: optionalTextSchema,
-  routeColor: z.hex().length(6).nullable().catch(null),
-  from: stopSchema,
-  to: stopSchema,
-  intermediateStops: z.array(stopSchema).nullish(),
-  legGeometry: z.object({ points: z.string(), precision: z.int().default(LEGACY_POLYLINE_PRECISION) }),
-});
-
-const itinerarySchema = z.object({ duration: magnitudeSchema, legs: z.array(legSchema).min(1) });
 const planSchema = z.object({
   itineraries: z.array(itinerarySchema),
   direct: z.array(itinerarySchema).default([]),
@@ -88,15 +53,24 @@ export interface Itinerary {
   legs: ItineraryLeg[];
 }
 
-function parseStop({ lat, lon, name, track }: z.infer<typeof stopSchema>, at: Date | null): ItineraryStop {
+function parseStop({ lat, lon, name, track }: MotisStop, at: Date | null): ItineraryStop {
   return { lat, lon, name: ENDPOINT_NAMES.includes(name) ? '' : name, at, platform: track };
 }
 
-function parseLeg(leg: z.infer<typeof legSchema>): ItineraryLeg {
+function isLegCancelled({ cancelled, from, to }: MotisLeg): boolean {
+  return cancelled || from.cancelled || to.cancelled;
+}
+
+function parseLeg(leg: MotisLeg): ItineraryLeg {
   const stops = (leg.intermediateStops ?? []).filter(({ cancelled }) => !cancelled);
   const shape = decodeProviderLine(leg.legGeometry.points, leg.legGeometry.precision);
   const line = shape.length >= 2 ? shape : [leg.from, ...stops, leg.to];
-  const latenessMs = leg.endTime.getTime() - (leg.scheduledEndTime ?? leg.endTime).getTime();
+  const schedule = {
+    fromName: leg.from.name,
+    toName: leg.to.name,
+    departureMs: (leg.scheduledStartTime ?? leg.startTime).getTime(),
+    arrivalMs: (leg.scheduledEndTime ?? leg.endTime).getTime(),
+  };
 
   return {
     mode: LEG_MODE_BY_MOTIS_MODE.get(leg.mode) ?? 'other',
@@ -105,7 +79,9 @@ function parseLeg(leg: z.infer<typeof legSchema>): ItineraryLeg {
     durationS: leg.duration,
     departureAt: leg.startTime,
     arrivalAt: leg.endTime,
-    latenessS: leg.realTime ? latenessMs / SECOND_MS : null,
+    latenessS: leg.realTime ? (leg.endTime.getTime() - schedule.arrivalMs) / SECOND_MS : null,
+    isCancelled: isLegCancelled(leg),
+    timetableEntry: leg.tripId === null ? null : { tripId: leg.tripId, ...schedule },
     lineName: leg.displayName ?? leg.routeShortName,
     headsign: leg.headsign,
     agencyName: leg.agencyName,
@@ -116,12 +92,10 @@ function parseLeg(leg: z.infer<typeof legSchema>): ItineraryLeg {
   };
 }
 
-/** Returns up to three itineraries that are running, or else the walks that MOTIS offers in their place. */
+/** Returns up to three itineraries that are running, or else the walks that MOTIS offers instead. */
 export function parseItineraries(body: unknown): Itinerary[] {
   const { itineraries, direct } = parseProviderResponse(planSchema, body);
-  const runningItineraries = itineraries.filter(({ legs }) =>
-    legs.every((leg) => !leg.cancelled && !leg.from.cancelled && !leg.to.cancelled),
-  );
+  const runningItineraries = itineraries.filter(({ legs }) => !legs.some(isLegCancelled));
   return (runningItineraries.length > 0 ? runningItineraries : direct)
     .slice(0, MAX_ROUTE_COUNT)
     .map(({ duration, legs }) => ({ durationS: Math.round(duration), legs: legs.map(parseLeg) }));

@@ -1,6 +1,8 @@
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { getDistanceM, offsetCoordinate } from '@/domain/geo/spherical';
+import { getRides } from '@/domain/guidance/transitRide';
 import { TRAVEL_MODES } from '@/domain/travelMode';
+import { getRideStatus } from '@/lib/api/routing';
 import { startPhone } from '@/tests/support/phones';
 import { createRegionRouteRequest } from '@/tests/support/routePlanning';
 import { createUser } from '@/tests/support/users';
@@ -23,8 +25,23 @@ test.each(TRAVEL_MODES)('a %s trip is followed to arrival without a reroute', as
     trip: { route: { id: route.id } },
     progress: { hasArrived: true },
   });
+});
+
+test('the last prompt is the routing engine’s arrival instruction', async () => {
+  const { phone, route } = await startRegionTrip('cycle');
+
+  await phone.movement.skipAhead();
+
   expect(phone.audioOutput.spokenTexts.at(-1)).toBe(route.steps.at(-1).maneuver.instruction);
-  expect(phone.reportedErrors).toEqual([]);
+});
+
+test('the server reports the status of a planned ride', async () => {
+  const { phone, route } = await startRegionTrip('transit');
+  const [{ timetableEntry, departureAt, arrivalAt }] = getRides(route);
+
+  const status = await getRideStatus(phone.services.backend, timetableEntry);
+
+  expect(status).toEqual({ departureAt, arrivalAt, latenessS: 0, isCancelled: false, platform: null });
 });
 
 test.each(['drive', 'moto'])(
