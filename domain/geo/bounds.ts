@@ -19,7 +19,7 @@ export interface Viewport {
   zoom: number;
 }
 
-/** Shifts each longitude by whole turns to within 180° of its predecessor. */
+/** Shifts each longitude by a multiple of 360° to within 180° of its predecessor. */
 export function unwrapLongitudes(line: readonly Coordinate[]): Coordinate[] {
   let previousLon = line[0]?.lon ?? 0;
   return line.map(({ lat, lon }) => {
@@ -41,7 +41,7 @@ export function getBounds(coordinates: readonly Coordinate[]): Bounds | null {
   return bounds;
 }
 
-/** Returns the closest north-up viewport of `size` that contains `bounds`. */
+/** Returns the highest-zoom north-up viewport of `size` that contains `bounds`. */
 export function fitBounds({ south, west, north, east }: Bounds, size: Size, maxZoom: number): Viewport {
   const topLeft = projectCoordinate({ lat: north, lon: west });
   const bottomRight = projectCoordinate({ lat: south, lon: east });

@@ -19,11 +19,11 @@ function simplifyWindow(vertices: readonly Coordinate[], toleranceM: number): Co
     lat,
     lon,
   }));
-  const keptPoints = new Set(simplify(points, toleranceM, true));
-  return points.filter((point) => keptPoints.has(point)).map(({ lat, lon }) => ({ lat, lon }));
+  const retainedPoints = new Set(simplify(points, toleranceM, true));
+  return points.filter((point) => retainedPoints.has(point)).map(({ lat, lon }) => ({ lat, lon }));
 }
 
-/** Removes the vertices that lie within `toleranceM` of the remaining line. Both ends are kept. */
+/** Removes the vertices that lie within `toleranceM` of the remaining line. Both ends are retained. */
 export function simplifyLine(line: readonly Coordinate[], toleranceM: number): Coordinate[] {
   const simplifiedLine: Coordinate[] = [];
   for (let index = 0; index < line.length; index += WINDOW_VERTEX_COUNT) {

@@ -49,3 +49,8 @@ export function offsetCoordinate(origin: Coordinate, bearingDeg: number, distanc
     lon: wrapDegrees(origin.lon + lonDelta / RADIANS_PER_DEGREE),
   };
 }
+
+/** Returns the coordinate at `ratio` of the great-circle arc between `from` (0) and `to` (1). */
+export function interpolateCoordinate(from: Coordinate, to: Coordinate, ratio: number): Coordinate {
+  return offsetCoordinate(from, getBearingDeg(from, to), getDistanceM(from, to) * ratio);
+}

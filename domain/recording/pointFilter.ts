@@ -13,13 +13,13 @@ const MAX_ACCURACY_M = 50;
 const MIN_MOVING_SPEED_MPS = 0.5;
 /** The position of a stationary phone drifts within this radius. */
 const DRIFT_RADIUS_M = 30;
-/** After this long without movement, the filter needs stronger evidence that the phone moves again. */
+/** After this interval without movement, a reported speed or a short displacement alone is treated as drift. */
 const STATIONARY_DELAY_MS = 20 * SECOND_MS;
 
 /** A first fix that precedes the second by more than this came from the system's cache. */
 const MAX_FIRST_FIX_AGE_MS = 2 * MINUTE_MS;
 const MAX_SPEED_MPS: Record<TravelMode, number> = { walk: 7, cycle: 30, drive: 75, moto: 75, transit: 140 };
-/** After this many outliers in a row, the user has probably boarded something faster than their mode. */
+/** After this many consecutive outliers the `transit` limit applies, because the user may be in a faster vehicle. */
 const MAX_OUTLIER_COUNT = 5;
 
 export interface RecordedPoint extends Coordinate {
@@ -104,7 +104,7 @@ function confirmFirstFix(state: PointFilterState, firstFix: LocationFix, fix: Lo
   return { state: result.state, points: [firstPoint, ...result.points] };
 }
 
-/** Keeps a point after `POINT_DISTANCE_M` or `POINT_INTERVAL_MS`, and drops inaccurate, late and impossible fixes. */
+/** Emits a point after `POINT_DISTANCE_M` or `POINT_INTERVAL_MS`, and drops inaccurate, late and impossible fixes. */
 export function filterFix(state: PointFilterState, fix: LocationFix): FilterResult {
   const { lastFix, lastPoint } = state;
   if (!isUsable(fix)) return { state, points: [] };

@@ -25,7 +25,7 @@ export type RecordingHeader = z.infer<typeof recordingHeaderSchema>;
 export interface Recording extends RecordingHeader, LineSummary {
   segments: TrackSegment[];
   startedAt: Date;
-  /** Found at launch, because the process ended before the user decided. */
+  /** Loaded at launch, because the process ended before it was saved or discarded. */
   isRecovered: boolean;
 }
 

@@ -1,10 +1,12 @@
 import type { LocationFix } from '@/domain/geo/fix';
-import { getBearingDeg, getDistanceM, offsetCoordinate } from '@/domain/geo/spherical';
+import { interpolateCoordinate, offsetCoordinate } from '@/domain/geo/spherical';
 import { SECOND_MS } from '@/domain/time';
 import type { TravelMode } from '@/domain/travelMode';
 
 const MIN_WINDOW_M = 5;
 const MAX_WINDOW_M = 10;
+/** A receiver measures velocity independently of position, so a prediction from it needs less correction. */
+const DEAD_RECKONING_WEIGHT_FACTOR = 1 / 3;
 const ASSUMED_SPEED_MPS: Record<TravelMode, number> = {
   walk: 1.4,
   cycle: 5,
@@ -26,11 +28,10 @@ export function smoothFix(previous: LocationFix, fix: LocationFix, mode: TravelM
   const fixWeight = (speedMps * elapsedS) / windowM;
   if (fixWeight >= 1) return fix;
 
-  // Advancing by the measured velocity keeps the average from lagging behind and cutting corners.
-  const prediction =
-    fix.headingDeg === null
-      ? previous
-      : offsetCoordinate(previous, fix.headingDeg, (fix.speedMps ?? 0) * elapsedS);
-  const correctionM = getDistanceM(prediction, fix) * fixWeight;
-  return { ...fix, ...offsetCoordinate(prediction, getBearingDeg(prediction, fix), correctionM) };
+  if (fix.headingDeg === null || !fix.speedMps) {
+    return { ...fix, ...interpolateCoordinate(previous, fix, fixWeight) };
+  }
+  // Dead reckoning removes the lag of the average, which would cut corners.
+  const prediction = offsetCoordinate(previous, fix.headingDeg, fix.speedMps * elapsedS);
+  return { ...fix, ...interpolateCoordinate(prediction, fix, fixWeight * DEAD_RECKONING_WEIGHT_FACTOR) };
 }

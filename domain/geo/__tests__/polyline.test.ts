@@ -1,6 +1,6 @@
 import { decodePolyline, encodePolyline } from '../polyline';
 
-test('a line keeps six decimal digits through encoding', () => {
+test('encoding preserves six decimal digits', () => {
   const line = [
     { lat: 43.727601, lon: 7.415603 },
     { lat: -16.8, lon: -179.999999 },

@@ -1,6 +1,6 @@
 import { simplifyLine, simplifyToVertexCount } from '../simplify';
 
-test('keeps a corner and drops a vertex within the tolerance', () => {
+test('drops only the vertices within the tolerance', () => {
   const line = [
     { lat: 47, lon: 9 },
     { lat: 47.00001, lon: 9.001 },
@@ -17,14 +17,19 @@ test('treats a line across the antimeridian as straight', () => {
   expect(simplifyLine(line, 2)).toEqual([line[0], line[3]]);
 });
 
-test('reduces a long zigzag to the limit and keeps its ends', () => {
+describe('simplifying a long zigzag to a vertex count', () => {
   const line = Array.from({ length: 20_000 }, (_, index) => ({
     lat: (index % 2) * 0.00003,
     lon: index * 0.00001,
   }));
 
-  const simplifiedLine = simplifyToVertexCount(line, 100);
+  test('does not exceed the count', () => {
+    expect(simplifyToVertexCount(line, 100).length).toBeLessThanOrEqual(100);
+  });
 
-  expect(simplifiedLine.length).toBeLessThanOrEqual(100);
-  expect([simplifiedLine[0], simplifiedLine.at(-1)]).toEqual([line[0], line.at(-1)]);
+  test('preserves both ends', () => {
+    const simplifiedLine = simplifyToVertexCount(line, 100);
+
+    expect([simplifiedLine[0], simplifiedLine.at(-1)]).toEqual([line[0], line.at(-1)]);
+  });
 });
