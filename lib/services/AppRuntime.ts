@@ -5,6 +5,7 @@ import type { AppServices } from '@/lib/platform/appServices';
 import { SerialQueue } from '@/lib/utils/SerialQueue';
 import type { ReadableStore, Unsubscribe } from '@/lib/utils/store';
 
+import { purgeDeletedAccounts } from './account/purgeDeletedAccounts';
 import { forwardFixesToSession } from './location/forwardFixes';
 import { revokePushWhileSignedOut } from './push/revokePushWhileSignedOut';
 import { UserSession } from './UserSession';
@@ -26,7 +27,11 @@ export class AppRuntime {
   constructor(readonly services: AppServices) {
     forwardFixesToSession(services.locationProvider, this.state);
     this.subscriptions = [
-      subscribeToUserId(services.backend, (userId) => void this.switchUser(userId)),
+      subscribeToUserId(services.backend, (userId) => {
+        void this.switchUser(userId);
+        void this.purgeAccountsIfSignedOut();
+      }),
+      services.deviceStatus.subscribe(() => void this.purgeAccountsIfSignedOut()),
       revokePushWhileSignedOut(services),
     ];
   }
@@ -52,18 +57,19 @@ export class AppRuntime {
     });
   }
 
-  private async removeDeletedAccount(session: UserSession): Promise<void> {
-    await this.signOut();
-    await session.context.storage.deleteAllFiles();
+  private async purgeAccountsIfSignedOut(): Promise<void> {
+    const { deviceStatus, errorReporter } = this.services;
+    // Read after the queued transitions, because a session can write files until it has stopped.
+    const { status } = await this.transitions.runTask(async () => this.state.getState());
+    if (status !== 'signedOut' || !deviceStatus.getState().isOnline) return;
+    await purgeDeletedAccounts(this.services).catch(errorReporter.reportError);
   }
 
   private async startSession(userId: string): Promise<void> {
     const session = new UserSession(this.services, userId);
     session.services.ownProfile.store.subscribe(({ profile }, previousState) => {
       // Deleting an account, from this phone or another, removes its profile last.
-      if (previousState.profile && !profile) {
-        this.removeDeletedAccount(session).catch(this.services.errorReporter.reportError);
-      }
+      if (previousState.profile && !profile) this.signOut().catch(this.services.errorReporter.reportError);
     });
 
     try {

@@ -1,6 +1,8 @@
 import { type FileFormat, JsonFile, type StorageServices } from './JsonFile';
 import { PersistedState } from './PersistedState';
 
+const ROOT_DIRECTORY = 'users';
+
 /** One user's directory. Every stored file is created through it, so accounts on one phone share nothing. */
 export class UserStorage {
   private readonly directoryPath: string;
@@ -9,7 +11,11 @@ export class UserStorage {
     private readonly services: StorageServices,
     userId: string,
   ) {
-    this.directoryPath = `users/${userId}`;
+    this.directoryPath = `${ROOT_DIRECTORY}/${userId}`;
+  }
+
+  static listUserIds({ fileStore }: StorageServices): Promise<string[]> {
+    return fileStore.listDirectory(ROOT_DIRECTORY);
   }
 
   /** Returns the FileStore path of `relativePath` within the user's directory. */

@@ -3,7 +3,7 @@ import { createFunctions } from '../createFunctions';
 // A call that is refused never reaches Firebase.
 jest.mock('firebase-admin/app');
 
-const SIGN_IN_CALLABLE_NAMES = ['requestCode', 'verifyCode'];
+const ANONYMOUS_CALLABLE_NAMES = ['requestCode', 'verifyCode', 'getAccountStatus'];
 const AUTH = { uid: 'caller', token: { moderator: true } };
 
 const createProviders = jest.fn(() => {
@@ -16,7 +16,7 @@ function runCallable(name, auth, data) {
   return functions[name].run({ auth, data, rawRequest: { headers: {} } });
 }
 
-test.each(callableNames.filter((name) => !SIGN_IN_CALLABLE_NAMES.includes(name)))(
+test.each(callableNames.filter((name) => !ANONYMOUS_CALLABLE_NAMES.includes(name)))(
   '%s refuses a signed-out caller',
   async (name) => {
     await expect(runCallable(name, undefined, {})).rejects.toMatchObject({

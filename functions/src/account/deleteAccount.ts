@@ -20,7 +20,7 @@ import { deleteUserTracksData } from '@/functions/src/tracks/deleteUserData';
 /** An ID token works for an hour after its account is deleted, and can presign an upload in its last minute. */
 export const FINAL_PASS_DELAY_MS = 2 * HOUR_MS;
 
-/** Friendships go first, so that nobody can start a share or add the user to a group during the later steps. */
+/** Friendships are deleted first, so that nobody can start a share or add the user to a group in later steps. */
 const DELETION_STEPS = [
   deleteUserFriendsData,
   deleteUserPushData,
@@ -45,7 +45,7 @@ async function runDeletionPass(context: ServerContext, userId: string): Promise<
   const { auth, firestore } = context;
   for (const deleteData of DELETION_STEPS) await deleteData(context, userId);
 
-  // Until here the user can still sign in and retry. Their phones sign out when the profile disappears.
+  // Until here the user can still sign in and retry. Their phones sign out when the profile is deleted.
   const hadAccount = (await auth.getUsers([{ uid: userId }])).users.length > 0;
   if (hadAccount) await auth.deleteUser(userId);
   await firestore.recursiveDelete(firestore.doc(`users/${userId}`));

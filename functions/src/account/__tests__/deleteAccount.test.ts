@@ -26,7 +26,7 @@ async function readAllDocuments(parent = context.firestore) {
 }
 
 /** Returns the path of each document whose path or fields contain the user's id or nickname. */
-async function findPathsNaming({ id, nickname }) {
+async function findReferencingPaths({ id, nickname }) {
   // The seed appends "-<user id>" to the ids of its groups, where the app uses random ids.
   const pattern = new RegExp(`(?<!-)${id}|${nickname}`);
   return (await readAllDocuments())
@@ -34,9 +34,9 @@ async function findPathsNaming({ id, nickname }) {
     .map(({ ref }) => ref.path);
 }
 
-async function findRemains(user) {
+async function findUserData(user) {
   return {
-    documentPaths: await findPathsNaming(user),
+    documentPaths: await findReferencingPaths(user),
     mediaKeys: await context.objectStorage.listKeys(getUserKeyPrefix(user.id)),
     accountIds: (await context.auth.getUsers([{ uid: user.id }])).users.map(({ uid }) => uid),
   };
@@ -53,7 +53,7 @@ function runFinalPass() {
 
 /** The record of the deletion, which no client can read, remains until the final pass. */
 async function expectOnlyDeletionRecord(user) {
-  expect(await findRemains(user)).toEqual({
+  expect(await findUserData(user)).toEqual({
     documentPaths: [`accountDeletions/${user.id}`],
     mediaKeys: [],
     accountIds: [],
@@ -67,10 +67,10 @@ describe('an account with data in every area', () => {
     ({ theo, mara } = await fillAccount(context));
   });
 
-  test('is named in every collection that the security rules open', async () => {
+  test('is referenced in every collection that the security rules match', async () => {
     const matches = readFileSync('firestore.rules', 'utf8').matchAll(/match \S*\/(\w+)\/\{\w+\} \{/g);
 
-    const collectionIds = (await findPathsNaming(theo)).map((path) => path.split('/').at(-2));
+    const collectionIds = (await findReferencingPaths(theo)).map((path) => path.split('/').at(-2));
 
     expect(collectionIds).toEqual(expect.arrayContaining(['users', ...Array.from(matches, ([, id]) => id)]));
   });
@@ -81,10 +81,10 @@ describe('an account with data in every area', () => {
     await expectOnlyDeletionRecord(theo);
   });
 
-  test('leaves the content of a friend in place when it is deleted', async () => {
+  test('does not delete the content of a friend when it is deleted', async () => {
     await deleteOwnAccount(theo);
 
-    const { documentPaths, mediaKeys } = await findRemains(mara);
+    const { documentPaths, mediaKeys } = await findUserData(mara);
     const collectionIds = documentPaths.map((path) => path.split('/').at(-2));
     expect(collectionIds).toEqual(
       expect.arrayContaining(['users', 'friendships', 'chats', 'messages', 'posts', 'works']),
@@ -125,12 +125,12 @@ describe('an account with a post', () => {
     await expectOnlyDeletionRecord(theo);
   });
 
-  test('loses what another of its phones wrote after the deletion', async () => {
+  test('has writes that follow its deletion removed by the scheduled pass', async () => {
     await deleteOwnAccount(theo);
     await storePost(context, theo.id, { media: [await storeImage(context, theo.id)] });
 
     await runFinalPass();
 
-    expect(await findRemains(theo)).toEqual({ documentPaths: [], mediaKeys: [], accountIds: [] });
+    expect(await findUserData(theo)).toEqual({ documentPaths: [], mediaKeys: [], accountIds: [] });
   });
 });
