@@ -26,7 +26,7 @@ export function AddressForm({ channel, onCodeSent }: AddressFormProps): ReactEle
   const { regionCode } = useAppServices();
   const request = useRequestCode();
   const { control, setError, clearErrors } = useForm({ defaultValues: { phone: '', email: '' } });
-  // Both stay registered, so that switching the channel keeps what was typed.
+  // Both fields stay registered, so that their values persist when `channel` changes.
   const controllers = {
     phone: useController({ control, name: 'phone' }),
     email: useController({ control, name: 'email' }),
@@ -41,6 +41,7 @@ export function AddressForm({ channel, onCodeSent }: AddressFormProps): ReactEle
   }
 
   function submitAddress(): void {
+    if (request.isPending) return;
     const address = parseSignInAddress(channel, field.value, regionCode);
     if (!address) {
       setError(channel, { message: t(`${channel}.invalid`) });
@@ -50,7 +51,7 @@ export function AddressForm({ channel, onCodeSent }: AddressFormProps): ReactEle
       onSuccess: () => onCodeSent(address),
       onError(error) {
         if (!hasErrorCode(error, 'auth/RESEND_TOO_EARLY')) return;
-        // The code from a moment ago is still valid.
+        // The code of the previous request is still valid.
         request.reset();
         onCodeSent(address);
       },

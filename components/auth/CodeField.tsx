@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FieldMessage } from '@/components/ui/FieldMessage';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
+import { Text } from '@/components/ui/Text';
 import { TextInput } from '@/components/ui/TextInput';
 import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -34,9 +35,9 @@ export function CodeField({ code, onChange, error }: CodeFieldProps): ReactEleme
             aria-hidden
             style={[styles.box, { backgroundColor: colors.surface, borderColor: getBorderColor(index) }]}
           >
-            <Text variant="detailTitle" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-              {code[index]}
-            </Text>
+            <CompactTextScope>
+              <Text variant="detailTitle">{code[index]}</Text>
+            </CompactTextScope>
           </View>
         ))}
         <TextInput
@@ -57,8 +58,9 @@ export function CodeField({ code, onChange, error }: CodeFieldProps): ReactEleme
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  boxes: { flexDirection: 'row', justifyContent: 'space-between' },
+  boxes: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs },
   box: {
+    flexShrink: 1,
     width: 48,
     height: 56,
     alignItems: 'center',

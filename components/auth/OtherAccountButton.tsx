@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useToast } from '@/contexts/ToastContext';
 
-/** Signs out of an account that has not reached the map yet. */
+/** Signs out of an account whose profile is incomplete or has not loaded. */
 export function OtherAccountButton(): ReactElement {
   const { t } = useTranslation('auth');
   const { showError } = useToast();

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import signInImage from '@/assets/sign-in.jpg';
 import { BrandMark } from '@/components/ui/BrandMark';
 import { Card } from '@/components/ui/Card';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
@@ -24,7 +24,7 @@ export function SignInHero(): ReactElement {
           {t('common:appName')}
         </Text>
       </View>
-      <Text variant="pageTitle" color="onMedia" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <Text variant="pageTitle" color="onMedia">
         {t('tagline')}
       </Text>
     </Card>

@@ -2,7 +2,7 @@ import { i18n } from '@/locales';
 
 export const MAX_LISTED_NAME_COUNT = 3;
 
-/** "Mara", "Mara and Jonas", "Mara, Jonas, Inês and 4 others". `names` can be the first of `totalCount`. */
+/** "Mara", "Mara and Jonas", "Mara, Jonas, Inês and 4 others". `names` can be a prefix of `totalCount` names. */
 export function formatNameList(
   names: readonly string[],
   totalCount: number = names.length,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema } from '@/domain/id';
+import { localMediaSchema } from '@/domain/media/media';
 import { createTextSchema } from '@/domain/text';
 
 export const MIN_NICKNAME_LENGTH = 2;
@@ -23,7 +24,11 @@ export type UserProfile = z.infer<typeof userProfileSchema>;
 /** The fields that the owner may write. */
 export type ProfileChanges = Partial<Pick<UserProfile, 'nickname' | 'avatarUrl'>>;
 
-/** Returns the character that stands for a user without a photo. */
+/** A picked image, or the URL of an uploaded one. */
+export const avatarSourceSchema = z.union([localMediaSchema, z.string()]);
+export type AvatarSource = z.infer<typeof avatarSourceSchema>;
+
+/** Returns the first code point of `nickname` in upper case, for an avatar without a photo. */
 export function getInitial(nickname: string): string {
   return Array.from(nickname.trim())[0]?.toUpperCase() ?? '';
 }

@@ -1,4 +1,4 @@
-import { doc, type DocumentReference, updateDoc } from 'firebase/firestore';
+import { doc, type DocumentReference, updateDoc, waitForPendingWrites } from 'firebase/firestore';
 
 import { type ProfileChanges, type UserProfile, userProfileSchema } from '@/domain/users/userProfile';
 import type { Unsubscribe } from '@/lib/utils/store';
@@ -13,6 +13,12 @@ function getUserReference(backend: Backend, userId: string): DocumentReference {
 
 export function fetchUserProfile(backend: Backend, userId: string): Promise<UserProfile | null> {
   return fetchDocument(getUserReference(backend, userId), userProfileSchema);
+}
+
+/** As `fetchUserProfile`, after the server has accepted or refused the pending writes, which a read includes. */
+export async function fetchCommittedProfile(backend: Backend, userId: string): Promise<UserProfile | null> {
+  await awaitAcknowledgement(waitForPendingWrites(backend.firestore));
+  return fetchUserProfile(backend, userId);
 }
 
 export function subscribeToUserProfile(

@@ -1,5 +1,6 @@
 import { OwnProfileStore } from './account/OwnProfileStore';
 import { ProfileCache } from './account/ProfileCache';
+import { ProfileEditor } from './account/ProfileEditor';
 import { SettingsStore } from './account/SettingsStore';
 import { AudioQueue } from './audio/AudioQueue';
 import { ChatList } from './chats/ChatList';
@@ -43,6 +44,7 @@ export interface SessionServices {
   push: PushRegistration;
   recentPlaces: RecentPlacesStore;
   uploads: UploadQueue;
+  profileEditor: ProfileEditor;
   chats: ChatList;
   chatStates: ChatStateStore;
   unreadCounts: UnreadCounter;
@@ -80,6 +82,7 @@ export function createSessionServices(context: SessionContext): SessionServices 
   const push = new PushRegistration(context);
   const recentPlaces = new RecentPlacesStore(context);
   const uploads = new UploadQueue(context);
+  const profileEditor = new ProfileEditor(context, { ownProfile, uploads });
   const chats = new ChatList(context);
   const chatStates = new ChatStateStore(context);
   const unreadCounts = new UnreadCounter(context, { chats, chatStates });
@@ -128,6 +131,7 @@ export function createSessionServices(context: SessionContext): SessionServices 
     push,
     recentPlaces,
     uploads,
+    profileEditor,
     chats,
     chatStates,
     unreadCounts,

@@ -1,63 +1,50 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useEffect } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AvatarPicker } from '@/components/media/AvatarPicker';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
 import { FieldMessage } from '@/components/ui/FieldMessage';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { AvatarField } from '@/components/users/AvatarField';
 import { NicknameField } from '@/components/users/NicknameField';
 import { spacing } from '@/constants/theme';
-import { useUserId } from '@/contexts/RuntimeContext';
-import { profileFormSchema } from '@/domain/users/userProfile';
-import { useUpdateProfile } from '@/lib/hooks/account/useOwnProfile';
-import { useUserProfile } from '@/lib/hooks/account/useUserProfiles';
+import { useProfileForm } from '@/lib/hooks/account/useProfileForm';
 import { useConfirmDiscard } from '@/lib/hooks/useConfirmDiscard';
 import { getErrorMessage } from '@/lib/i18n/errorMessage';
 import type { MainScreenProps } from '@/navigation/types';
 
 export function EditProfileScreen({ navigation }: MainScreenProps<'EditProfile'>): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
-  const profile = useUserProfile(useUserId());
-  const update = useUpdateProfile();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(profileFormSchema),
-    defaultValues: { nickname: profile.nickname },
-  });
-  const nickname = useWatch({ control, name: 'nickname' });
+  const form = useProfileForm();
 
-  useConfirmDiscard(nickname !== profile.nickname && !update.isSuccess, {
+  useConfirmDiscard(form.isDirty && !form.isSaved, {
     title: t('edit.discardTitle'),
-    message: t('edit.discardMessage', { nickname: profile.nickname }),
+    message: t('edit.discardMessage'),
     confirmLabel: t('edit.discard'),
     cancelLabel: t('edit.keepEditing'),
   });
-
   useEffect(() => {
-    if (update.isSuccess) navigation.goBack();
-  }, [navigation, update.isSuccess]);
-
-  function submitProfile(): void {
-    void handleSubmit((changes) => update.mutate(changes))();
-  }
+    if (form.isSaved) navigation.goBack();
+  }, [navigation, form.isSaved]);
 
   return (
     <Screen>
       <ScreenHeader title={t('edit.title')} />
       <ScrollContent contentContainerStyle={styles.content}>
-        <View style={styles.avatar}>
-          <AvatarPicker nickname={nickname} />
-        </View>
-        <NicknameField control={control} onSubmit={submitProfile} />
+        <AvatarField
+          nickname={form.nickname}
+          avatar={form.avatar}
+          isDisabled={form.isSaving}
+          onChange={form.changeAvatar}
+        />
+        <NicknameField control={form.control} onSubmit={form.submitForm} />
       </ScrollContent>
       <ActionBar>
-        <FieldMessage error={update.error && getErrorMessage(update.error)} />
-        <Button label={t('common:actions.save')} isBusy={update.isPending} onPress={submitProfile} />
+        <FieldMessage error={form.error && getErrorMessage(form.error)} />
+        <Button label={t('common:actions.save')} isBusy={form.isSaving} onPress={form.submitForm} />
       </ActionBar>
     </Screen>
   );
@@ -65,5 +52,4 @@ export function EditProfileScreen({ navigation }: MainScreenProps<'EditProfile'>
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xl, paddingTop: spacing.xl },
-  avatar: { alignItems: 'center' },
 });

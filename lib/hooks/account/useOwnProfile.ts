@@ -1,9 +1,8 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { useSessionServices } from '@/contexts/RuntimeContext';
 import type { AppError } from '@/domain/errors';
-import type { ProfileChanges, UserProfile } from '@/domain/users/userProfile';
+import type { UserProfile } from '@/domain/users/userProfile';
 
 interface OwnProfileResult {
   profile: UserProfile | null;
@@ -14,9 +13,4 @@ interface OwnProfileResult {
 export function useOwnProfile(): OwnProfileResult {
   const { ownProfile } = useSessionServices();
   return { ...useStore(ownProfile.store), reloadProfile: () => ownProfile.reloadProfile() };
-}
-
-export function useUpdateProfile(): UseMutationResult<void, Error, ProfileChanges> {
-  const { ownProfile } = useSessionServices();
-  return useMutation({ mutationFn: (changes) => ownProfile.updateProfile(changes) });
 }

@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useAppServices, useUserId } from '@/contexts/RuntimeContext';
 import { deleteAccount } from '@/lib/api/account';
 
-/** AppRuntime signs out and removes the user's files when the server has deleted the profile. */
+/** AppRuntime signs out and deletes the user's files once the server has deleted the profile. */
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const { backend } = useAppServices();
   const userId = useUserId();

@@ -53,12 +53,12 @@ export class ProfileCache implements SessionService {
   /** Updates `store` in the background, unless the profile was requested within `PROFILE_MAX_AGE_MS`. */
   refreshProfile(userId: string): void {
     const request = this.requests.get(userId);
-    const isFresh = request !== undefined && Date.now() - request.startedAtMs < PROFILE_MAX_AGE_MS;
-    if (isFresh || userId === this.context.userId) return;
+    const isWithinMaxAge = request !== undefined && Date.now() - request.startedAtMs < PROFILE_MAX_AGE_MS;
+    if (isWithinMaxAge || userId === this.context.userId) return;
     this.requests.set(userId, { startedAtMs: Date.now(), completion: this.fetchProfile(userId) });
   }
 
-  /** Resolves at once with a cached profile, otherwise after the request. Null if it is unavailable. */
+  /** Resolves immediately with a cached profile, otherwise after the request. Null if it is unavailable. */
   async getProfile(userId: string): Promise<UserProfile | null> {
     this.refreshProfile(userId);
     if (this.state.getState()[userId] === undefined) await this.requests.get(userId)?.completion;

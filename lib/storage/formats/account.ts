@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import { type Settings, settingsSchema } from '@/domain/settings';
-import { type UserProfile, userProfileSchema } from '@/domain/users/userProfile';
+import {
+  type AvatarSource,
+  avatarSourceSchema,
+  type UserProfile,
+  userProfileSchema,
+} from '@/domain/users/userProfile';
 import type { FileFormat } from '@/lib/storage/JsonFile';
 
 export const settingsFormat: FileFormat<Settings> = { name: 'settings', version: 1, schema: settingsSchema };
@@ -10,6 +15,12 @@ export const ownProfileFormat: FileFormat<UserProfile> = {
   name: 'ownProfile',
   version: 1,
   schema: userProfileSchema,
+};
+
+export const avatarCandidatesFormat: FileFormat<AvatarSource[]> = {
+  name: 'avatarCandidates',
+  version: 1,
+  schema: z.array(avatarSourceSchema),
 };
 
 export const profileCacheFormat: FileFormat<UserProfile[]> = {

@@ -3,7 +3,7 @@ import { startPhone } from '@/tests/support/phones';
 import { renderApps } from '@/tests/support/renderApps';
 import { adminContext, createUser } from '@/tests/support/users';
 
-test('Profile setup keeps the photo through a failed upload, and saves it with the nickname', async () => {
+test('Profile setup saves the photo when it is retried after a failed upload', async () => {
   const user = await createUser('');
   const phone = await startPhone(user);
   const [app] = renderApps(phone);

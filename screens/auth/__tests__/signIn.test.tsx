@@ -43,7 +43,7 @@ test('a returning user who pastes the code with a space reaches Map', async () =
   expect(await app.findByRole('tab', { name: 'Map', selected: true })).toBeOnTheScreen();
 });
 
-test('an incorrect code shows the error and keeps the form', async () => {
+test('an incorrect code shows the error without clearing the form', async () => {
   const { app } = await openApp();
   const code = await receiveCode(app, createEmail());
   const incorrectCode = `${(Number(code[0]) + 1) % 10}${code.slice(1)}`;
@@ -84,7 +84,25 @@ test('Retry sends the code once the server is reachable', async () => {
   expect(await app.findByText('Enter your code')).toBeOnTheScreen();
 });
 
+test('sending a code again within the resend interval returns to the code form', async () => {
+  const { app } = await openApp();
+  await receiveCode(app, createEmail());
+  await app.pressControl('Back');
+
+  await app.pressControl('Send code');
+
+  expect(await app.findByText('Enter your code')).toBeOnTheScreen();
+});
+
 describe('Profile setup', () => {
+  test('returns to Sign-in for another account', async () => {
+    const { app } = await openApp(await createUser(''));
+
+    await app.pressControl('Use another account');
+
+    expect(await app.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+  });
+
   test('leads to Map', async () => {
     const { app } = await openApp(await createUser(''));
     await app.enterText('Nickname', ' Mara ');

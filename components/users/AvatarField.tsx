@@ -1,43 +1,38 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { MediaImage } from '@/components/media/MediaImage';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
-import { Avatar } from '@/components/users/Avatar';
 import { radius } from '@/constants/theme';
 import { useUserId } from '@/contexts/RuntimeContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { LocalMedia } from '@/domain/media/media';
+import type { AvatarSource } from '@/domain/users/userProfile';
 import { usePickMedia } from '@/lib/hooks/media/usePickMedia';
 import type { PickSource } from '@/lib/platform/media/mediaServices';
 
-import { MediaImage } from './MediaImage';
+import { Avatar } from './Avatar';
+
+const AVATAR_SIZE = 112;
 
 interface AvatarFieldProps {
   nickname: string;
-  /** A picked image or the URL of the saved one. */
-  photo: LocalMedia | string | null;
+  avatar: AvatarSource | null;
+  isDisabled: boolean;
   onChange: (image: LocalMedia | null) => void;
-  size?: number;
-  isBusy?: boolean;
 }
 
 /** The signed-in user's avatar, as a button that chooses, takes or removes the photo. */
-export function AvatarField({
-  nickname,
-  photo,
-  onChange,
-  size = 112,
-  isBusy = false,
-}: AvatarFieldProps): ReactElement {
+export function AvatarField({ nickname, avatar, isDisabled, onChange }: AvatarFieldProps): ReactElement {
   const { t } = useTranslation('media');
   const { colors } = useTheme();
   const userId = useUserId();
   const { pickImages } = usePickMedia();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const label = photo === null ? t('avatar.add') : t('avatar.change');
+  const label = avatar === null ? t('avatar.add') : t('avatar.change');
 
   async function pickPhoto(source: PickSource): Promise<void> {
     const [image] = await pickImages({ source, maxCount: 1, isAvatar: true });
@@ -48,7 +43,7 @@ export function AvatarField({
     { title: t('choosePhoto'), icon: 'image-outline', onPress: () => void pickPhoto('library') },
     { title: t('takePhoto'), icon: 'camera-outline', onPress: () => void pickPhoto('camera') },
   ];
-  if (photo !== null) {
+  if (avatar !== null) {
     actions.push({
       title: t('avatar.remove'),
       icon: 'trash-can-outline',
@@ -58,23 +53,18 @@ export function AvatarField({
   }
 
   return (
-    <View style={{ width: size, height: size }}>
+    <View style={styles.field}>
       <PressTarget
         label={label}
-        aria-busy={isBusy}
-        disabled={isBusy}
+        disabled={isDisabled}
         onPress={() => setIsSheetOpen(true)}
         style={styles.button}
       >
-        <Avatar user={{ id: userId, nickname, avatarUrl: null }} size={size} />
-        {photo !== null && <MediaImage source={photo} style={StyleSheet.absoluteFill} />}
+        <Avatar user={{ id: userId, nickname, avatarUrl: null }} size={AVATAR_SIZE} />
+        {avatar !== null && <MediaImage source={avatar} style={StyleSheet.absoluteFill} />}
       </PressTarget>
       <View style={[styles.badge, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}>
-        {isBusy ? (
-          <ActivityIndicator color={colors.primaryForeground} />
-        ) : (
-          <Icon name="camera" size={18} color="primaryForeground" />
-        )}
+        <Icon name="camera" size={18} color="primaryForeground" />
       </View>
       <ActionSheet
         isOpen={isSheetOpen}
@@ -87,6 +77,7 @@ export function AvatarField({
 }
 
 const styles = StyleSheet.create({
+  field: { alignSelf: 'center' },
   button: { borderRadius: radius.full, overflow: 'hidden' },
   badge: {
     position: 'absolute',
