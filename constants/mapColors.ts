@@ -8,6 +8,8 @@ export const mapColors = {
   nightAlternativeRouteCasing: '#2B3752',
   travelledRoute: '#A9B4C2',
   travelledRouteCasing: '#7C8898',
+  nightTravelledRoute: '#626E7A',
+  nightTravelledRouteCasing: '#39434C',
   moderateTraffic: '#F5A524',
   heavyTraffic: '#E5484D',
   severeTraffic: '#8E1B20',

@@ -1,5 +1,4 @@
 import { useEffect, useMemo, useRef } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { type Camera, getCameraMove } from './camera';
 import { useMapViewState } from './MapViewContext';
@@ -9,8 +8,7 @@ import { useMapViewState } from './MapViewContext';
  * subscribes to fixes renders it in place of MapView's `camera`, so that a fix does not re-render the screen.
  */
 export function MapCamera({ camera }: { camera: Camera }): null {
-  const { layout, cameraMoveStore } = useMapViewState();
-  const isMotionReduced = useReducedMotion();
+  const { layout, isAnimated, cameraMoveStore } = useMapViewState();
   const move = useMemo(() => getCameraMove(camera, layout), [camera, layout]);
   const previousMoveJsonRef = useRef('');
 
@@ -18,8 +16,8 @@ export function MapCamera({ camera }: { camera: Camera }): null {
     const moveJson = JSON.stringify(move);
     if (moveJson === previousMoveJsonRef.current) return;
     previousMoveJsonRef.current = moveJson;
-    if (move) cameraMoveStore.setState(isMotionReduced ? { ...move, durationMs: 0 } : move, true);
-  }, [move, cameraMoveStore, isMotionReduced]);
+    if (move) cameraMoveStore.setState(isAnimated ? move : { ...move, durationMs: 0 }, true);
+  }, [move, cameraMoveStore, isAnimated]);
 
   return null;
 }

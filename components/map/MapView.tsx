@@ -7,11 +7,13 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { createStore, useStore } from 'zustand';
 
 import { useMapProvider } from '@/contexts/MapProviderContext';
 import type { Size } from '@/domain/geo/bounds';
 import { useMapAppearance } from '@/lib/hooks/map/useMapAppearance';
+import { useIsScreenVisible } from '@/lib/hooks/useIsScreenVisible';
 import type { CameraMove, MapCanvasProps, MapPadding } from '@/lib/platform/map/mapProvider';
 
 import type { Camera } from './camera';
@@ -21,7 +23,7 @@ import { MapViewContext, useMapViewState } from './MapViewContext';
 interface MapViewProps extends Pick<MapCanvasProps, 'onPress' | 'onLongPress' | 'onUserGesture'> {
   /** Compared by value. To return to the same position after a gesture, pass `free` in between. */
   camera?: Camera;
-  /** The edges that controls and panels cover. The camera and the attribution keep clear of them. */
+  /** The edges that controls and panels cover. The camera and the attribution exclude them. */
   padding?: Partial<MapPadding>;
   attributionSide?: 'left' | 'right';
   isInteractive?: boolean;
@@ -42,12 +44,14 @@ export function MapView({
 }: MapViewProps): ReactElement {
   const { Canvas } = useMapProvider();
   const appearance = useMapAppearance();
+  const isMotionReduced = useReducedMotion();
+  const isAnimated = useIsScreenVisible() && !isMotionReduced;
   // Most maps fill the window, so its size gives the first frame its camera.
   const [size, setSize] = useState<Size>(() => Dimensions.get('window'));
   const [cameraMoveStore] = useState(() => createStore<CameraMove | null>(() => null));
   const state = useMemo(
-    () => ({ cameraMoveStore, layout: { ...size, padding: { top, right, bottom, left } } }),
-    [cameraMoveStore, size, top, right, bottom, left],
+    () => ({ cameraMoveStore, isAnimated, layout: { ...size, padding: { top, right, bottom, left } } }),
+    [cameraMoveStore, isAnimated, size, top, right, bottom, left],
   );
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {

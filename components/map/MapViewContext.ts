@@ -8,6 +8,8 @@ import type { MapLayout } from './camera';
 
 interface MapViewState {
   layout: MapLayout;
+  /** False with reduced motion, and while the map is not visible: frames would then only use battery. */
+  isAnimated: boolean;
   /** The latest move. It is a store, so that a move does not re-render the map's layers. */
   cameraMoveStore: StoreApi<CameraMove | null>;
 }

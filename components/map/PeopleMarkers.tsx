@@ -4,12 +4,14 @@ import { mapColors } from '@/constants/mapColors';
 import { typography } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Coordinate } from '@/domain/geo/coordinate';
+import { NAVIGATING_POSITION_INTERVAL_MS } from '@/domain/positions/livePosition';
 import { useInterpolatedMarkers } from '@/lib/hooks/map/useInterpolatedMarkers';
 import type { MapLayer } from '@/lib/platform/map/mapProvider';
 
 import { createPointFeature } from './features';
 import { createDiscStyle, createLabelStyle, createShadowStyle, OVERLAP_STYLE } from './layerStyles';
 import { MapSource } from './MapSource';
+import { useMapViewState } from './MapViewContext';
 
 const DISC_RADIUS = 16.5;
 const SHADOW_RADIUS = 26;
@@ -34,7 +36,7 @@ export interface PersonMarker {
 }
 
 interface PeopleMarkersProps {
-  /** Must be memoized, and keep its order between updates. */
+  /** Must be memoized, with a stable order. */
   people: readonly PersonMarker[];
   onPress?: (personId: string) => void;
 }
@@ -66,10 +68,11 @@ function createDiscLayers(zIndex: number): MapLayer[] {
   ];
 }
 
-/** Friends or team members, from one source. Overlapping markers are all drawn; only labels give way. */
+/** Friends or team members, from one source. Overlapping markers are all drawn; only labels are hidden. */
 export function PeopleMarkers({ people, onPress }: PeopleMarkersProps): ReactElement {
   const theme = useTheme();
-  const drawnPeople = useInterpolatedMarkers(people);
+  const { isAnimated } = useMapViewState();
+  const drawnPeople = useInterpolatedMarkers(people, isAnimated ? NAVIGATING_POSITION_INTERVAL_MS : 0);
   const zIndexCount = Math.min(people.length, MAX_Z_INDEX_COUNT);
 
   const features = useMemo(

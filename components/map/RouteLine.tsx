@@ -11,7 +11,7 @@ import {
   type DrawnRoute,
   getRouteColors,
 } from './routeStyle';
-import { TransitLegDetails } from './TransitLegDetails';
+import { TransitStops, TransitWalks } from './TransitLegDetails';
 
 interface RouteLineProps {
   route: DrawnRoute;
@@ -34,12 +34,16 @@ export function RouteLine({ route, isAlternative = false, progress, onPress }: R
 
   const lineProgress = progress ? getLineProgress(geometry, progress.segmentIndex, progress.coordinate) : 0;
   const layers = useMemo(
-    () => (isAlternative ? createAlternativeRouteLayers(isDark) : createRouteLayers(colors, lineProgress)),
+    () =>
+      isAlternative ? createAlternativeRouteLayers(isDark) : createRouteLayers(colors, lineProgress, isDark),
     [isAlternative, isDark, colors, lineProgress],
   );
 
+  const hasLegDetails = !isAlternative && legs.length > 0;
+  // The walks are below the line, so that its travelled part covers them.
   return (
     <>
+      {hasLegDetails && <TransitWalks line={geometry.vertices} legs={legs} />}
       <MapSource
         name="routeLine"
         level={isAlternative ? 'secondaryLines' : 'lines'}
@@ -48,7 +52,7 @@ export function RouteLine({ route, isAlternative = false, progress, onPress }: R
         layers={layers}
         onPress={onPress}
       />
-      {!isAlternative && legs.length > 0 && <TransitLegDetails line={geometry.vertices} legs={legs} />}
+      {hasLegDetails && <TransitStops legs={legs} />}
     </>
   );
 }

@@ -9,17 +9,18 @@ import { createLineFeatures, createPointFeature } from './features';
 import { createDiscStyle, ROUND_LINE_STYLE } from './layerStyles';
 import { MapSource } from './MapSource';
 
-const LAYERS: MapLayer[] = [
+const WALK_LAYERS: MapLayer[] = [
   {
-    name: 'walk',
+    name: 'dots',
     type: 'line',
-    filter: ['==', ['get', 'kind'], 'walk'],
     style: { ...ROUND_LINE_STYLE, lineColor: mapColors.route, lineWidth: 6, lineDasharray: [0, 1.7] },
   },
+];
+
+const STOP_LAYERS: MapLayer[] = [
   {
-    name: 'stop',
+    name: 'disc',
     type: 'circle',
-    filter: ['==', ['get', 'kind'], 'stop'],
     style: {
       ...createDiscStyle(['get', 'radius'], mapColors.markerOutline),
       circleStrokeColor: ['get', 'color'],
@@ -28,24 +29,33 @@ const LAYERS: MapLayer[] = [
   },
 ];
 
-function createLegFeatures(line: readonly Coordinate[], leg: TransitLeg): MapFeature[] {
-  if (leg.mode === 'walk') {
-    return createLineFeatures(line.slice(leg.startIndex, leg.endIndex + 1), { kind: 'walk' });
-  }
-  const properties = { kind: 'stop', color: leg.color ?? mapColors.route };
-  return [
-    ...leg.intermediateStops.map((stop) => createPointFeature(stop, { ...properties, radius: 2.5 })),
-    ...[leg.from, leg.to].map((stop) => createPointFeature(stop, { ...properties, radius: 5 })),
-  ];
-}
-
-interface TransitLegDetailsProps {
+interface TransitWalksProps {
   line: readonly Coordinate[];
   legs: readonly TransitLeg[];
 }
 
-/** The dotted walks and the stops of a public transport route. */
-export function TransitLegDetails({ line, legs }: TransitLegDetailsProps): ReactElement {
-  const features = useMemo(() => legs.flatMap((leg) => createLegFeatures(line, leg)), [line, legs]);
-  return <MapSource name="transitLegDetails" level="lines" features={features} layers={LAYERS} />;
+/** The dotted walks of a public transport route. */
+export function TransitWalks({ line, legs }: TransitWalksProps): ReactElement {
+  const features = useMemo(
+    () =>
+      legs
+        .filter(({ mode }) => mode === 'walk')
+        .flatMap(({ startIndex, endIndex }) => createLineFeatures(line.slice(startIndex, endIndex + 1), {})),
+    [line, legs],
+  );
+  return <MapSource name="transitWalks" level="lines" features={features} layers={WALK_LAYERS} />;
+}
+
+function createStopFeatures(leg: TransitLeg): MapFeature[] {
+  if (leg.mode === 'walk') return [];
+  const color = leg.color ?? mapColors.route;
+  return [
+    ...leg.intermediateStops.map((stop) => createPointFeature(stop, { color, radius: 2.5 })),
+    ...[leg.from, leg.to].map((stop) => createPointFeature(stop, { color, radius: 5 })),
+  ];
+}
+
+export function TransitStops({ legs }: { legs: readonly TransitLeg[] }): ReactElement {
+  const features = useMemo(() => legs.flatMap(createStopFeatures), [legs]);
+  return <MapSource name="transitStops" level="lines" features={features} layers={STOP_LAYERS} />;
 }

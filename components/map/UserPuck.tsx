@@ -3,11 +3,12 @@ import { type ReactElement, useMemo } from 'react';
 import { mapColors } from '@/constants/mapColors';
 import type { Coordinate } from '@/domain/geo/coordinate';
 import { useInterpolatedMarkers } from '@/lib/hooks/map/useInterpolatedMarkers';
-import type { MapLayer } from '@/lib/platform/map/mapProvider';
+import { INTERPOLATION_DURATION_MS, type MapLayer } from '@/lib/platform/map/mapProvider';
 
 import { createPointFeature } from './features';
 import { createDiscStyle, createShadowStyle, OVERLAP_STYLE } from './layerStyles';
 import { MapSource } from './MapSource';
+import { useMapViewState } from './MapViewContext';
 
 const LAYERS_BY_VARIANT: Record<'dot' | 'arrow', MapLayer[]> = {
   dot: [
@@ -57,7 +58,8 @@ export function UserPuck({
     () => [{ id: 'user', coordinate: { lat, lon }, headingDeg }],
     [lat, lon, headingDeg],
   );
-  const drawnMarkers = useInterpolatedMarkers(markers);
+  const { isAnimated } = useMapViewState();
+  const drawnMarkers = useInterpolatedMarkers(markers, isAnimated ? INTERPOLATION_DURATION_MS : 0);
   const features = useMemo(
     () =>
       drawnMarkers.map((marker) => createPointFeature(marker.coordinate, { headingDeg: marker.headingDeg })),

@@ -67,15 +67,17 @@ export function getRouteColors(
   };
 }
 
-export function createRouteLayers({ lineStops, casingStops }: RouteColors, progress: number): MapLayer[] {
-  const casingGradient = createLineGradient(casingStops, progress, mapColors.travelledRouteCasing);
-  const lineGradient = createLineGradient(lineStops, progress, mapColors.travelledRoute);
+export function createRouteLayers(
+  { lineStops, casingStops }: RouteColors,
+  progress: number,
+  isDark: boolean,
+): MapLayer[] {
+  const travelledCasingColor = isDark ? mapColors.nightTravelledRouteCasing : mapColors.travelledRouteCasing;
+  const travelledLineColor = isDark ? mapColors.nightTravelledRoute : mapColors.travelledRoute;
+  const casingGradient = createLineGradient(casingStops, progress, travelledCasingColor);
+  const lineGradient = createLineGradient(lineStops, progress, travelledLineColor);
   return [
-    {
-      name: 'casing',
-      type: 'line',
-      style: { ...CASING_STYLE, lineGradient: casingGradient },
-    },
+    { name: 'casing', type: 'line', style: { ...CASING_STYLE, lineGradient: casingGradient } },
     { name: 'line', type: 'line', style: { ...LINE_STYLE, lineGradient } },
   ];
 }

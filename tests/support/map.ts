@@ -6,7 +6,8 @@ import type { AppDriver } from './renderApps';
 
 type Queries = Pick<AppDriver, 'findAllByTestId' | 'queryAllByTestId'>;
 type SourceName =
-  | 'transitLegDetails'
+  | 'transitWalks'
+  | 'transitStops'
   | 'routeLine'
   | 'trackLine'
   | 'peopleMarkers'

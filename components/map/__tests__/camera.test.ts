@@ -22,6 +22,18 @@ it('fits coordinates into the part of the map that is not covered', () => {
   expect(drawnHeight).toBeLessThan(400);
 });
 
+it('leaves space for a label and the attribution below a fit in a short area', () => {
+  const { padding } = getCameraMove(FIT_CAMERA, createLayout({ top: 344, bottom: 350 }));
+
+  expect(padding.bottom - 350).toBeGreaterThanOrEqual(70);
+});
+
+it('adds the bottom inset of a fit to its padding', () => {
+  const { padding } = getCameraMove({ ...FIT_CAMERA, bottomInset: 50 }, createLayout());
+
+  expect(padding.bottom).toBe(getCameraMove(FIT_CAMERA, createLayout()).padding.bottom + 50);
+});
+
 it('leaves a strip of map when the padding would cover all of it', () => {
   const { padding } = getCameraMove(FIT_CAMERA, createLayout({ top: 400, bottom: 600 }));
   expect(padding.top + padding.bottom).toBeLessThan(844);

@@ -36,7 +36,7 @@ describe('createLineGradient', () => {
     expect(createLineGradient(STOPS, 0.5, 'grey').slice(2)).toEqual(['grey', 0.5, 'red', 0.6, 'blue']);
   });
 
-  it('keeps one stop where two spans meet', () => {
+  it('has one stop where two spans meet', () => {
     const stops = [...STOPS, { progress: 0.6, color: 'amber' }];
     expect(createLineGradient(stops, 0, 'grey').slice(3)).toEqual([0, 'blue', 0.4, 'red', 0.6, 'amber']);
   });

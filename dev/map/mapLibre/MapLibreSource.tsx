@@ -42,10 +42,10 @@ function addOrUpdateLayer(map: MapLibreMap, sourceId: string, layer: MapLayer, l
   }
 }
 
-function removeOtherLayers(map: MapLibreMap, sourceId: string, keptLayers: readonly MapLayer[]): void {
-  const keptIds = keptLayers.map((layer) => getLayerId(sourceId, layer));
+function removeOtherLayers(map: MapLibreMap, sourceId: string, currentLayers: readonly MapLayer[]): void {
+  const currentIds = currentLayers.map((layer) => getLayerId(sourceId, layer));
   for (const id of map.getLayersOrder()) {
-    if (map.getLayer(id)?.source === sourceId && !keptIds.includes(id)) map.removeLayer(id);
+    if (map.getLayer(id)?.source === sourceId && !currentIds.includes(id)) map.removeLayer(id);
   }
 }
 

@@ -6,10 +6,10 @@ import type { MapTabParams } from '@/navigation/params/sharing';
 
 export type HomeSelection =
   | { kind: 'friend'; friendId: string }
-  /** `name` is null while the spot is being named. */
+  /** `name` is null during reverse geocoding. */
   | { kind: 'place'; coordinate: Coordinate; name: string | null };
 
-/** What the camera keeps in view. `surroundings` is the user and the friends near them. */
+/** What the camera fits. `surroundings` is the user and the friends near them. */
 export type CameraTarget = 'surroundings' | 'user' | 'selection' | 'none';
 
 interface HomeMapState {

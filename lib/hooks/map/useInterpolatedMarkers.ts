@@ -1,13 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { type Coordinate, wrapDegrees } from '@/domain/geo/coordinate';
 import { getDistanceM } from '@/domain/geo/spherical';
-import { INTERPOLATION_DURATION_MS } from '@/lib/platform/map/mapProvider';
 
-const FRAME_INTERVAL_MS = 33;
-/** Each frame updates the map source, so a larger set of markers moves in one step. */
-const MAX_INTERPOLATED_MARKER_COUNT = 8;
+const MIN_FRAME_INTERVAL_MS = 33;
+/** Each frame sends every marker to the map. This bounds them at 500 a second: 10 frames for a team of 50. */
+const FRAME_INTERVAL_PER_MARKER_MS = 2;
 /** A longer move follows a gap in the data, and is not drawn as travel. */
 const MAX_INTERPOLATED_DISTANCE_M = 1500;
 
@@ -17,10 +15,10 @@ interface MovingMarker {
   headingDeg?: number;
 }
 
-interface Transition {
-  origins: readonly MovingMarker[];
-  targets: readonly MovingMarker[];
-  /** From 0 at `origins` to 1 at `targets`. */
+interface Transition<Marker> {
+  origin: Marker;
+  target: Marker;
+  /** From 0 at `origin` to 1 at `target`. */
   fraction: number;
 }
 
@@ -28,64 +26,80 @@ function interpolateDegrees(fromDeg: number, toDeg: number, fraction: number): n
   return wrapDegrees(fromDeg + wrapDegrees(toDeg - fromDeg) * fraction);
 }
 
-function interpolateMarkers<Marker extends MovingMarker>(
-  origins: readonly MovingMarker[],
-  targets: readonly Marker[],
-  fraction: number,
-): readonly Marker[] {
-  if (fraction === 1) return targets;
-  return targets.map((target) => {
-    const origin = origins.find(({ id }) => id === target.id);
-    if (!origin || getDistanceM(origin.coordinate, target.coordinate) > MAX_INTERPOLATED_DISTANCE_M) {
-      return target;
-    }
-    return {
-      ...target,
-      coordinate: {
-        lat: interpolateDegrees(origin.coordinate.lat, target.coordinate.lat, fraction),
-        lon: interpolateDegrees(origin.coordinate.lon, target.coordinate.lon, fraction),
-      },
-      headingDeg: interpolateDegrees(origin.headingDeg ?? 0, target.headingDeg ?? 0, fraction),
-    };
-  });
+function interpolateMarker<Marker extends MovingMarker>({
+  origin,
+  target,
+  fraction,
+}: Transition<Marker>): Marker {
+  if (fraction === 1) return target;
+  return {
+    ...target,
+    coordinate: {
+      lat: interpolateDegrees(origin.coordinate.lat, target.coordinate.lat, fraction),
+      lon: interpolateDegrees(origin.coordinate.lon, target.coordinate.lon, fraction),
+    },
+    headingDeg: interpolateDegrees(origin.headingDeg ?? 0, target.headingDeg ?? 0, fraction),
+  };
 }
 
-function serializePositions(markers: readonly MovingMarker[]): string {
-  return markers
-    .map(({ id, coordinate, headingDeg }) => [id, coordinate.lat, coordinate.lon, headingDeg])
-    .join();
+/** Continues `previous` if `target` has not moved, so that one marker's update does not slow the others. */
+function updateTransition<Marker extends MovingMarker>(
+  previous: Transition<Marker> | undefined,
+  target: Marker,
+): Transition<Marker> {
+  if (!previous) return { origin: target, target, fraction: 1 };
+  const hasMoved =
+    getDistanceM(previous.target.coordinate, target.coordinate) > 0 ||
+    previous.target.headingDeg !== target.headingDeg;
+  if (!hasMoved) return { ...previous, target };
+
+  const origin = interpolateMarker(previous);
+  const isJump = getDistanceM(origin.coordinate, target.coordinate) > MAX_INTERPOLATED_DISTANCE_M;
+  return { origin, target, fraction: isJump ? 1 : 0 };
 }
 
-/** Returns `markers`, each on its way from where it was last drawn to its given position. */
+function advanceTransitions<Marker>(
+  transitions: readonly Transition<Marker>[],
+  fractionStep: number,
+): Transition<Marker>[] {
+  return transitions.map((transition) => ({
+    ...transition,
+    fraction: Math.min(1, transition.fraction + fractionStep),
+  }));
+}
+
+/**
+ * Returns `markers`, each moving for `durationMs` from where it was last drawn to its given position.
+ * `markers` must be memoized. A `durationMs` of 0 disables the animation.
+ */
 export function useInterpolatedMarkers<Marker extends MovingMarker>(
   markers: readonly Marker[],
+  durationMs: number,
 ): readonly Marker[] {
-  const isAnimated = !useReducedMotion() && markers.length <= MAX_INTERPOLATED_MARKER_COUNT;
-  const [{ origins, targets, fraction }, setTransition] = useState<Transition>({
-    origins: markers,
-    targets: markers,
-    fraction: 1,
-  });
-  if (serializePositions(markers) !== serializePositions(targets)) {
-    setTransition({
-      origins: interpolateMarkers(origins, targets, fraction),
-      targets: markers,
-      fraction: isAnimated ? 0 : 1,
-    });
+  const [appliedMarkers, setAppliedMarkers] = useState<readonly Marker[] | null>(null);
+  const [transitions, setTransitions] = useState<readonly Transition<Marker>[]>([]);
+  if (markers !== appliedMarkers) {
+    const previousTransitions = durationMs > 0 ? transitions : [];
+    const transitionsById = new Map(
+      previousTransitions.map((transition) => [transition.target.id, transition]),
+    );
+    setAppliedMarkers(markers);
+    setTransitions(markers.map((marker) => updateTransition(transitionsById.get(marker.id), marker)));
   }
 
-  const isMoving = fraction < 1;
+  const isMoving = transitions.some(({ fraction }) => fraction < 1);
+  const frameIntervalMs = Math.max(MIN_FRAME_INTERVAL_MS, markers.length * FRAME_INTERVAL_PER_MARKER_MS);
   useEffect(() => {
     if (!isMoving) return undefined;
-    const startMs = performance.now();
+    let previousFrameMs = performance.now();
     const timer = setInterval(() => {
-      const elapsedFraction = Math.min(1, (performance.now() - startMs) / INTERPOLATION_DURATION_MS);
-      setTransition((transition) =>
-        transition.targets === targets ? { ...transition, fraction: elapsedFraction } : transition,
-      );
-    }, FRAME_INTERVAL_MS);
+      const frameMs = performance.now();
+      const fractionStep = durationMs > 0 ? (frameMs - previousFrameMs) / durationMs : 1;
+      previousFrameMs = frameMs;
+      setTransitions((currentTransitions) => advanceTransitions(currentTransitions, fractionStep));
+    }, frameIntervalMs);
     return () => clearInterval(timer);
-  }, [isMoving, targets]);
+  }, [isMoving, durationMs, frameIntervalMs]);
 
-  return useMemo(() => interpolateMarkers(origins, markers, fraction), [origins, markers, fraction]);
+  return useMemo(() => transitions.map(interpolateMarker), [transitions]);
 }

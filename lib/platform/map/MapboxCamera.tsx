@@ -37,7 +37,7 @@ export function MapboxCamera({ move }: { move: CameraMove }): ReactElement {
   const defaultSettings = useMemo(() => toCameraStop({ ...firstMove, durationMs: 0 }), [firstMove]);
 
   // The first move is sent too: iOS applies `defaultSettings` only in a layout pass of the map, and a camera
-  // that has waited for the first fix mounts without one.
+  // that mounts with the first fix gets none.
   useEffect(() => {
     cameraRef.current?.setCamera(move === firstMove ? defaultSettings : toCameraStop(move));
   }, [move, firstMove, defaultSettings]);

@@ -10,7 +10,7 @@ import type { Settings } from '@/domain/settings';
 export const MAP_LEVELS = ['secondaryLines', 'lines', 'places', 'labels', 'people', 'puck'] as const;
 export type MapLevel = (typeof MAP_LEVELS)[number];
 
-/** How long markers and a following camera take to reach a new fix: the interval between fixes. */
+/** How long the puck and a following camera take to reach a new fix: the interval between fixes. */
 export const INTERPOLATION_DURATION_MS = 1000;
 
 export interface MapPadding {

@@ -26,7 +26,7 @@ it('draws a closed coastline as an island', () => {
   expect(createBaseMapFeatures(ways)).toMatchObject([{ properties: { kind: 'land' } }]);
 });
 
-it('keeps only the kind and name of a road', () => {
+it('retains only the kind and name of a road', () => {
   const road = createWay({ highway: 'primary', name: 'Coast Road', maxspeed: '50' }, []);
   expect(createBaseMapFeatures([road])[0].properties).toEqual({ kind: 'majorRoad', name: 'Coast Road' });
 });
