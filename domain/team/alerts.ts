@@ -5,7 +5,7 @@ import { type Gap, hasArrived, isBesideUser, type TeamMember } from './roster';
 export const STOPPED_ALERT_DURATION_S = 120;
 export const BEHIND_ALERT_GAP_S = 180;
 /** A gap has to shrink to this before it can raise a second alert. */
-const CAUGHT_UP_GAP_S = 120;
+const BEHIND_RESET_GAP_S = 120;
 
 /** The pause between two alerts grows with the team, so that a large team's alerts are merged. */
 const ALERT_INTERVAL_PER_MEMBER_MS = 1.5 * SECOND_MS;
@@ -51,7 +51,7 @@ interface AlertState {
 
 export const INITIAL_ALERT_STATE: AlertState = { conditionsByUserId: new Map(), lastAlertAtMs: -Infinity };
 
-function hasStoppedForLong({ position }: TeamMember): boolean {
+function hasExceededStopDuration({ position }: TeamMember): boolean {
   return position?.status === 'stopped' && position.statusDurationS >= STOPPED_ALERT_DURATION_S;
 }
 
@@ -59,12 +59,12 @@ function isConditionMet(kind: ConditionKind, member: TeamMember, wasMet: boolean
   const lagS = -(member.gap?.durationS ?? 0);
   switch (kind) {
     case 'stopped':
-      return hasStoppedForLong(member) && (wasMet || (!isBesideUser(member) && !member.hasReachedStop));
+      return hasExceededStopDuration(member) && (wasMet || (!isBesideUser(member) && !member.hasReachedStop));
     case 'offline':
       return member.status === 'offline' && !hasArrived(member);
     case 'behind':
-      if (wasMet) return lagS > CAUGHT_UP_GAP_S;
-      return lagS > BEHIND_ALERT_GAP_S && member.status !== 'offline' && !hasStoppedForLong(member);
+      if (wasMet) return lagS > BEHIND_RESET_GAP_S;
+      return lagS > BEHIND_ALERT_GAP_S && member.status !== 'offline' && !hasExceededStopDuration(member);
     case 'arrived':
       return hasArrived(member);
   }
@@ -77,7 +77,7 @@ interface AlertInput {
   isConnected: boolean;
 }
 
-/** `previous` is undefined for a member who was not in the last roster; nothing about them is news yet. */
+/** `previous` is undefined for a member who was not in the last roster, whose conditions raise no alert. */
 function updateConditions(
   previous: readonly Condition[] | undefined,
   member: TeamMember,

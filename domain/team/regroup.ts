@@ -26,7 +26,7 @@ export function countRegroupedMembers(roster: readonly TeamMember[]): {
   };
 }
 
-/** Returns the obvious places to regroup: where the user is, then where others have stopped apart from them. */
+/** Returns the suggested regroup stops: where the user is, then where others have stopped apart from them. */
 export function listRegroupCandidates(
   roster: readonly TeamMember[],
 ): (Pick<TeamMember, 'userId' | 'isSelf'> & { coordinate: Coordinate })[] {

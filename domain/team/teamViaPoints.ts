@@ -39,8 +39,8 @@ function getOffsetM(line: LineIndex, point: ViaPoint | undefined): number {
 }
 
 /**
- * Returns the team's via points after the leader's reroute: the bypassed ones give way to points along the
- * detour, and the passed ones stay for the members behind. Returns null if the new route only corrects a
+ * Returns the team's via points after the leader's reroute: points along the detour replace the bypassed
+ * ones, and the passed ones stay for the members behind. Returns null if the new route only corrects a
  * wrong turn, which the team should not repeat.
  */
 export function getDetourViaPoints(teamViaPoints: readonly ViaPoint[], reroute: Reroute): ViaPoint[] | null {
@@ -63,7 +63,7 @@ export function getDetourViaPoints(teamViaPoints: readonly ViaPoint[], reroute: 
 }
 
 /**
- * Guidance keeps a via point that is too far from its `line` to be located on it. For a member who joined
+ * Guidance retains a via point that is too far from its `line` to be located on it. For a member who joined
  * far ahead, that can be a detour that the leader takes behind them.
  */
 export function dropViaPointsFarBehind(plan: RoutePlan, line: LineIndex, position: Coordinate): ViaPoint[] {

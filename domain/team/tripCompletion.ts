@@ -12,7 +12,7 @@ function getTimeSinceArrivalMs({ position }: TeamMember, nowMs: number): number 
   return nowMs - position.at.getTime() + position.statusDurationS * SECOND_MS;
 }
 
-/** Arriving is not leaving, but a trip that nobody remembers to end must not share positions for ever. */
+/** Arrival does not end a membership, so these timeouts stop a trip from publishing positions indefinitely. */
 export function isTripComplete(roster: readonly TeamMember[], nowMs: number): boolean {
   return (
     roster.every((member) => getTimeSinceArrivalMs(member, nowMs) >= COMPLETION_DELAY_MS) ||

@@ -1,13 +1,10 @@
 import type { SimulatedPhone } from '@/dev/simulated/SimulatedPhone';
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { getDirectChatId } from '@/domain/chats/chat';
-import { IDLE_POSITION_INTERVAL_MS } from '@/domain/positions/livePosition';
-import { createDirectPlan } from '@/domain/routing/routePlan';
-import { SECOND_MS } from '@/domain/time';
 
 import { createFriendship } from './friends';
 import { startPhone } from './phones';
-import { findRegionPlace } from './routePlanning';
+import { planDrive } from './team';
 import { createUser } from './users';
 
 /** Starts a phone each for two friends who share nothing yet. */
@@ -22,26 +19,24 @@ export function getViewerStatuses(phone: SimulatedPhone) {
   return phone.session.sharing.store.getState().viewers.map(({ status }) => status);
 }
 
-/** Resolves once the server has the share. */
+/**
+ * Resolves once the server has the share. With a current fix, the position is written before the share.
+ * Otherwise its creation can coincide with the viewer's first snapshot, which the emulator then stamps with
+ * a later time than the write that it lacks, so that the SDK discards the position as outdated.
+ */
 export async function shareLocation(phone: SimulatedPhone, viewer: { id: string }) {
+  await phone.session.location.getCurrentFix();
   await phone.session.sharing.startSharing([viewer.id], 'oneHour');
   await waitUntil(() => !getViewerStatuses(phone).includes('starting'));
 }
 
-/**
- * Waits for `check` while the sharer keeps publishing, as a real phone does. A listener that is attached
- * to the emulator during a write can miss that write.
- */
-export function waitWhilePublishing(sharerPhone: SimulatedPhone, check: () => unknown) {
-  return waitUntil(async () => {
-    await sharerPhone.gps.remainStationary(IDLE_POSITION_INTERVAL_MS / SECOND_MS);
-    await waitUntil(check, SECOND_MS);
-  });
+/** As `startFriendPhones`, and Theo shares with Mara for an hour. */
+export async function startSharingPhones() {
+  const friends = await startFriendPhones();
+  await shareLocation(friends.theoPhone, friends.mara);
+  return friends;
 }
 
-export async function startDriveTo({ session }: SimulatedPhone, placeName: string) {
-  const plannedTrip = await session.guidance.planRoute(
-    createDirectPlan(await findRegionPlace(placeName), 'drive'),
-  );
-  session.guidance.startTrip({ ...plannedTrip, isRecording: false });
+export async function startDriveTo(phone: SimulatedPhone, placeName: string) {
+  phone.session.guidance.startTrip(await planDrive(phone, placeName));
 }

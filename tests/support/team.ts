@@ -57,3 +57,7 @@ export function findTeamMember(phone: SimulatedPhone, user: { id: string }) {
 export async function readStoredDocument(path: string) {
   return (await adminContext.firestore.doc(path).get()).data() ?? null;
 }
+
+export function waitForMemberIds(phone: SimulatedPhone, users: { id: string }[]) {
+  return waitUntil(() => expect(getTeamState(phone).session.memberIds).toEqual(users.map(({ id }) => id)));
+}

@@ -32,59 +32,61 @@ function replayAlerts(getFields, { durationS = 400, teammateCount = 1, isConnect
   return alerts;
 }
 
-function stopBetween(startS, endS, fields = {}) {
+function createStopSchedule(startS, endS, fields = {}) {
   return (elapsedS) =>
     elapsedS >= startS && elapsedS < endS
       ? { status: 'stopped', statusDurationS: elapsedS - startS, ...fields }
       : {};
 }
 
-function lagBy(lagS) {
+function createLagFields(lagS) {
   return { remainingDistanceM: OWN_REMAINING_M + lagS * 10 };
 }
 
 test('a stop of 2 minutes raises one alert, with the gap', () => {
-  expect(replayAlerts(stopBetween(10, Infinity))).toMatchObject([
+  expect(replayAlerts(createStopSchedule(10, Infinity))).toMatchObject([
     { kind: 'stopped', userIds: ['teammate0'], gap: { distanceM: -500 }, elapsedS: 132 },
   ]);
 });
 
-test('a red light of 90 s raises no alert', () => {
-  expect(replayAlerts(stopBetween(10, 100))).toEqual([]);
+test('a stop of 90 s raises no alert', () => {
+  expect(replayAlerts(createStopSchedule(10, 100))).toEqual([]);
 });
 
 test('a second stop raises a second alert', () => {
-  const alerts = replayAlerts((elapsedS) => stopBetween(10, 150)(elapsedS % 200));
+  const alerts = replayAlerts((elapsedS) => createStopSchedule(10, 150)(elapsedS % 200));
 
   expect(alerts.map(({ kind }) => kind)).toEqual(['stopped', 'stopped']);
 });
 
 test('a teammate who has stopped beside the user raises no alert', () => {
-  expect(replayAlerts(stopBetween(10, Infinity, lagBy(3)))).toEqual([]);
+  expect(replayAlerts(createStopSchedule(10, Infinity, createLagFields(3)))).toEqual([]);
 });
 
-test('a teammate who waits at the regroup stop raises no alert', () => {
-  expect(replayAlerts(stopBetween(10, Infinity, { reachedStopId: 'stop' }))).toEqual([]);
+test('a teammate who is stopped at the regroup stop raises no alert', () => {
+  expect(replayAlerts(createStopSchedule(10, Infinity, { reachedStopId: 'stop' }))).toEqual([]);
 });
 
 test('a stopped teammate is not also announced as behind', () => {
-  const alerts = replayAlerts((elapsedS) => stopBetween(10, Infinity, lagBy(elapsedS))(elapsedS));
+  const alerts = replayAlerts((elapsedS) =>
+    createStopSchedule(10, Infinity, createLagFields(elapsedS))(elapsedS),
+  );
 
   expect(alerts.map(({ kind }) => kind)).toEqual(['stopped']);
 });
 
-test('a gap that hovers around 3 minutes raises one alert', () => {
-  const alerts = replayAlerts((elapsedS) => lagBy(elapsedS % 60 < 30 ? 170 : 190));
+test('a gap that oscillates around 3 minutes raises one alert', () => {
+  const alerts = replayAlerts((elapsedS) => createLagFields(elapsedS % 60 < 30 ? 170 : 190));
 
   expect(alerts.map(({ kind }) => kind)).toEqual(['behind']);
 });
 
 test('a gap that jumps for a few seconds during a replan raises no alert', () => {
-  expect(replayAlerts((elapsedS) => lagBy(elapsedS > 20 && elapsedS < 28 ? 900 : 50))).toEqual([]);
+  expect(replayAlerts((elapsedS) => createLagFields(elapsedS > 20 && elapsedS < 28 ? 900 : 50))).toEqual([]);
 });
 
 test('a teammate far ahead raises no alert', () => {
-  expect(replayAlerts((elapsedS) => lagBy(-elapsedS))).toEqual([]);
+  expect(replayAlerts((elapsedS) => createLagFields(-elapsedS))).toEqual([]);
 });
 
 test('a teammate whose positions cease raises one offline alert', () => {

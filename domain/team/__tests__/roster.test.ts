@@ -80,7 +80,7 @@ test.each([
   expect(findMara(roster).hasReachedStop).toBe(expected);
 });
 
-test('the spread leaves out offline members', () => {
+test('the spread excludes offline members', () => {
   const roster = createRoster(
     {
       self: SELF,

@@ -13,7 +13,7 @@ function createPoint(eastM, northM = 0, headingDeg = 90) {
 const [PASSED_POINT, BYPASSED_POINT, LATER_POINT] = [500, 1500, 3500].map((eastM) => createPoint(eastM));
 
 describe('a leader who turned off after 1 km', () => {
-  function reroute(stretches, routedViaPoints) {
+  function applyReroute(stretches, routedViaPoints) {
     const line = createLine(stretches, { origin: createPoint(1000, 200), intervalM: Infinity });
     const turns = stretches.slice(1).map((_, index) => ({ startIndex: index + 1 }));
     return getDetourViaPoints([PASSED_POINT, BYPASSED_POINT, LATER_POINT], {
@@ -31,30 +31,30 @@ describe('a leader who turned off after 1 km', () => {
     [90, 2000],
   ];
 
-  test('keeps the passed and the later via points, but not the bypassed one', () => {
-    const viaPoints = reroute(DETOUR, [LATER_POINT]);
+  test('removes only the bypassed via point', () => {
+    const viaPoints = applyReroute(DETOUR, [LATER_POINT]);
 
     expect([viaPoints[0], viaPoints.at(-1)]).toEqual([PASSED_POINT, LATER_POINT]);
     expect(viaPoints).not.toContain(BYPASSED_POINT);
   });
 
   test('adds via points along the detour', () => {
-    const distancesM = reroute(DETOUR, [LATER_POINT]).map((point) =>
+    const distancesM = applyReroute(DETOUR, [LATER_POINT]).map((point) =>
       getDistanceM(point, createPoint(1500, 500)),
     );
 
     expect(Math.min(...distancesM)).toBeLessThan(5);
   });
 
-  test('does not pass on a regroup stop as a via point', () => {
+  test('does not publish a regroup stop as a via point', () => {
     const stop = createPoint(3800, 0, null);
 
-    expect(reroute(DETOUR, [LATER_POINT, stop])).not.toContain(stop);
+    expect(applyReroute(DETOUR, [LATER_POINT, stop])).not.toContain(stop);
   });
 
   test('changes nothing by turning back', () => {
     expect(
-      reroute(
+      applyReroute(
         [
           [180, 200],
           [90, 3000],

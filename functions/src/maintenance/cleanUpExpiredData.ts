@@ -12,7 +12,7 @@ const TASKS = {
   deleteStaleLiveDocuments,
 };
 
-/** Rules and readers check expiry themselves, so a task that fails can wait for the next run. */
+/** Rules and readers check expiry themselves, so a task that fails is only retried by the next run. */
 export async function cleanUpExpiredData(context: ServerContext): Promise<void> {
   for (const [name, runTask] of Object.entries(TASKS)) {
     await runTask(context).catch((error) => logError(name, error));

@@ -26,7 +26,7 @@ function deleteIfStale(context: ServerContext, userId: string): Promise<void> {
 }
 
 /**
- * Deletes what phones that were switched off have left behind. It scans both collections, which hold only
+ * Deletes the stale positions and orphaned routes of offline phones. It scans both collections, which hold only
  * the users who are publishing: an index on `at` would cap the positions at 500 writes a second.
  */
 export async function deleteStaleLiveDocuments(context: ServerContext): Promise<void> {

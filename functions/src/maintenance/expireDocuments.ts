@@ -16,7 +16,7 @@ const EPHEMERAL_COLLECTIONS = [
 
 /**
  * `expireDocument` has to take the document out of the result of `query`. Each page is a transaction, so
- * that a document that its owner renews at the same moment is left alone.
+ * that a document that its owner renews at the same moment is not expired.
  */
 async function expireQueryResult(
   firestore: Firestore,

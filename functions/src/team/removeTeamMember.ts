@@ -44,14 +44,14 @@ export async function leaveTeam(
   return null;
 }
 
-/** Removes `userId` from every active trip apart from `keptTeamSessionId`. */
+/** Removes `userId` from every active trip apart from `excludedTeamSessionId`. */
 export async function removeFromTeams(
   context: ServerContext,
   userId: string,
-  keptTeamSessionId?: string,
+  excludedTeamSessionId?: string,
 ): Promise<void> {
   for (const { id } of await fetchActiveTeams(context, userId)) {
-    if (id !== keptTeamSessionId) await removeTeamMember(context, id, userId);
+    if (id !== excludedTeamSessionId) await removeTeamMember(context, id, userId);
   }
 }
 
@@ -68,7 +68,7 @@ export async function removeFromChatTeam(
 
 /**
  * Call it after the block is stored. The blocker leaves, so that a block does not let any member expel
- * another; only a leader, whose leaving would end the trip, stays in place of the blocked user.
+ * another; only a leader, whose leaving would end the trip, stays instead of the blocked user.
  */
 export async function separateTeamMembers(
   context: ServerContext,

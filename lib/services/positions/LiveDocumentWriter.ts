@@ -11,13 +11,14 @@ type Operation = { kind: 'write'; position: OutgoingPosition; route: Route | nul
 
 /**
  * Writes the user's position and live route with at most one operation in flight, and starts none while
- * offline. A newer operation replaces the one that is waiting, so no backlog reaches the viewers.
+ * offline. A newer operation replaces the queued one, so no backlog reaches the viewers.
  */
 export class LiveDocumentWriter {
   private readonly file: JsonFile<{ isPublished: boolean }>;
   private nextOperation: Operation | null = null;
   private isBusy = false;
   private completion = Promise.resolve();
+  private resolveCompletion: (() => void) | null = null;
   private isPublished = false;
   /** Undefined while unknown: an earlier launch or another phone may have stored a route. */
   private storedRouteId: string | null | undefined;
@@ -33,7 +34,7 @@ export class LiveDocumentWriter {
     this.unsubscribeFromDevice = this.context.deviceStatus.subscribe((status, previousStatus) => {
       if (!status.isOnline || previousStatus.isOnline) return;
       // A position from the offline period would be stamped with the current time.
-      this.discardWaitingPosition();
+      this.discardQueuedPosition();
       if (this.nextOperation) void this.submitOperation(this.nextOperation);
     });
   }
@@ -41,9 +42,11 @@ export class LiveDocumentWriter {
   stop(): void {
     this.unsubscribeFromDevice?.();
     this.nextOperation = null;
+    // The SDK never settles a write that is in flight when its user signs out.
+    this.resolveCompletion?.();
   }
 
-  /** Resolves after the write, or at once if it has to wait. Never rejects. */
+  /** Resolves after the write, or immediately if it is queued. Never rejects. */
   writeDocuments(position: OutgoingPosition, route: Route | null): Promise<void> {
     return this.submitOperation({ kind: 'write', position, route });
   }
@@ -54,14 +57,17 @@ export class LiveDocumentWriter {
     return this.completion;
   }
 
-  discardWaitingPosition(): void {
+  discardQueuedPosition(): void {
     if (this.nextOperation?.kind === 'write') this.nextOperation = null;
   }
 
   private async submitOperation(operation: Operation): Promise<void> {
     this.nextOperation = operation;
     if (this.isBusy) return;
-    this.completion = this.runOperations();
+    this.completion = new Promise((resolve) => {
+      this.resolveCompletion = resolve;
+      void this.runOperations().then(resolve);
+    });
     await this.completion;
   }
 

@@ -81,7 +81,7 @@ export class PositionPublisher implements SessionService {
     const isUnchanged =
       friends.hasViewers === this.friends.hasViewers && friends.isSuspended === this.friends.isSuspended;
     this.friends = friends;
-    // Having no viewers is also the initial state, in which an earlier launch's position has to go.
+    // Having no viewers is also the initial state, in which an earlier launch's position is deleted.
     if (!isUnchanged || !this.hasAudience()) void this.restartPublishing();
   }
 
@@ -131,7 +131,7 @@ export class PositionPublisher implements SessionService {
   private async restartPublishing(): Promise<void> {
     const { location } = this.dependencies;
     this.removeConsumer?.();
-    this.writer.discardWaitingPosition();
+    this.writer.discardQueuedPosition();
     this.publishedAtMs = -Infinity;
     if (!this.hasAudience()) {
       this.latest = null;

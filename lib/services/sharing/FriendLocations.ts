@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { type AppError, hasErrorCode } from '@/domain/errors';
 import type { LivePosition, LiveRoute } from '@/domain/positions/livePosition';
 import type { FriendLocation } from '@/domain/sharing/friendLocation';
 import { isShareActive, type LocationShare } from '@/domain/sharing/locationShare';
@@ -55,7 +56,7 @@ export class FriendLocations implements SessionService {
     this.setShares([]);
   }
 
-  /** Keeps `locations` current. Each position is a billed read, so nothing listens without a consumer. */
+  /** Enables updates of `locations`. Each position is a billed read, so nothing listens without a consumer. */
   addConsumer(): Unsubscribe {
     this.consumerCount += 1;
     this.updateSharers();
@@ -99,12 +100,14 @@ export class FriendLocations implements SessionService {
   }
 
   private attachListeners(sharer: Sharer): void {
-    const { backend } = this.context;
+    const { backend, errorReporter } = this.context;
     const updateSharer = (changes: Partial<Sharer>): void => {
       Object.assign(sharer, changes);
       this.publishState();
     };
-    const onError = (): void => {
+    const onError = (error: AppError): void => {
+      // The rules can deny the position before the listener of the shares reports their end.
+      if (!hasErrorCode(error, 'common/FORBIDDEN')) errorReporter.reportError(error);
       this.detachListeners(sharer);
       updateSharer({ position: null, route: null });
     };

@@ -77,7 +77,7 @@ export class GuideInbox {
     if (!deviceStatus.getState().isOnline) return;
     for (const { requestId } of this.answers.filter(({ isStarted }) => isStarted)) {
       markGuideRequestStarted(backend, requestId).catch((error: unknown) => {
-        if (hasErrorCode(error, 'common/UNKNOWN')) errorReporter.reportError(error);
+        if (!hasErrorCode(error, 'sharing/GUIDE_REQUEST_EXPIRED')) errorReporter.reportError(error);
       });
     }
   }

@@ -19,7 +19,7 @@ import { i18n } from '@/locales';
 import { GuideInbox } from './GuideInbox';
 import type { LocationSharing } from './LocationSharing';
 
-/** A request that waits for the user to accept or decline it. */
+/** A request that the user has to accept or decline. */
 export type GuidePrompt = { request: GuideRequest; senderName: string } & (
   { reason: 'teamLeader' | 'teamMember' } | { reason: 'failure'; error: unknown }
 );
@@ -48,7 +48,7 @@ interface Dependencies {
 export class GuideRequests implements SessionService {
   private readonly state = createStore<GuideState>(() => ({ prompt: null, guidedTrip: null }));
   private readonly inbox: GuideInbox;
-  /** The request that is being started or waits for the user's answer. */
+  /** The request that is being started, or whose prompt is unanswered. */
   private currentRequest: GuideRequest | null = null;
   private subscriptions: Unsubscribe[] = [];
   private isStopped = false;
@@ -158,7 +158,8 @@ export class GuideRequests implements SessionService {
 
   private startGuidedTrip(request: GuideRequest, plannedTrip: PlannedTrip): void {
     const { guidance, team } = this.dependencies;
-    team.leaveTeam();
+    // A team that was not rejoined after a restart is not left: the user was not asked about it.
+    if (team.store.getState().session) team.leaveTeam();
     const { trip, progress } = guidance.store.getState();
     const previousTrip =
       trip && progress && !progress.hasArrived ? { trip, progressM: progress.progressM } : null;

@@ -1,6 +1,7 @@
 import type { Message } from '@/domain/chats/message';
 import { getMessagePreview } from '@/domain/chats/messagePreview';
 import { isStoreUrl } from '@/domain/media/mediaUrl';
+import { truncateText } from '@/domain/text';
 import { MINUTE_MS } from '@/domain/time';
 import type { ProfileCache } from '@/lib/services/account/ProfileCache';
 import type { SettingsStore } from '@/lib/services/account/SettingsStore';
@@ -29,13 +30,10 @@ function formatMessageSpeech(message: Message, name: string): string {
   if (message.kind === 'voice' || message.kind === 'image') {
     return i18n.t(`team:reading.${message.kind}`, { name });
   }
-  const characters = Array.from(getMessagePreview(message, () => name));
-  const text = characters.slice(0, MAX_SPOKEN_CHARACTER_COUNT).join('');
+  const preview = getMessagePreview(message, () => name);
+  const text = truncateText(preview, MAX_SPOKEN_CHARACTER_COUNT);
   if (message.kind === 'text' || message.kind === 'request') {
-    return i18n.t(
-      characters.length > MAX_SPOKEN_CHARACTER_COUNT ? 'team:reading.longText' : 'team:reading.text',
-      { name, text },
-    );
+    return i18n.t(text === preview ? 'team:reading.text' : 'team:reading.longText', { name, text });
   }
   return i18n.t('team:reading.card', { name, text });
 }
@@ -77,7 +75,7 @@ export class ChatReader implements SessionService {
     this.unsubscribeFromMessages = this.dependencies.messages.subscribeToIncomingMessages(
       chatId,
       (message) => {
-        // The queue keeps the order while a sender's profile loads.
+        // The queue preserves the order while a sender's profile loads.
         this.queue.runTask(() => this.readMessage(message)).catch(this.context.errorReporter.reportError);
       },
     );

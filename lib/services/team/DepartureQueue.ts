@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 
-import { hasErrorCode } from '@/domain/errors';
 import { SECOND_MS } from '@/domain/time';
 import { leaveTeam } from '@/lib/api/teamSessions';
 import type { SessionContext, SessionService } from '@/lib/services/sessionService';
@@ -60,7 +59,7 @@ export class DepartureQueue implements SessionService {
   private sendInBackground(): void {
     if (!this.context.deviceStatus.getState().isOnline) return;
     this.sendDepartures().catch((error) => {
-      if (!hasErrorCode(error, 'common/UNREACHABLE')) this.context.errorReporter.reportError(error);
+      this.context.errorReporter.reportError(error);
       clearTimeout(this.retryTimer);
       if (this.isRunning()) this.retryTimer = setTimeout(() => this.sendInBackground(), RETRY_DELAY_MS);
     });
@@ -69,7 +68,7 @@ export class DepartureQueue implements SessionService {
   private setTeamSessionIds(teamSessionIds: string[]): void {
     if (!this.isRunning()) return;
     this.state.setState({ teamSessionIds });
-    // A full disk must not keep the user in a team.
+    // A full disk must not prevent a departure.
     this.file.writeValue(teamSessionIds).catch(this.context.errorReporter.reportError);
   }
 }

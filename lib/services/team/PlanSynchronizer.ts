@@ -23,7 +23,7 @@ interface PlanOwner {
   onStopReached: (stopId: string) => void;
 }
 
-/** Keeps the user's route on the team's plan and, on the leader's phone, the plan on the leader's route. */
+/** Synchronizes the user's route with the team's plan and, for the leader, the plan with their route. */
 export class PlanSynchronizer {
   /** The regroup stop that the route leads to and that the user has yet to reach. */
   private routedStopId: string | null = null;

@@ -17,7 +17,7 @@ import type { TeamAnnouncer } from './TeamAnnouncer';
 const ROSTER_INTERVAL_MS = 500;
 /** Statuses and alerts also change with time alone. */
 const IDLE_ROSTER_INTERVAL_MS = 2 * SECOND_MS;
-/** The listener also reports this phone's own writes, so a silence this long means no connection. */
+/** The listener also reports this phone's own writes, so this long without a snapshot means no connection. */
 const CONNECTION_TIMEOUT_MS = 90 * SECOND_MS;
 const MIN_AVERAGE_SPEED_MPS = 1;
 

@@ -31,15 +31,20 @@ export class TeamAnnouncer implements SessionService {
   }
 
   announceAlert(alert: TeamAlert): void {
-    const { settings, profiles, audioQueue } = this.dependencies;
+    const { settings, audioQueue } = this.dependencies;
     clearTimeout(this.displayTimer);
     this.displayTimer = setTimeout(() => this.clearAlert(), DISPLAY_DURATION_MS);
     this.state.setState({ alert });
 
-    if (!settings.store.getState().isVoiceEnabled) return;
+    if (settings.store.getState().isVoiceEnabled)
+      void audioQueue.speakText(this.formatSpeech(alert), 'message');
+  }
+
+  formatSpeech(alert: TeamAlert): string {
+    const profilesById = this.dependencies.profiles.store.getState();
     const userIds = 'userIds' in alert ? alert.userIds : [];
-    const nicknames = userIds.map((id) => profiles.store.getState()[id]?.nickname ?? i18n.t('unknownUser'));
-    void audioQueue.speakText(formatAlertSpeech(alert, nicknames), 'message');
+    const nicknames = userIds.map((id) => profilesById[id]?.nickname ?? i18n.t('unknownUser'));
+    return formatAlertSpeech(alert, nicknames);
   }
 
   clearAlert(): void {

@@ -115,7 +115,7 @@ export class TeamService implements SessionService {
     this.startTeamTrip({ ...session, memberIds }, { ...plannedTrip, isRecording });
   }
 
-  /** Takes effect at once, also offline, and keeps the user's guidance. For the leader it ends the trip. */
+  /** Takes effect at once, also offline, and guidance continues. For the leader it ends the trip. */
   leaveTeam(teamSessionId = this.membership?.session.id): void {
     if (teamSessionId === undefined) return;
     this.dependencies.teamDepartures.enqueueDeparture(teamSessionId);

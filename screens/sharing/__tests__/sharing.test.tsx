@@ -4,18 +4,11 @@ import { createGroup } from '@/tests/support/chats';
 import { openChat } from '@/tests/support/chatScreens';
 import { renderApps } from '@/tests/support/renderApps';
 import { findRegionPlace } from '@/tests/support/routePlanning';
-import { shareLocation, startFriendPhones } from '@/tests/support/sharing';
+import { startFriendPhones, startSharingPhones } from '@/tests/support/sharing';
 import { createUser } from '@/tests/support/users';
 
-/** Theo shares with Mara for an hour. */
-async function startSharingFriends() {
-  const friends = await startFriendPhones();
-  await shareLocation(friends.theoPhone, friends.mara);
-  return friends;
-}
-
 it('changes the duration of a share from Who can see me', async () => {
-  const [app] = renderApps((await startSharingFriends()).theoPhone);
+  const [app] = renderApps((await startSharingPhones()).theoPhone);
   await app.pressControl('1 friend can see you');
 
   await app.pressControl(/^Mara, Until .* · 1 h left$/);
@@ -25,7 +18,7 @@ it('changes the duration of a share from Who can see me', async () => {
 });
 
 it('shows Stop all as stopping until the phone is back online', async () => {
-  const { theoPhone } = await startSharingFriends();
+  const { theoPhone } = await startSharingPhones();
   const [app] = renderApps(theoPhone);
   await app.pressControl('1 friend can see you');
   await theoPhone.setOnline(false);
@@ -38,7 +31,7 @@ it('shows Stop all as stopping until the phone is back online', async () => {
 });
 
 it('becomes mutual when the friend answers a request to share back', async () => {
-  const { theoPhone, maraPhone } = await startSharingFriends();
+  const { theoPhone, maraPhone } = await startSharingPhones();
   const [theoApp, maraApp] = renderApps(theoPhone, maraPhone);
   await openChat(theoApp, 'Mara');
   await theoApp.pressControl('Share location');
@@ -65,7 +58,7 @@ it('offers only the friends among a group’s members', async () => {
 });
 
 it('disables Guide me for a user who does not share, even if the friend does', async () => {
-  const [app] = renderApps((await startSharingFriends()).maraPhone);
+  const [app] = renderApps((await startSharingPhones()).maraPhone);
 
   await openChat(app, 'Theo');
 
@@ -73,7 +66,7 @@ it('disables Guide me for a user who does not share, even if the friend does', a
 });
 
 it('ends navigation when a guide without a previous destination is cancelled', async () => {
-  const { theoPhone, maraPhone, chatId } = await startSharingFriends();
+  const { theoPhone, maraPhone, chatId } = await startSharingPhones();
   const [app] = renderApps(theoPhone);
   const body = { place: await findRegionPlace('Alder Lighthouse'), isGuide: true };
   await maraPhone.session.outbox.enqueueMessage(chatId, { kind: 'location', body });

@@ -53,13 +53,13 @@ test('deletes more than one page', async () => {
   expect(documents.filter(Boolean)).toEqual([]);
 });
 
-test('keeps a share that lasts until it is stopped', async () => {
+test('retains a share that lasts until it is stopped', async () => {
   const share = { active: true, expiresAt: null };
 
   expect(await cleanUpDocuments({ 'locationShares/theo_mara': share })).toEqual([share]);
 });
 
-test('expires only the guide requests that have waited for 10 minutes', async () => {
+test('expires only the guide requests that are unanswered after 10 minutes', async () => {
   const requests = await cleanUpDocuments({
     'guideRequests/old': { state: 'sent', at: getDateIn(-10 * MINUTE_MS) },
     'guideRequests/recent': { state: 'sent', at: getDateIn(-9 * MINUTE_MS) },
@@ -71,7 +71,7 @@ test('expires only the guide requests that have waited for 10 minutes', async ()
 
 test.each([
   ['deletes a position of 6 hours ago with its route', -6, 'route', [false, false]],
-  ['keeps a position of 5 hours ago with its route', -5, 'route', [true, true]],
+  ['retains a position of 5 hours ago with its route', -5, 'route', [true, true]],
   ['deletes a route that the position no longer refers to', 0, null, [true, false]],
 ])('%s', async (_description, hourOffset, routeId, expectedPresence) => {
   const documents = await cleanUpDocuments({
@@ -113,10 +113,15 @@ describe('a trip that started 6 hours ago', () => {
     return cleanUpDocuments({ 'livePositions/theo': position });
   }
 
-  test('ends without a position, and says so in the chat', async () => {
+  test('ends without a position', async () => {
     await cleanUpExpiredData(context);
 
     expect(await readTripState()).toBe('ended');
+  });
+
+  test('posts its timeout in the chat', async () => {
+    await cleanUpExpiredData(context);
+
     expect((await readStoredMessages(chatId, context)).at(-1).body.event).toBe('teamTimedOut');
   });
 

@@ -59,7 +59,7 @@ describe('leaveTeam', () => {
 
   test.each([
     ['deletes the position that the team can see', 'trip', false],
-    ['keeps a position that only friends can see', null, true],
+    ['retains a position that only friends can see', null, true],
   ])('%s', async (_description, teamSessionId, expectedToExist) => {
     const { context, callAs } = await createActiveTeamFixture();
     const reference = context.firestore.doc('livePositions/mara');
@@ -78,7 +78,7 @@ describe('leaveTeam', () => {
     expect(await readSession()).toMatchObject({ state: 'ended', endedAt: expect.anything(), viaPoints: [] });
   });
 
-  test('retried by the leader posts one line', async () => {
+  test('retried by the leader posts one system message', async () => {
     const { callAs, readEvents } = await createActiveTeamFixture();
 
     await callAs('theo', leaveTeam);
@@ -105,7 +105,7 @@ describe('removeFromChatTeam', () => {
     expect((await readSession()).memberIds).toEqual(['theo']);
   });
 
-  test('leaves the trip of another chat alone', async () => {
+  test('does not change the trip of another chat', async () => {
     const { context, readSession } = await createActiveTeamFixture();
 
     await removeFromChatTeam(context, 'other', 'mara');

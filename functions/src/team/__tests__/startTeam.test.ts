@@ -35,14 +35,22 @@ test('starts with the leader as its only member', async () => {
   });
 });
 
-test('a retried call posts one line and invites the others once', async () => {
-  const { context, callAs, readEvents } = await createTeamFixture();
-  await registerPhones(context);
+test('a retried call posts one system message', async () => {
+  const { callAs, readEvents } = await createTeamFixture();
 
   await callAs('theo', startTeam);
   await callAs('theo', startTeam);
 
   expect(await readEvents()).toEqual(['teamStarted']);
+});
+
+test('a retried call invites the others once', async () => {
+  const { context, callAs } = await createTeamFixture();
+  await registerPhones(context);
+
+  await callAs('theo', startTeam);
+  await callAs('theo', startTeam);
+
   expect(getNotifiedUserIds(context)).toEqual(['jonas', 'mara']);
 });
 

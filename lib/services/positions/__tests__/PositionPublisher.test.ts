@@ -3,6 +3,7 @@ import { disableNetwork, enableNetwork, setLogLevel, waitForPendingWrites } from
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { offsetCoordinate } from '@/domain/geo/spherical';
 import { writeLiveDocuments } from '@/lib/api/livePositions';
+import { awaitWithTimeout } from '@/lib/utils/timeout';
 import { createFriendship } from '@/tests/support/friends';
 import { restartPhone, startPhone } from '@/tests/support/phones';
 import { createLine, createRoute, createRoutePlan } from '@/tests/support/routes';
@@ -65,7 +66,7 @@ test('navigating without an audience publishes nothing', async () => {
 test.each([
   ['every 3 s while navigating', true, 20],
   ['every 30 s otherwise', false, 2],
-])('positions go out %s', async (_description, isNavigating, expectedCount) => {
+])('a position is published %s', async (_description, isNavigating, expectedCount) => {
   const phone = await startPublishingPhone({ isNavigating });
   const { timestampMs } = phone.session.location.store.getState().lastFix;
 
@@ -76,7 +77,7 @@ test.each([
   expect(writeLiveDocuments).toHaveBeenCalledTimes(expectedCount);
 });
 
-test('in the background, a fix is done only once its position has been sent', async () => {
+test('in the background, the delivery of a fix resolves only once its position has been sent', async () => {
   const phone = await startPublishingPhone({ isNavigating: true });
   const coordinate = offsetCoordinate(ROUTE.origin, 90, 20);
   phone.setForeground(false);
@@ -97,7 +98,7 @@ test('10 minutes of navigating offline cause one write after reconnecting', asyn
   expect(writeLiveDocuments).toHaveBeenCalledTimes(1);
 });
 
-test('a connection that is lost unnoticed causes two writes, the second with the latest position', async () => {
+test('an undetected loss of the connection causes two writes, the second with the latest position', async () => {
   const phone = await startPublishingPhone({ isNavigating: true });
   await disableNetwork(phone.services.backend.firestore);
   void phone.gps.emitFix({ ...ROUTE.origin, timestampMs: Date.now() + 3000 });
@@ -109,6 +110,16 @@ test('a connection that is lost unnoticed causes two writes, the second with the
   expect(writeLiveDocuments).toHaveBeenCalledTimes(2);
 });
 
+test('the end of the session releases a fix whose write is in flight', async () => {
+  const phone = await startPublishingPhone({ isNavigating: true });
+  await disableNetwork(phone.services.backend.firestore);
+  const delivery = phone.gps.emitFix({ ...ROUTE.origin, timestampMs: Date.now() + 3000 });
+
+  await phone.runtime.stop();
+
+  await expect(awaitWithTimeout(delivery, 5000)).resolves.toBeUndefined();
+});
+
 test('nothing is published while a stop has not reached the server', async () => {
   const phone = await startPublishingPhone({ isNavigating: true });
 
@@ -118,7 +129,7 @@ test('nothing is published while a stop has not reached the server', async () =>
   expect(writeLiveDocuments).not.toHaveBeenCalled();
 });
 
-test('a fix during which the audience goes is not published', async () => {
+test('a fix during which the audience is removed is not published', async () => {
   const phone = await startPublishingPhone({ isNavigating: true });
   const { guidance, positionPublisher } = phone.session;
   guidance.store.subscribe(() =>
@@ -157,7 +168,7 @@ async function restartWithoutShare(phone) {
 }
 
 test.each([
-  ['the last viewer goes', (phone) => phone.session.sharing.stopAllSharing()],
+  ['the last share is stopped', (phone) => phone.session.sharing.stopAllSharing()],
   ['the user signs out', (phone) => phone.runtime.signOut()],
   ['the share ended while the app was not running', restartWithoutShare],
 ])('the position and route are deleted when %s', async (_description, removeAudience) => {

@@ -1,13 +1,14 @@
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { getObjectUrl } from '@/domain/media/mediaUrl';
 import { createMessage } from '@/lib/api/messages';
+import { readStoredTexts } from '@/tests/support/chats';
 import { createMediaRef } from '@/tests/support/media';
 import { createTextContent } from '@/tests/support/messages';
 import { createRoute, createRoutePlan } from '@/tests/support/routes';
 import { createGroupPhones } from '@/tests/support/team';
 
 /** Theo navigates with the group attached and the screen locked; `sendAsMara` writes to that group. */
-async function startListening() {
+async function startTripWithChat() {
   const {
     users,
     chatId,
@@ -33,10 +34,19 @@ function createVoiceContent(url) {
   return { kind: 'voice', body: { media: createMediaRef({ kind: 'audio', url }) } };
 }
 
-test('other people’s texts are read aloud in order, and the user’s own are not', async () => {
-  const { theo, chatId, sendAsMara } = await startListening();
+test('the user’s own text is not read aloud', async () => {
+  const { theo, chatId, sendAsMara } = await startTripWithChat();
 
   await theo.session.outbox.enqueueMessage(chatId, createTextContent('Go ahead'));
+  await waitUntil(async () => (await readStoredTexts(chatId)).includes('Go ahead'));
+  await sendAsMara(createTextContent('Need fuel'));
+
+  await waitUntil(() => expect(getReadTexts(theo)).toEqual(['Mara says: Need fuel']));
+});
+
+test('incoming texts are read aloud in order', async () => {
+  const { theo, sendAsMara } = await startTripWithChat();
+
   await sendAsMara(createTextContent('Need fuel'));
   await sendAsMara(createTextContent('Wait for me'));
 
@@ -45,8 +55,8 @@ test('other people’s texts are read aloud in order, and the user’s own are n
   );
 });
 
-test('a long text is cut short', async () => {
-  const { theo, sendAsMara } = await startListening();
+test('a long text is truncated', async () => {
+  const { theo, sendAsMara } = await startTripWithChat();
 
   await sendAsMara(createTextContent('a'.repeat(2000)));
 
@@ -56,7 +66,7 @@ test('a long text is cut short', async () => {
 });
 
 test('only a voice note from the media store is played', async () => {
-  const { theo, sendAsMara } = await startListening();
+  const { theo, sendAsMara } = await startTripWithChat();
   const storeUrl = getObjectUrl('mara/note.m4a', theo.services.mediaStore.baseUrl);
 
   await sendAsMara(createVoiceContent('https://tracker.example/mara/note.m4a'));
@@ -66,7 +76,7 @@ test('only a voice note from the media store is played', async () => {
 });
 
 test('a message that arrives while reading is turned off is never read', async () => {
-  const { theo, sendAsMara } = await startListening();
+  const { theo, sendAsMara } = await startTripWithChat();
   await theo.session.settings.updateSettings({ isReadAloudEnabled: false });
   await sendAsMara(createTextContent('Need fuel'));
 
