@@ -10,39 +10,46 @@ import { STOPPED_ALERT_DURATION_S } from '@/domain/team/alerts';
 import { createMessage } from '@/lib/api/messages';
 import type { GuidanceSessionState } from '@/lib/services/guidance/GuidanceSession';
 import type { TeamState } from '@/lib/services/team/TeamService';
+import type { Unsubscribe } from '@/lib/utils/store';
 
 import type { TeammateState } from './teammateClient';
+import { createErrorReporter } from '@/lib/platform/errors/errorReporter';
 
 const TEXTS = ['Fuel stop, two minutes', 'Right behind you', 'What a view!', 'Coffee at the next village?'];
-const PARKING_DISTANCE_M = 30;
+const STOPPING_DISTANCE_M = 30;
 
 /** A phone without a screen whose user joins each team trip that they are invited to, and follows it. */
 export class SimulatedTeammate {
-  readonly phone = new SimulatedPhone({ errorReporter: { reportError: console.warn } });
-  private readonly answeredTeamIds = new Set<string>();
+  readonly phone = new SimulatedPhone({ errorReporter: createErrorReporter(console.warn) });
+  private readonly joinedTeamIds = new Set<string>();
   private sentTextCount = 0;
+  private subscriptions: Unsubscribe[] = [];
 
-  /** `pace` scales the speed, so that teammates do not travel on top of each other. */
+  /** A different `speedMultiplier` for each teammate separates their markers. */
   constructor(
     private readonly userId: string,
-    private readonly pace: number,
+    private readonly speedMultiplier: number,
   ) {}
 
-  async switchOn(position: Coordinate): Promise<void> {
+  async start(position: Coordinate): Promise<void> {
     await this.phone.gps.setPosition(position);
     await this.phone.signIn(this.userId);
     const { friends, chats, teamDirectory, team, guidance } = this.phone.session;
     await waitUntil(() => friends.store.getState().isLoaded && chats.store.getState().isLoaded);
-    teamDirectory.store.subscribe(() => this.joinNewTeam());
-    team.store.subscribe((state, previousState) => this.handleTeamChange(state, previousState));
-    guidance.store.subscribe((state, previousState) => this.parkAtRegroupStop(state, previousState));
+    this.subscriptions = [
+      teamDirectory.store.subscribe(() => this.joinNewTeam()),
+      team.store.subscribe((state, previousState) => this.handleTeamChange(state, previousState)),
+      guidance.store.subscribe((state, previousState) => this.stopAtRegroupStop(state, previousState)),
+    ];
     this.phone.movement.start();
     this.joinNewTeam();
   }
 
-  async switchOff(): Promise<void> {
+  /** Leaves the team and deletes the teammate's position first, which needs a connection. */
+  async shutDown(): Promise<void> {
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
     await this.phone.setOnline(true);
-    await this.phone.runtime.signOut();
+    await this.phone.runtime.store.getState().session?.prepareSignOut();
     await this.phone.shutDown();
   }
 
@@ -53,7 +60,7 @@ export class SimulatedTeammate {
   }
 
   setSpeedFactor(speedFactor: number): void {
-    this.phone.movement.setSpeedFactor(speedFactor * this.pace);
+    this.phone.movement.setSpeedFactor(speedFactor * this.speedMultiplier);
   }
 
   /** Skips the two minutes that pass before the others get an alert. */
@@ -78,7 +85,7 @@ export class SimulatedTeammate {
   }
 
   /** Drives to the farthest place of the region, sharing the location with every friend. */
-  async driveAlone(): Promise<void> {
+  async startSoloTrip(): Promise<void> {
     const { guidance, sharing, friends } = this.phone.session;
     const position = await this.phone.gps.getPosition();
     const { places } = await fetchRegionInfo();
@@ -106,26 +113,22 @@ export class SimulatedTeammate {
   private joinNewTeam(): void {
     const { teamDirectory, team } = this.phone.session;
     const [session] = teamDirectory.store.getState().sessions;
-    if (!session || this.answeredTeamIds.has(session.id)) return;
-    this.answeredTeamIds.add(session.id);
+    if (!session || this.joinedTeamIds.has(session.id)) return;
+    this.joinedTeamIds.add(session.id);
     team.joinTeam(session, { isRecording: false }).catch(console.warn);
   }
 
   private handleTeamChange({ session }: TeamState, { session: previousSession }: TeamState): void {
-    if (
-      session?.id !== previousSession?.id ||
-      session?.regroupStop?.id !== previousSession?.regroupStop?.id
-    ) {
-      this.phone.movement.setStopped(false);
-    }
+    const isOtherTeam = session?.id !== previousSession?.id;
+    const isOtherStop = session?.regroupStop?.id !== previousSession?.regroupStop?.id;
+    if (isOtherTeam || isOtherStop) this.phone.movement.setStopped(false);
 
-    const guidance = this.phone.runtime.store.getState().session?.services.guidance;
-    if (!session && previousSession && guidance?.store.getState().trip?.chatId === previousSession.chatId) {
-      guidance.endTrip();
-    }
+    const { guidance } = this.phone.session;
+    const hasLeftTeam = session === null && previousSession !== null;
+    if (hasLeftTeam && guidance.store.getState().trip?.chatId === previousSession.chatId) guidance.endTrip();
   }
 
-  private parkAtRegroupStop({ progress }: GuidanceSessionState, previousState: GuidanceSessionState): void {
+  private stopAtRegroupStop({ progress }: GuidanceSessionState, previousState: GuidanceSessionState): void {
     if (!progress || !previousState.progress) return;
     const { team, positionPublisher } = this.phone.session;
     const stop = team.store.getState().session?.regroupStop;
@@ -133,6 +136,6 @@ export class SimulatedTeammate {
 
     const distanceM = getDistanceM(progress.position, stop);
     const hasPassedStop = distanceM > getDistanceM(previousState.progress.position, stop);
-    if (distanceM <= PARKING_DISTANCE_M || hasPassedStop) this.phone.movement.setStopped(true);
+    if (distanceM <= STOPPING_DISTANCE_M || hasPassedStop) this.phone.movement.setStopped(true);
   }
 }

@@ -4,18 +4,18 @@ import { getBackendHost, getPort } from '@/dev/backend/addresses';
 import { coordinateSchema } from '@/domain/geo/coordinate';
 
 export const teammateCommandSchema = z.discriminatedUnion('name', [
-  z.object({ name: z.literal('switchOn'), position: coordinateSchema, speedFactor: z.number().positive() }),
+  z.object({ name: z.literal('start'), position: coordinateSchema, speedFactor: z.number().positive() }),
   z.object({ name: z.literal('setSpeedFactor'), speedFactor: z.number().positive() }),
   z.object({
     name: z.enum([
-      'switchOff',
-      'stop',
-      'resume',
+      'shutDown',
+      'stopMoving',
+      'resumeMoving',
       'disconnect',
       'connect',
       'sendText',
       'sendVoiceNote',
-      'driveAlone',
+      'startSoloTrip',
     ]),
   }),
 ]);
@@ -33,7 +33,7 @@ export function getTeammateServerUrl(path = ''): string {
   return `http://${getBackendHost()}:${getPort('teammates')}${path}`;
 }
 
-/** Returns the teammates that are switched on. */
+/** Returns the teammates that are running. */
 export async function fetchTeammates(): Promise<TeammateState[]> {
   const response = await fetch(getTeammateServerUrl('/teammates'));
   return z.array(teammateStateSchema).parse(await response.json());

@@ -5,35 +5,49 @@ import express from 'express';
 
 import { getBackendHost, getPort } from '@/dev/backend/addresses';
 import { getElementAt } from '@/domain/array';
+import type { Coordinate } from '@/domain/geo/coordinate';
 import { SerialQueue } from '@/lib/utils/SerialQueue';
 
 import { SimulatedTeammate } from './SimulatedTeammate';
 import { getTeammateServerUrl, type TeammateCommand, teammateCommandSchema } from './teammateClient';
 
-const PACES = [0.9, 1.15, 0.8, 1.05];
+const SPEED_MULTIPLIERS = [0.9, 1.15, 0.8, 1.05];
 
 const teammates = new Map<string, SimulatedTeammate>();
 const commands = new SerialQueue();
 
-async function runCommand(userId: string, command: TeammateCommand): Promise<void> {
-  if (command.name === 'switchOn' && !teammates.has(userId)) {
-    const newTeammate = new SimulatedTeammate(userId, getElementAt(PACES, teammates.size % PACES.length));
-    await newTeammate.switchOn(command.position);
-    teammates.set(userId, newTeammate);
+async function startTeammate(userId: string, position: Coordinate): Promise<void> {
+  if (teammates.has(userId)) return;
+  const speedMultiplier = getElementAt(SPEED_MULTIPLIERS, teammates.size % SPEED_MULTIPLIERS.length);
+  const teammate = new SimulatedTeammate(userId, speedMultiplier);
+  try {
+    await teammate.start(position);
+  } catch (error) {
+    await teammate.phone.shutDown();
+    throw error;
   }
+  teammates.set(userId, teammate);
+}
+
+async function shutDownTeammate(userId: string): Promise<void> {
   const teammate = teammates.get(userId);
-  if (!teammate) throw new Error(`Teammate ${userId} is not switched on`);
+  teammates.delete(userId);
+  await teammate?.shutDown();
+}
+
+async function runCommand(userId: string, command: TeammateCommand): Promise<void> {
+  if (command.name === 'shutDown') return shutDownTeammate(userId);
+  if (command.name === 'start') await startTeammate(userId, command.position);
+  const teammate = teammates.get(userId);
+  if (!teammate) throw new Error(`Teammate ${userId} is not running`);
 
   switch (command.name) {
-    case 'switchOn':
+    case 'start':
     case 'setSpeedFactor':
       return teammate.setSpeedFactor(command.speedFactor);
-    case 'switchOff':
-      teammates.delete(userId);
-      return teammate.switchOff();
-    case 'stop':
+    case 'stopMoving':
       return teammate.stopMoving();
-    case 'resume':
+    case 'resumeMoving':
       return teammate.phone.movement.setStopped(false);
     case 'connect':
     case 'disconnect':
@@ -42,8 +56,8 @@ async function runCommand(userId: string, command: TeammateCommand): Promise<voi
       return teammate.sendText();
     case 'sendVoiceNote':
       return teammate.sendVoiceNote();
-    case 'driveAlone':
-      return teammate.driveAlone();
+    case 'startSoloTrip':
+      return teammate.startSoloTrip();
   }
 }
 

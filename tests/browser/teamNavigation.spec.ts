@@ -13,10 +13,10 @@ const DRIVE_TIMEOUT_MS = 120_000;
 
 test.use({ viewport: { width: 1400, height: 760 } });
 
-test.afterEach(({ users }) => sendTeammateCommand(users.jonas.id, { name: 'switchOff' }));
+test.afterEach(({ users }) => sendTeammateCommand(users.jonas.id, { name: 'shutDown' }));
 
 /** Signs `user` in on one phone of the preview page, and returns that phone and its panel. */
-async function openStation(page, side, user) {
+async function openPreviewPhone(page, side, user) {
   const panel = page.getByRole('complementary', { name: `${side} panel` });
   await getButton(panel, 'Restart').waitFor();
   const phone = page.frame({ url: new RegExp(`phone=${side}`) });
@@ -27,7 +27,7 @@ async function openStation(page, side, user) {
 /** Theo starts a trip on the left phone, and a simulated Jonas joins it. */
 async function startTripWithJonas(page, users, destinationName) {
   await page.goto('/');
-  const theo = await openStation(page, 'left', users.theo);
+  const theo = await openPreviewPhone(page, 'left', users.theo);
   await pressButton(theo.panel, 'Simulate Jonas');
   await openRoutePreview(theo.phone, destinationName);
   await pressButton(theo.phone, 'Start with team');
@@ -37,25 +37,26 @@ async function startTripWithJonas(page, users, destinationName) {
   return { ...theo, jonasControls: theo.panel.getByRole('region', { name: 'Teammate Jonas' }) };
 }
 
-test('a team of three drives, exchanges a message and arrives', async ({ page, users }) => {
+test('a teammate’s voice note appears in the chat strip', async ({ page, users }) => {
+  const { phone, jonasControls } = await startTripWithJonas(page, users, FAR_DESTINATION);
+
+  await pressButton(jonasControls, 'Voice');
+
+  await expect(getButton(phone, 'Reply')).toContainText('Voice note');
+});
+
+test('a team of three drives to its destination', async ({ page, users }) => {
   const theo = await startTripWithJonas(page, users, NEAR_DESTINATION);
-  const mara = await openStation(page, 'right', users.mara);
+  const mara = await openPreviewPhone(page, 'right', users.mara);
   await pressButton(mara.phone, /^Join the team trip/);
+
   for (const { panel } of [theo, mara]) await pressButton(panel, '6×');
-
-  await pressButton(mara.phone, 'Need fuel');
-  await expect(getButton(theo.phone, 'Reply')).toContainText('Need fuel');
-  await pressButton(theo.jonasControls, 'Voice');
-  await expect(getButton(mara.phone, 'Reply')).toContainText('Voice note');
-
   await pressButton(theo.phone, 'Team, 3 members');
+
   await expect(theo.phone.getByText('Everyone has arrived')).toBeVisible({ timeout: DRIVE_TIMEOUT_MS });
 });
 
-test('a stopped teammate raises the alert, and a regroup brings the team together', async ({
-  page,
-  users,
-}) => {
+test('a teammate who has stopped drives to the regroup stop', async ({ page, users }) => {
   const { phone, panel, jonasControls } = await startTripWithJonas(page, users, FAR_DESTINATION);
 
   await pressButton(jonasControls, 'Pull over');

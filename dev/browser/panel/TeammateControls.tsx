@@ -45,9 +45,9 @@ function FriendSimulation({
     }),
   );
 
-  async function switchOn(userId: string): Promise<void> {
+  async function startTeammate(userId: string): Promise<void> {
     const { speedFactor } = phone.movement.store.getState();
-    mutate([userId, { name: 'switchOn', position: await phone.gps.getPosition(), speedFactor }]);
+    mutate([userId, { name: 'start', position: await phone.gps.getPosition(), speedFactor }]);
   }
 
   return (
@@ -55,14 +55,14 @@ function FriendSimulation({
       <section aria-label="Simulated teammates">
         <h2>Simulated teammates</h2>
         {friendIds.map((id) => {
-          const isOn = teammates.some(({ userId }) => userId === id);
+          const isRunning = teammates.some(({ userId }) => userId === id);
           const nickname = profiles[id]?.nickname ?? id;
           return (
             <button
               key={id}
               aria-label={`Simulate ${nickname}`}
-              aria-pressed={isOn}
-              onClick={() => (isOn ? mutate([id, { name: 'switchOff' }]) : void switchOn(id))}
+              aria-pressed={isRunning}
+              onClick={() => (isRunning ? mutate([id, { name: 'shutDown' }]) : void startTeammate(id))}
             >
               {nickname}
             </button>
@@ -102,7 +102,7 @@ function TeammateSection({
       <button
         title="Also skips the two minutes until the alert"
         aria-pressed={isStopped}
-        onClick={() => onCommand({ name: isStopped ? 'resume' : 'stop' })}
+        onClick={() => onCommand({ name: isStopped ? 'resumeMoving' : 'stopMoving' })}
       >
         Pull over
       </button>
@@ -114,7 +114,10 @@ function TeammateSection({
       >
         Offline
       </button>
-      <button title="Shares the location with every friend" onClick={() => onCommand({ name: 'driveAlone' })}>
+      <button
+        title="Shares the location with every friend"
+        onClick={() => onCommand({ name: 'startSoloTrip' })}
+      >
         Drive alone
       </button>
     </section>
