@@ -12,11 +12,11 @@ import { useFriendLocations } from '@/lib/hooks/sharing/useFriendLocations';
 
 const NEARBY_DISTANCE_M = 3000;
 const MAX_ZOOM = 15;
-/** Above the drift of a stationary phone, which would otherwise keep the map moving. */
+/** Above the drift of a stationary phone, which would otherwise move the map continuously. */
 const RECENTER_DISTANCE_M = 25;
 
 /** The user's position, changed only by a move of `RECENTER_DISTANCE_M`. */
-function useSteadyUserCoordinate(): Coordinate | null {
+function useFilteredUserCoordinate(): Coordinate | null {
   const fix = useUserLocation();
   const [coordinate, setCoordinate] = useState(fix);
   if (fix && (!coordinate || getDistanceM(coordinate, fix) > RECENTER_DISTANCE_M)) setCoordinate(fix);
@@ -29,7 +29,7 @@ interface HomeCameraProps {
 }
 
 export function HomeCamera({ target, selection }: HomeCameraProps): ReactElement {
-  const userCoordinate = useSteadyUserCoordinate();
+  const userCoordinate = useFilteredUserCoordinate();
   const recentPlaces = useRecentPlaces().places;
   const { locations, nowMs } = useFriendLocations();
 
@@ -47,7 +47,7 @@ export function HomeCamera({ target, selection }: HomeCameraProps): ReactElement
     if (target === 'selection' && selection) {
       return selection.kind === 'place' ? [selection.coordinate] : getFriendCoordinates(selection.friendId);
     }
-    // Without location access, the last searched place stands in for the user's position.
+    // Without location access, the last searched place replaces the user's position.
     if (!userCoordinate) return recentPlaces.length > 0 ? recentPlaces.slice(0, 1) : getFriendCoordinates();
     if (target === 'user') return [userCoordinate];
     return [

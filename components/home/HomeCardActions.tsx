@@ -1,7 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Divider } from '@/components/ui/Divider';
 import { spacing } from '@/constants/theme';
 
@@ -11,16 +12,15 @@ type HomeCardActionsProps = Record<'primary' | 'secondary', ComponentProps<typeo
 export function HomeCardActions({ primary, secondary }: HomeCardActionsProps): ReactElement {
   return (
     <>
-      <View style={styles.row}>
-        <Button variant="tonal" size="medium" style={styles.button} {...secondary} />
-        <Button size="medium" style={styles.button} {...primary} />
-      </View>
+      <ButtonRow style={styles.row}>
+        <Button variant="tonal" size="medium" {...secondary} />
+        <Button size="medium" {...primary} />
+      </ButtonRow>
       <Divider />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  button: { flexGrow: 1, flexShrink: 1 },
+  row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -15,7 +15,7 @@ import { HomeCardActions } from './HomeCardActions';
 
 interface SelectedPlaceDetailsProps {
   coordinate: Coordinate;
-  /** Null while the spot is being named. The buttons do not wait for it. */
+  /** Null during reverse geocoding, which does not disable the buttons. */
   name: string | null;
   onRoute: (destination: NamedCoordinate) => void;
   onClose: () => void;

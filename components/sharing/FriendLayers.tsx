@@ -12,6 +12,7 @@ import { getInitial } from '@/domain/users/userProfile';
 import { useUserProfiles } from '@/lib/hooks/account/useUserProfiles';
 import { useFriendLocations } from '@/lib/hooks/sharing/useFriendLocations';
 import { formatFriendLocation } from '@/lib/i18n/sharing';
+import { formatMarkerName } from '@/lib/i18n/markerName';
 
 interface FriendLayersProps {
   onlyFriendId?: string;
@@ -37,7 +38,7 @@ export function FriendLayers({ onlyFriendId, onPress }: FriendLayersProps): Reac
           coordinate: location.position,
           initial: getInitial(nickname),
           color: getIdentityColor(id),
-          label: formatFriendLocation(location, nickname, nowMs).markerLabel,
+          label: formatFriendLocation(location, formatMarkerName(nickname), nowMs).markerLabel,
           isDimmed: getDisplayedStatus(location.position, nowMs) === 'offline',
         };
       }),

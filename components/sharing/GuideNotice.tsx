@@ -25,7 +25,7 @@ function GuidePill({ request }: { request: GuideRequest }): ReactElement {
   const cancelGuidedTrip = useCancelGuidedTrip();
 
   return (
-    <FloatingSurface borderRadius={radius.banner} style={styles.pill}>
+    <FloatingSurface borderRadius={radius.sheet} style={styles.pill}>
       <Avatar user={friend} size={32} />
       <View aria-live="polite" style={styles.texts}>
         <Text variant="label" numberOfLines={2}>
@@ -37,7 +37,6 @@ function GuidePill({ request }: { request: GuideRequest }): ReactElement {
       </View>
       <Button
         variant="tonal"
-        size="medium"
         label={t('common:actions.cancel')}
         accessibilityLabel={t('guide.cancel', { name: friend.nickname })}
         onPress={cancelGuidedTrip}

@@ -18,7 +18,7 @@ export function GuideStatus({ message }: { message: { id: string } }): ReactElem
   const isLoading = loadedState === null;
   const state = loadedState ?? 'sent';
 
-  // The hidden chip keeps the card's height constant, so the list does not shift when the state arrives.
+  // The hidden chip reserves its height, so the list does not shift when the state arrives.
   return (
     <View aria-hidden={isLoading} style={[styles.row, isLoading && styles.hidden]}>
       <StatusChip {...CHIPS_BY_STATE[state]} label={t(`guide.state.${state}`)} />

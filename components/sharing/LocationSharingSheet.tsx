@@ -22,6 +22,7 @@ import { useIsOnline } from '@/lib/hooks/useIsOnline';
 
 import { ShareDirectionHeader } from './ShareDirectionHeader';
 import { ShareDurationControl } from './ShareDurationControl';
+import { useLastPresentValue } from '@/lib/hooks/useLastPresentValue';
 
 interface LocationSharingSheetProps {
   /** Null closes the sheet. */
@@ -30,9 +31,7 @@ interface LocationSharingSheetProps {
 }
 
 export function LocationSharingSheet({ friendId, onClose }: LocationSharingSheetProps): ReactElement {
-  // The content stays while the sheet slides out.
-  const [shownFriendId, setShownFriendId] = useState(friendId);
-  if (friendId !== null && friendId !== shownFriendId) setShownFriendId(friendId);
+  const shownFriendId = useLastPresentValue(friendId);
 
   return (
     <Sheet isOpen={friendId !== null} onClose={onClose}>

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { PlacePicker } from '@/components/routing/PlacePicker';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
@@ -14,13 +13,8 @@ import { useTeamRoster } from '@/lib/hooks/team/useTeam';
 
 import { TripLayers } from './TripLayers';
 
-interface RegroupButtonProps {
-  hasStop: boolean;
-  style: StyleProp<ViewStyle>;
-}
-
 /** Lets the leader set a regroup stop, or clear the current one. */
-export function RegroupButton({ hasStop, style }: RegroupButtonProps): ReactElement {
+export function RegroupButton({ hasStop }: { hasStop: boolean }): ReactElement {
   const { t } = useTranslation('team');
   const regroup = useSetRegroupStop();
   const [openView, setOpenView] = useState<'options' | 'picker' | null>(null);
@@ -33,7 +27,6 @@ export function RegroupButton({ hasStop, style }: RegroupButtonProps): ReactElem
         label={t(hasStop ? 'regroup.resume' : 'regroup.action')}
         isBusy={regroup.isPending}
         onPress={() => (hasStop ? regroup.mutate(null) : setOpenView('options'))}
-        style={style}
       />
       <RegroupOptions
         isOpen={openView === 'options'}

@@ -9,7 +9,7 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
-import { MIN_TOUCH_TARGET, spacing } from '@/constants/theme';
+import { NAVIGATION_TOUCH_TARGET, spacing } from '@/constants/theme';
 import { useChangeTeamDestination } from '@/lib/hooks/team/useLeaderActions';
 import { useRegroupCounts } from '@/lib/hooks/team/useTeam';
 
@@ -54,6 +54,7 @@ export function DestinationRow({ name, isEditable }: DestinationRowProps): React
           accessibilityLabel={t('destination.changeLabel')}
           isBusy={change.isPending}
           onPress={() => setIsPickerOpen(true)}
+          style={styles.changeButton}
         />
       )}
       <PlacePicker
@@ -78,6 +79,17 @@ export function RegroupStopRow({ name }: { name: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.sm },
-  name: { flex: 1, paddingLeft: spacing.sm + spacing.md, paddingRight: spacing.sm },
+  row: {
+    minHeight: NAVIGATION_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.sm,
+  },
+  changeButton: { minHeight: NAVIGATION_TOUCH_TARGET },
+  name: {
+    flex: 1,
+    paddingLeft: spacing.sm + spacing.md,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
 });

@@ -9,6 +9,7 @@ import { getInitial } from '@/domain/users/userProfile';
 import { useUserProfiles } from '@/lib/hooks/account/useUserProfiles';
 import { useTeam, useTeamRoster } from '@/lib/hooks/team/useTeam';
 import { formatMarkerLabel } from '@/lib/i18n/teamMembers';
+import { formatMarkerName } from '@/lib/i18n/markerName';
 
 /** The map layers of the current team: the other members and the regroup stop. */
 export function TeamLayers(): ReactElement {
@@ -22,7 +23,7 @@ export function TeamLayers(): ReactElement {
 
 function TeammateMarkers(): ReactElement {
   const roster = useTeamRoster();
-  // The roster's order changes with each overtaking, and markers have to keep theirs.
+  // The roster's order changes with each overtaking, and that of the markers has to be stable.
   const profiles = useUserProfiles(roster.flatMap(({ userId, isSelf }) => (isSelf ? [] : userId)).sort());
 
   const people = useMemo(
@@ -35,7 +36,7 @@ function TeammateMarkers(): ReactElement {
           coordinate: member.position,
           initial: getInitial(nickname),
           color: getIdentityColor(id),
-          label: formatMarkerLabel(member, nickname),
+          label: formatMarkerLabel(member, formatMarkerName(nickname)),
           isLeader: member.isLeader,
           isDimmed: member.status === 'offline',
         };
@@ -56,9 +57,10 @@ function RegroupMarker(): ReactElement | null {
   return stop ? <PlaceMarkers places={places} /> : null;
 }
 
-/** Keeps every member and the regroup stop in view. */
-export function TeamCamera(): ReactElement {
+/** Fits every member and the regroup stop. */
+export function TeamCamera({ bottomInset }: { bottomInset: number }): ReactElement {
   const positions = useTeamRoster().flatMap(({ position }) => position ?? []);
   const stop = useTeam((state) => state.session?.regroupStop);
-  return <MapCamera camera={{ mode: 'fit', coordinates: stop ? [...positions, stop] : positions }} />;
+  const coordinates = stop ? [...positions, stop] : positions;
+  return <MapCamera camera={{ mode: 'fit', coordinates, bottomInset }} />;
 }

@@ -1,13 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
 import { Divider } from '@/components/ui/Divider';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/theme';
+import { Text } from '@/components/ui/Text';
+import { NAVIGATION_TOUCH_TARGET, spacing } from '@/constants/theme';
 import { useUserId } from '@/contexts/RuntimeContext';
 import type { TeamSession } from '@/domain/team/teamSession';
 import { SECOND_MS } from '@/domain/time';
@@ -45,53 +48,51 @@ export function TeamPanel({ session, onClose }: TeamPanelProps): ReactElement {
   const windowHeight = useWindowDimensions().height;
   const maxHeight = Math.min(windowHeight * MAX_HEIGHT_RATIO, windowHeight - MIN_REMAINING_HEIGHT);
   const leaveTeam = useLeaveTeam();
-  useAndroidBackHandler(onClose);
+  useAndroidBackHandler(onClose, useIsFocused());
 
   return (
-    <View style={[styles.panel, { maxHeight }]}>
-      <View style={styles.row}>
-        <View style={styles.titles}>
-          <Text
-            role="heading"
-            variant="sheetTitle"
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
-            {title}
-          </Text>
-          <Text
-            variant="secondary"
-            color="onSurfaceVariant"
-            isTabular
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
-            {summary}
-          </Text>
+    <CompactTextScope>
+      <View style={{ maxHeight }}>
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <Text role="heading" variant="sheetTitle" numberOfLines={1}>
+              {title}
+            </Text>
+            <Text variant="secondary" color="onSurfaceVariant" isTabular>
+              {summary}
+            </Text>
+          </View>
+          <IconButton
+            icon="chevron-down"
+            variant="tonal"
+            size={NAVIGATION_TOUCH_TARGET}
+            label={t('list.close')}
+            onPress={onClose}
+          />
         </View>
-        <IconButton icon="chevron-down" variant="tonal" label={t('list.close')} onPress={onClose} />
-      </View>
-      <MemberList
-        header={
-          <>
-            {!isOnline && (
-              <Notice icon="cloud-off-outline" color="surfaceVariant" message={t('list.offline')} />
-            )}
-            <DestinationRow name={session.routeDestination.name} isEditable={isLeader} />
-            {session.regroupStop && <RegroupStopRow name={session.regroupStop.name} />}
-            <RowDivider />
-          </>
-        }
-      />
-      <View style={[styles.row, styles.actions]}>
-        {isLeader && <RegroupButton hasStop={session.regroupStop !== null} style={styles.action} />}
-        <Button
-          variant="danger"
-          label={t(isLeader ? 'endForAll' : 'leave')}
-          onPress={() => leaveTeam(session)}
-          style={styles.action}
+        <MemberList
+          header={
+            <>
+              {!isOnline && (
+                <Notice icon="cloud-off-outline" color="surfaceVariant" message={t('list.offline')} />
+              )}
+              <DestinationRow name={session.routeDestination.name} isEditable={isLeader} />
+              {session.regroupStop && <RegroupStopRow name={session.regroupStop.name} />}
+              <RowDivider />
+            </>
+          }
         />
+        <RowDivider />
+        <ButtonRow style={styles.actions}>
+          {isLeader && <RegroupButton hasStop={session.regroupStop !== null} />}
+          <Button
+            variant="danger"
+            label={t(isLeader ? 'endForAll' : 'leave')}
+            onPress={() => leaveTeam(session)}
+          />
+        </ButtonRow>
       </View>
-    </View>
+    </CompactTextScope>
   );
 }
 
@@ -120,6 +121,7 @@ function MemberList({ header }: { header: ReactElement }): ReactElement {
             iconColor="primaryForeground"
             color="surfaceVariant"
             message={t('list.alone')}
+            style={styles.footer}
           />
         )
       }
@@ -131,10 +133,9 @@ function MemberList({ header }: { header: ReactElement }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
   titles: { flex: 1 },
   list: { flexGrow: 0 },
-  actions: { flexWrap: 'wrap' },
-  action: { flexGrow: 1 },
+  footer: { marginVertical: spacing.sm },
+  actions: { marginTop: spacing.sm },
 });

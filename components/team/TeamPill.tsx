@@ -6,17 +6,17 @@ import { Card } from '@/components/ui/Card';
 import { FloatingSurface } from '@/components/ui/FloatingSurface';
 import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { Avatar } from '@/components/users/Avatar';
-import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/theme';
+import { NAVIGATION_TOUCH_TARGET, radius, spacing } from '@/constants/theme';
 import type { TeamAlert } from '@/domain/team/alerts';
 import { useSetting } from '@/lib/hooks/account/useSettings';
 import { useUserProfiles } from '@/lib/hooks/account/useUserProfiles';
 import { useRegroupCounts, useTeam, useTeamAlert } from '@/lib/hooks/team/useTeam';
 import { formatAlertLabel } from '@/lib/i18n/teamAlerts';
 
-const DISC_SIZE = 32;
-const PILL_RADIUS = MIN_TOUCH_TARGET / 2;
+const DISC_SIZE = 36;
+const PILL_RADIUS = NAVIGATION_TOUCH_TARGET / 2;
 
 /** The latest team alert, or else the progress of a regroup. Both together would cover a small map. */
 export function TeamPill({ onPress }: { onPress: () => void }): ReactElement | null {
@@ -38,15 +38,10 @@ function RegroupPill({ stopName, onPress }: { stopName: string; onPress: () => v
           <Icon name="flag" size={18} color="onAccent" />
         </Card>
         <View style={styles.texts}>
-          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          <Text variant="label" numberOfLines={1}>
             {title}
           </Text>
-          <Text
-            variant="caption"
-            color="onSurfaceVariant"
-            isTabular
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
+          <Text variant="caption" color="onSurfaceVariant" isTabular>
             {count}
           </Text>
         </View>
@@ -65,7 +60,7 @@ function AlertPill({ alert, onPress }: { alert: TeamAlert; onPress: () => void }
   const soleProfile = profiles.length === 1 ? profiles[0] : undefined;
 
   return (
-    <FloatingSurface aria-live="polite" borderRadius={PILL_RADIUS} style={styles.surface}>
+    <FloatingSurface borderRadius={PILL_RADIUS} style={styles.surface}>
       <PressTarget label={label} disabled={alert.kind === 'ended'} onPress={onPress} style={styles.pill}>
         {soleProfile ? (
           <Avatar user={soleProfile} size={DISC_SIZE} />
@@ -74,12 +69,7 @@ function AlertPill({ alert, onPress }: { alert: TeamAlert; onPress: () => void }
             <Icon name="account-group" size={18} color="primaryForeground" />
           </Card>
         )}
-        <Text
-          variant="label"
-          numberOfLines={2}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={styles.texts}
-        >
+        <Text variant="label" numberOfLines={2} style={styles.texts}>
           {label}
         </Text>
       </PressTarget>
@@ -90,12 +80,12 @@ function AlertPill({ alert, onPress }: { alert: TeamAlert; onPress: () => void }
 const styles = StyleSheet.create({
   surface: { maxWidth: '100%' },
   pill: {
-    minHeight: MIN_TOUCH_TARGET,
+    minHeight: NAVIGATION_TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.xs,
-    paddingLeft: (MIN_TOUCH_TARGET - DISC_SIZE) / 2,
+    paddingLeft: (NAVIGATION_TOUCH_TARGET - DISC_SIZE) / 2,
     paddingRight: spacing.lg,
     borderRadius: PILL_RADIUS,
   },

@@ -53,7 +53,7 @@ export function formatMemberDetail(member: TeamMember, units: UnitSystem, nowMs:
     : '';
 }
 
-/** "5 travelling · spread over 1.6 km". */
+/** "5 travelling · 1.6 km apart". */
 export function formatTeamSummary(roster: readonly TeamMember[], units: UnitSystem): string {
   const count = roster.filter((member) => !hasArrived(member)).length;
   if (count === 0) return i18n.t('team:list.allArrived');

@@ -2,7 +2,6 @@ import { Fragment, type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChatPickerSheet } from '@/components/chats/ChatPickerSheet';
-import { SIDE_BUTTON_SIZE } from '@/components/guidance/GuidanceButtons';
 import { GuidanceView } from '@/components/guidance/GuidanceView';
 import { GuideNotice } from '@/components/sharing/GuideNotice';
 import { ChatStrip } from '@/components/team/talk/ChatStrip';
@@ -14,10 +13,12 @@ import { TeamPill } from '@/components/team/TeamPill';
 import { RecordingIndicator } from '@/components/tracks/RecordingIndicator';
 import type { SheetAction } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { NAVIGATION_TOUCH_TARGET } from '@/constants/theme';
 import { useEndTrip } from '@/lib/hooks/guidance/useGuidance';
 import { useAttachedChat } from '@/lib/hooks/team/useAttachedChat';
 import { useConfirmTeamExit } from '@/lib/hooks/team/useConfirmTeamExit';
 import { useTeamSession } from '@/lib/hooks/team/useTeam';
+import { useAnnounceTeamAlerts } from '@/lib/hooks/team/useAnnounceTeamAlerts';
 
 /** Navigation, with the team and the chat if the trip has them. */
 export function GuidanceScreen(): ReactElement {
@@ -29,12 +30,14 @@ export function GuidanceScreen(): ReactElement {
   const [teamView, setTeamView] = useState<'map' | 'list' | null>(null);
   const [isChatPickerOpen, setIsChatPickerOpen] = useState(false);
   const closeTeamView = useCallback(() => setTeamView(null), []);
+  useAnnounceTeamAlerts();
   if (!session && teamView) closeTeamView();
 
   async function handleEnd(): Promise<void> {
     if (await confirmTeamExit()) endTrip();
   }
 
+  const recenterButtonHeight = teamView === 'map' ? NAVIGATION_TOUCH_TARGET : 0;
   const chatAction: SheetAction =
     chatId === null
       ? {
@@ -59,7 +62,7 @@ export function GuidanceScreen(): ReactElement {
           session && (
             <IconButton
               icon="account-group"
-              size={SIDE_BUTTON_SIZE}
+              size={NAVIGATION_TOUCH_TARGET}
               label={t('showTeam')}
               onPress={() => setTeamView('map')}
             />
@@ -68,7 +71,7 @@ export function GuidanceScreen(): ReactElement {
         strip={
           chatId !== null && (
             <Fragment key={chatId}>
-              <QuickReplies chatId={chatId} />
+              {teamView === null && <QuickReplies chatId={chatId} />}
               <ChatStrip chatId={chatId} />
             </Fragment>
           )
@@ -81,7 +84,9 @@ export function GuidanceScreen(): ReactElement {
         }
         statusSuffix={<RecordingIndicator />}
         optionActions={session ? [] : [chatAction]}
-        cameraOverride={teamView && { camera: <TeamCamera />, onCancel: closeTeamView }}
+        cameraOverride={
+          teamView && { camera: <TeamCamera bottomInset={recenterButtonHeight} />, onCancel: closeTeamView }
+        }
         onEnd={() => void handleEnd()}
       />
       <ChatPickerSheet

@@ -1,31 +1,32 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HomeCamera } from '@/components/home/HomeCamera';
 import { HomeCard } from '@/components/home/HomeCard';
 import { HomeLayers } from '@/components/home/HomeLayers';
+import { HomeNotices } from '@/components/home/HomeNotices';
 import { HomeSearchBar } from '@/components/home/HomeSearchBar';
-import { LocationPermissionNotice } from '@/components/location/LocationPermissionNotice';
 import { MapControls } from '@/components/map/MapControls';
 import { MapView } from '@/components/map/MapView';
 import { ModeSwitch } from '@/components/routing/ModeSwitch';
-import { JoinTeamBanners } from '@/components/team/JoinTeamBanners';
-import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
-import { FLOATING_SHADOW, spacing } from '@/constants/theme';
+import { MIN_TOUCH_TARGET, spacing } from '@/constants/theme';
 import { useTabBarClearance } from '@/contexts/TabBarContext';
 import type { TravelMode } from '@/domain/travelMode';
 import { useSetting } from '@/lib/hooks/account/useSettings';
 import { useEnsureLocationPermission } from '@/lib/hooks/location/useEnsureLocationPermission';
 import { useHomeMapState } from '@/lib/hooks/map/useHomeMapState';
 import { useFriendLocationUpdates } from '@/lib/hooks/sharing/useFriendLocations';
+import { useAndroidBackHandler } from '@/lib/hooks/useAndroidBackHandler';
 import type { TabScreenProps } from '@/navigation/types';
 
+/** The two map controls with the space around them, which the footer must not cover. */
+const CONTROLS_HEIGHT = 2 * MIN_TOUCH_TARGET + 3 * spacing.md;
+
 export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactElement {
-  const { t } = useTranslation('map');
+  const isFocused = useIsFocused();
   const { top } = useSafeAreaInsets();
   const tabBarClearance = useTabBarClearance();
   const ensureLocationPermission = useEnsureLocationPermission();
@@ -35,7 +36,8 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
   const [footerHeight, setFooterHeight] = useState(0);
   const { selection, cameraTarget, setCameraTarget, selectFriend, selectCoordinate, clearSelection } =
     useHomeMapState(route.params);
-  useFriendLocationUpdates(useIsFocused());
+  useFriendLocationUpdates(isFocused);
+  useAndroidBackHandler(clearSelection, isFocused && selection !== null);
 
   async function centerOnUser(): Promise<void> {
     if (await ensureLocationPermission({ allowsApproximate: true })) setCameraTarget('user');
@@ -67,23 +69,19 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
         isCentered={cameraTarget === 'user'}
         onRecenter={() => void centerOnUser()}
       />
-      <View
-        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        style={[styles.overlay, styles.footer, { paddingBottom: tabBarClearance }]}
-      >
-        {selection === null && (
-          <>
-            <OfflineNotice message={t('offline')} style={styles.notice} />
-            <LocationPermissionNotice style={styles.notice} />
-            <JoinTeamBanners />
-          </>
-        )}
-        <HomeCard
-          selection={selection}
-          onSelectFriend={selectFriend}
-          onRoute={(destination) => navigation.navigate('RoutePreview', { destination, mode })}
-          onClose={clearSelection}
-        />
+      <View style={[styles.overlay, styles.footerArea, { top: headerHeight + CONTROLS_HEIGHT }]}>
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: tabBarClearance }]}
+        >
+          {selection === null && <HomeNotices />}
+          <HomeCard
+            selection={selection}
+            onSelectFriend={selectFriend}
+            onRoute={(destination) => navigation.navigate('RoutePreview', { destination, mode })}
+            onClose={clearSelection}
+          />
+        </View>
       </View>
     </Screen>
   );
@@ -98,6 +96,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   header: { top: 0 },
-  footer: { bottom: 0 },
-  notice: { boxShadow: FLOATING_SHADOW },
+  footerArea: { bottom: 0, justifyContent: 'flex-end' },
+  footer: { flexShrink: 1, gap: spacing.sm, pointerEvents: 'box-none' },
 });

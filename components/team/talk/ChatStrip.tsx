@@ -7,8 +7,8 @@ import { FloatingSurface } from '@/components/ui/FloatingSurface';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { PressTarget } from '@/components/ui/PressTarget';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { FLOATING_SHADOW, radius, spacing } from '@/constants/theme';
+import { Text } from '@/components/ui/Text';
+import { FLOATING_SHADOW, NAVIGATION_TOUCH_TARGET, radius, spacing } from '@/constants/theme';
 import { useChatMessages } from '@/lib/hooks/chats/useChatMessages';
 import { useChatTitle } from '@/lib/hooks/chats/useChatTitle';
 import { useMessagePreview } from '@/lib/hooks/chats/useMessagePreview';
@@ -31,10 +31,11 @@ export function ChatStrip({ chatId }: { chatId: string }): ReactElement {
     <View style={styles.strip}>
       <FloatingSurface style={styles.fill}>
         {recorder.isRecording ? (
-          <View style={styles.capsule}>
+          <View style={[styles.capsule, styles.recording]}>
             <IconButton
               icon="delete-outline"
               variant="danger"
+              size={NAVIGATION_TOUCH_TARGET}
               label={t('talk.discardRecording')}
               onPress={recorder.cancelRecording}
             />
@@ -80,12 +81,7 @@ function LatestMessage({ chatId }: { chatId: string }): ReactElement {
           {latestMessage ? (
             <MessageSummary message={latestMessage} maxLineCount={1} />
           ) : (
-            <Text
-              color="onSurfaceVariant"
-              numberOfLines={1}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-              style={styles.prompt}
-            >
+            <Text color="onSurfaceVariant" numberOfLines={1} style={styles.prompt}>
               {t('talk.empty', { title })}
             </Text>
           )}
@@ -115,6 +111,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
     borderRadius: radius.full,
   },
+  recording: { paddingLeft: (STRIP_HEIGHT - NAVIGATION_TOUCH_TARGET) / 2 },
   prompt: { paddingLeft: spacing.md },
   voiceButton: { borderRadius: radius.full, boxShadow: FLOATING_SHADOW },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { Avatar } from '@/components/users/Avatar';
 import { spacing } from '@/constants/theme';
 import { useUserId } from '@/contexts/RuntimeContext';
@@ -26,20 +26,19 @@ export function MessageSummary({ message, maxLineCount }: MessageSummaryProps): 
   const nowMs = useNowMs(MINUTE_MS);
   const status = message.status === 'sent' ? formatAge(message.sentAt, nowMs) : t(`talk.${message.status}`);
   const preview = useMessagePreview(message);
+  const captionColor = message.status === 'failed' ? 'error' : 'onSurfaceVariant';
 
   return (
     <View style={styles.summary}>
       <Avatar user={sender} size={44} />
       <View style={styles.texts}>
-        <Text
-          variant="footnote"
-          color={message.status === 'failed' ? 'error' : 'onSurfaceVariant'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        >
-          {`${name} · ${status}`}
-        </Text>
-        <Text variant="rowTitle" numberOfLines={maxLineCount} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <View style={styles.caption}>
+          <Text variant="footnote" color={captionColor} numberOfLines={1} style={styles.name}>
+            {name}
+          </Text>
+          <Text variant="footnote" color={captionColor}>{`· ${status}`}</Text>
+        </View>
+        <Text variant="rowTitle" numberOfLines={maxLineCount}>
           {preview}
         </Text>
       </View>
@@ -50,4 +49,6 @@ export function MessageSummary({ message, maxLineCount }: MessageSummaryProps): 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
+  caption: { flexDirection: 'row', gap: spacing.xs },
+  name: { flexShrink: 1 },
 });

@@ -16,6 +16,8 @@ import { useMessageDraft } from '@/lib/hooks/chats/useMessageDraft';
 import { useMainNavigation } from '@/navigation/useMainNavigation';
 
 import { MessageSummary } from './MessageSummary';
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
+import { Text } from '@/components/ui/Text';
 
 interface ReplySheetProps {
   isOpen: boolean;
@@ -33,25 +35,30 @@ export function ReplySheet({ isOpen, chatId, title, messages, onClose }: ReplySh
   const updateSettings = useUpdateSettings();
 
   return (
-    <Sheet isOpen={isOpen} title={title} hasScrim={false} maxHeightRatio={0.7} onClose={onClose}>
-      {messages.map((message) => (
-        <MessageSummary key={message.id} message={message} maxLineCount={2} />
-      ))}
-      <ReplyField chatId={chatId} onSent={onClose} />
-      <ListSection color="surfaceVariant">
-        <SwitchRow
-          icon="account-voice"
-          title={t('talk.readAloud')}
-          isOn={isReadAloudEnabled}
-          onChange={(isOn) => updateSettings({ isReadAloudEnabled: isOn })}
-        />
-        <ListRow
-          icon="message-text-outline"
-          title={t('talk.openChat')}
-          hasChevron
-          onPress={() => navigation.navigate('Chat', { chatId })}
-        />
-      </ListSection>
+    <Sheet isOpen={isOpen} hasScrim={false} maxHeightRatio={0.7} onClose={onClose}>
+      <CompactTextScope>
+        <Text role="heading" variant="sheetTitle" numberOfLines={1}>
+          {title}
+        </Text>
+        {messages.map((message) => (
+          <MessageSummary key={message.id} message={message} maxLineCount={2} />
+        ))}
+        <ReplyField chatId={chatId} onSent={onClose} />
+        <ListSection color="surfaceVariant">
+          <SwitchRow
+            icon="account-voice"
+            title={t('talk.readAloud')}
+            isOn={isReadAloudEnabled}
+            onChange={(isOn) => updateSettings({ isReadAloudEnabled: isOn })}
+          />
+          <ListRow
+            icon="message-text-outline"
+            title={t('talk.openChat')}
+            hasChevron
+            onPress={() => navigation.navigate('Chat', { chatId })}
+          />
+        </ListSection>
+      </CompactTextScope>
     </Sheet>
   );
 }

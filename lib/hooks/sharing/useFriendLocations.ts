@@ -8,7 +8,7 @@ import { useNowMs } from '@/lib/hooks/useNowMs';
 
 const AGE_REFRESH_INTERVAL_MS = 10 * SECOND_MS;
 
-/** Keeps friends' locations current while `isEnabled`, without re-rendering the caller. */
+/** Subscribes to friends' locations while `isEnabled`, without re-rendering the caller. */
 export function useFriendLocationUpdates(isEnabled: boolean): void {
   const { friendLocations } = useSessionServices();
   useEffect(() => (isEnabled ? friendLocations.addConsumer() : undefined), [isEnabled, friendLocations]);

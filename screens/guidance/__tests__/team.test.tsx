@@ -1,17 +1,9 @@
-import { fireEvent } from '@testing-library/react-native';
-
+import { AccessibilityInfo } from 'react-native';
 import { waitUntil } from '@/dev/simulated/waitUntil';
-import { readStoredMessages, readStoredTexts } from '@/tests/support/chats';
 import { getCameraMove } from '@/tests/support/map';
 import { renderApps } from '@/tests/support/renderApps';
 import { pickPlace } from '@/tests/support/routePlanning';
-import {
-  createGroupPhones,
-  findTeamMember,
-  getTeamState,
-  planDrive,
-  startTeamTrip,
-} from '@/tests/support/team';
+import { findTeamMember, getTeamState, startTeamTrip } from '@/tests/support/team';
 
 async function openNavigation(phone) {
   const [app] = renderApps(phone);
@@ -34,7 +26,7 @@ describe('the leader', () => {
     expect(await app.findByText(/^Jonas is still travelling/)).toBeOnTheScreen();
   });
 
-  test('ends the trip for all from the list, and keeps navigating', async () => {
+  test('ends the trip for all without ending their own navigation', async () => {
     const {
       phones: [theo, mara],
     } = await startTeamTrip();
@@ -87,92 +79,17 @@ test('Show team stops the camera from following and offers Recentre', async () =
   expect(getCameraMove(app)).toMatchObject({ pitchDeg: 0, headingDeg: 0 });
 });
 
-describe('the Join banner', () => {
-  async function openInvitation() {
-    const {
-      chatId,
-      phones: [theo, mara],
-    } = await createGroupPhones();
-    await theo.session.team.startTeam(chatId, await planDrive(theo));
-    const [app] = renderApps(mara);
-    await app.findByText('Theo started a team trip');
-    return { app, mara };
-  }
+test('while muted, an alert is announced to the screen reader', async () => {
+  const [phone] = (await startTeamTrip(['Theo'])).phones;
+  await phone.session.settings.updateSettings({ isVoiceEnabled: false });
+  const app = await openNavigation(phone);
+  await app.findByLabelText('End navigation');
 
-  test('asks for Settings when location is denied, and does not join', async () => {
-    const { app, mara } = await openInvitation();
-    mara.gps.setPermission('denied');
+  phone.session.teamAnnouncer.announceAlert({ kind: 'regroupSet', placeName: 'Harbour Fuel' });
 
-    await app.pressControl(/^Join the team trip/);
-
-    expect(await app.findByRole('button', { name: 'Not now' })).toBeOnTheScreen();
-    expect(getTeamState(mara).session).toBeNull();
-  });
-
-  test('explains why joining fails offline', async () => {
-    const { app, mara } = await openInvitation();
-    await mara.setOnline(false);
-
-    await app.pressControl(/^Join the team trip/);
-
-    expect(await app.findByText(/^Can’t reach Flockway/)).toBeOnTheScreen();
-  });
-});
-
-describe('a chat attached without a team', () => {
-  async function attachChat() {
-    const {
-      users,
-      chatId,
-      phones: [phone],
-    } = await createGroupPhones(['Theo']);
-    phone.session.guidance.startTrip(await planDrive(phone));
-    const app = await openNavigation(phone);
-    await app.pressControl(/^Trip options/);
-    await app.pressControl(/^Attach a chat/);
-    await app.pressControl(/^Coast weekend/);
-    return { app, phone, chatId, userId: users[0].id };
-  }
-
-  test('shows a one-tap reply as sending while offline, then delivers it', async () => {
-    const { app, phone, chatId } = await attachChat();
-    await phone.setOnline(false);
-
-    await app.pressControl('Wait for me');
-    await app.findByText('You · Sending');
-    await phone.setOnline(true);
-
-    await waitUntil(async () => expect(await readStoredTexts(chatId)).toEqual(['Wait for me']));
-  });
-
-  test('sends a one-tap reply once when it is tapped twice', async () => {
-    const { app, phone } = await attachChat();
-    const button = await app.findByRole('button', { name: 'Need fuel' });
-    const enqueueMessage = jest.spyOn(phone.session.outbox, 'enqueueMessage');
-
-    fireEvent.press(button);
-    fireEvent.press(button);
-
-    expect(enqueueMessage).toHaveBeenCalledTimes(1);
-  });
-
-  test('stops the microphone when another screen covers the navigation', async () => {
-    const { app, phone, chatId, userId } = await attachChat();
-    await app.pressControl('Record a voice note');
-    await app.findByLabelText('Send voice note');
-
-    phone.pushService.openNotification({ recipientId: userId, target: { kind: 'chat', chatId } });
-
-    await waitUntil(() => expect(phone.microphone.isRecording).toBe(false));
-  });
-
-  test('sends a voice note with two taps', async () => {
-    const { app, phone, chatId } = await attachChat();
-    phone.microphone.durationS = 4;
-
-    await app.pressControl('Record a voice note');
-    await app.pressControl('Send voice note');
-
-    await waitUntil(async () => expect((await readStoredMessages(chatId)).at(-1).kind).toBe('voice'));
-  });
+  await waitUntil(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'The team is regrouping at Harbour Fuel.',
+    ),
+  );
 });

@@ -1,5 +1,7 @@
 import { fireEvent, waitFor, within } from '@testing-library/react-native';
 
+import { BackHandler, Platform } from 'react-native';
+
 import { getDistanceM } from '@/domain/geo/spherical';
 import { getCameraMove, getMapFeatures, longPressMap, startMapGesture } from '@/tests/support/map';
 import { startPhone } from '@/tests/support/phones';
@@ -19,6 +21,8 @@ function waitForCameraAt(app, coordinate) {
   return waitFor(() => expect(getDistanceM(getCameraMove(app).center, coordinate)).toBeLessThan(1));
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 it('draws the route of the user’s trip', async () => {
   const { phone, app } = await openMap();
 
@@ -27,27 +31,71 @@ it('draws the route of the user’s trip', async () => {
   await waitFor(() => expect(getMapFeatures(app, 'routeLine')).toHaveLength(1));
 });
 
-it('stops following the user after a gesture, until Recentre', async () => {
-  const { phone, app, place } = await openMap();
-  const move = getCameraMove(app);
+describe('when the user moves after a gesture', () => {
+  async function moveAfterGesture() {
+    const { phone, app, place } = await openMap();
+    await startMapGesture(app);
+    const initialMove = getCameraMove(app);
+    await phone.gps.setPosition(place);
+    await waitFor(() =>
+      expect(getMapFeatures(app, 'userPuck')[0].geometry.coordinates).toEqual([place.lon, place.lat]),
+    );
+    return { app, place, initialMove };
+  }
 
-  await startMapGesture(app);
-  await phone.gps.emitFix({ lat: place.lat, lon: place.lon });
-  await waitFor(() =>
-    expect(getMapFeatures(app, 'userPuck')[0].geometry.coordinates).toEqual([place.lon, place.lat]),
-  );
-  expect(getCameraMove(app)).toBe(move);
+  it('does not move the camera', async () => {
+    const { app, initialMove } = await moveAfterGesture();
 
-  await app.pressControl('Recentre');
-  await waitForCameraAt(app, place);
+    expect(getCameraMove(app)).toBe(initialMove);
+  });
+
+  it('centres on the user on Recentre', async () => {
+    const { app, place } = await moveAfterGesture();
+
+    await app.pressControl('Recentre');
+
+    await waitForCameraAt(app, place);
+  });
 });
 
-it('names a long-pressed spot and routes to it in the chosen mode', async () => {
+it('moves the camera without an animation in the background', async () => {
+  const { phone, app, place } = await openMap();
+  phone.session.location.addConsumer({ level: 'sharing' });
+  await waitFor(() => expect(phone.gps.store.getState().level).toBe('sharing'));
+  phone.setForeground(false);
+
+  await phone.gps.setPosition(place);
+
+  await waitForCameraAt(app, place);
+  expect(getCameraMove(app).durationMs).toBe(0);
+});
+
+it('names a long-pressed coordinate', async () => {
   const { app, place } = await openMap();
-  await app.pressControl('Cycle', 'radio');
 
   await longPressMap(app, place);
-  await app.findByText('Alder Lighthouse');
+
+  expect(await app.findByText('Alder Lighthouse')).toBeOnTheScreen();
+});
+
+it('clears the selection on Android’s back button', async () => {
+  const { app, place } = await openMap();
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await longPressMap(app, place);
+  await app.findByText('Route here');
+
+  const [, handleBack] = addEventListener.mock.lastCall;
+  handleBack();
+
+  await waitFor(() => expect(getMapFeatures(app, 'placeMarkers')).toEqual([]));
+});
+
+it('routes to a long-pressed coordinate in the selected mode', async () => {
+  const { app, place } = await openMap();
+  await app.pressControl('Cycle', 'radio');
+  await longPressMap(app, place);
+
   await app.pressControl('Route here');
 
   await findRouteOptions(app);
@@ -76,7 +124,7 @@ it('changes the map style', async () => {
 
 it('routes to a friend from their marker', async () => {
   const { theo, theoPhone, maraPhone } = await startFriendPhones();
-  maraPhone.gps.setPosition(await findRegionPlace('Alder Lighthouse'));
+  await maraPhone.gps.setPosition(await findRegionPlace('Alder Lighthouse'));
   await shareLocation(maraPhone, theo);
   const [app] = renderApps(theoPhone);
 

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { LocationPermissionNotice } from '@/components/location/LocationPermissionNotice';
+import { JoinTeamBanners } from '@/components/team/JoinTeamBanners';
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
+import { OfflineNotice } from '@/components/ui/OfflineNotice';
+import { FLOATING_SHADOW, spacing } from '@/constants/theme';
+
+/** The notices and team invitations above the Map tab's card. They scroll when they do not all fit. */
+export function HomeNotices(): ReactElement {
+  const { t } = useTranslation('map');
+  return (
+    <ScrollView alwaysBounceVertical={false} style={styles.list} contentContainerStyle={styles.content}>
+      <CompactTextScope>
+        <OfflineNotice message={t('offline')} style={styles.notice} />
+        <LocationPermissionNotice style={styles.notice} />
+        <JoinTeamBanners />
+      </CompactTextScope>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A scroll view clips its content, so the margins extend it around the shadows.
+  list: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  notice: { boxShadow: FLOATING_SHADOW },
+});
