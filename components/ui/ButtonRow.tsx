@@ -10,15 +10,14 @@ interface ButtonRowProps {
 
 /** Buttons that share the width, and stack when their labels do not fit side by side. */
 export function ButtonRow({ style, children }: ButtonRowProps): ReactElement {
+  const buttons = Children.toArray(children).filter(isValidElement);
   return (
     <View style={[styles.row, style]}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((button) => (
-          <View key={button.key} style={styles.cell}>
-            {button}
-          </View>
-        ))}
+      {buttons.map((button) => (
+        <View key={button.key} style={styles.cell}>
+          <View style={buttons.length === 2 && styles.pairedButton}>{button}</View>
+        </View>
+      ))}
     </View>
   );
 }
@@ -26,4 +25,6 @@ export function ButtonRow({ style, children }: ButtonRowProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   cell: { flexGrow: 1, maxWidth: '100%' },
+  // Cells grow from their content's width, so this makes a pair with ordinary labels equally wide.
+  pairedButton: { minWidth: 132 },
 });

@@ -7,6 +7,10 @@ import { spacing } from '@/constants/theme';
 import { Icon } from './Icon';
 import { PressTarget } from './PressTarget';
 import { Text } from './Text';
+import { useFontScale } from './useFontScale';
+
+/** `value` and `trailing` move below the texts when they would leave the texts less than this. */
+const MIN_TEXT_WIDTH = 100;
 
 export interface ListRowProps {
   title: string;
@@ -39,12 +43,13 @@ export function ListRow({
   isDestructive = false,
   onPress,
 }: ListRowProps): ReactElement {
+  const flexBasis = MIN_TEXT_WIDTH * useFontScale();
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'error' : 'primaryForeground'} />}
       {leading}
       <View style={styles.body}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis }]}>
           <Text variant={leading ? 'rowTitle' : 'body'} color={isDestructive ? 'error' : 'onSurface'}>
             {title}
           </Text>
@@ -91,7 +96,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  // The value or trailing control moves below the texts when it would leave them less than their basis.
   body: {
     flex: 1,
     flexDirection: 'row',
@@ -100,5 +104,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
-  texts: { flexGrow: 1, flexBasis: '50%' },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -9,6 +9,10 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useFontScale } from './useFontScale';
+
+/** The action moves below the message when it would leave the message less than this. */
+const MIN_MESSAGE_WIDTH = 120;
 
 interface NoticeProps {
   icon: IconName;
@@ -28,10 +32,11 @@ export function Notice({
   action,
   style,
 }: NoticeProps): ReactElement {
+  const flexBasis = MIN_MESSAGE_WIDTH * useFontScale();
   return (
     <Card color={color} style={[styles.notice, action && styles.withAction, style]}>
       <Icon name={icon} size={20} color={iconColor} />
-      <Text aria-live="polite" variant="secondary" style={styles.message}>
+      <Text aria-live="polite" variant="secondary" style={[styles.message, { flexBasis }]}>
         {message}
       </Text>
       {action && <Button variant="tonal" size="small" {...action} />}
@@ -45,6 +50,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
+    alignContent: 'center',
     alignItems: 'center',
     columnGap: spacing.md,
     rowGap: spacing.sm,
@@ -52,5 +58,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   withAction: { paddingRight: spacing.sm },
-  message: { flexGrow: 1, flexBasis: '42%' },
+  message: { flexGrow: 1 },
 });

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { type ScrollViewProps, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/theme';
@@ -8,8 +8,12 @@ import { spacing } from '@/constants/theme';
 /** Leaves room between the focused field and the keyboard for the field's message and one button. */
 const KEYBOARD_CLEARANCE = 132;
 
+interface ScrollContentProps extends ScrollViewProps {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+}
+
 /** The scrolling body of a screen, with the gutter. It keeps the focused field above the keyboard. */
-export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewProps): ReactElement {
+export function ScrollContent({ contentContainerStyle, ...props }: ScrollContentProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView

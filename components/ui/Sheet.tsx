@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PANEL_MARGIN, radius, spacing } from '@/constants/theme';
+import { FLOATING_SHADOW, PANEL_MARGIN, radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAndroidBackHandler } from '@/lib/hooks/useAndroidBackHandler';
 import { useFloatingBottomOffset } from '@/lib/hooks/useFloatingBottomOffset';
@@ -113,7 +113,7 @@ function SheetPanel({
         keyboardBlurBehavior="restore"
         animationConfigs={{ ...springs.move, overshootClamping: true }}
         backdropComponent={renderBackdrop}
-        backgroundComponent={null}
+        backgroundComponent={SheetOutline}
         handleIndicatorStyle={[styles.grabber, { backgroundColor: colors.outline }]}
         onClose={isOpen ? onClose : undefined}
         style={[styles.sheet, { backgroundColor: colors.surface }]}
@@ -138,9 +138,22 @@ function SheetPanel({
   );
 }
 
+/** Replaces the library's background, which screen readers would announce. A shadow does not show on a dark map. */
+function SheetOutline(): ReactElement | null {
+  const { colors, isDark } = useTheme();
+  if (!isDark) return null;
+  return <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor: colors.outlineVariant }]} />;
+}
+
 const styles = StyleSheet.create({
   closing: { pointerEvents: 'none' },
-  sheet: { marginHorizontal: PANEL_MARGIN, borderRadius: radius.sheet, overflow: 'hidden' },
+  sheet: {
+    marginHorizontal: PANEL_MARGIN,
+    borderRadius: radius.sheet,
+    overflow: 'hidden',
+    boxShadow: FLOATING_SHADOW,
+  },
+  outline: { borderWidth: 1, borderRadius: radius.sheet, pointerEvents: 'none' },
   grabber: { width: 36, height: 5, opacity: 0.45 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

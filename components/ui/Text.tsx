@@ -3,7 +3,7 @@ import { type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { maxFontScales, type TextVariant, typography } from '@/constants/theme';
-import { SystemComponentsContext } from '@/contexts/SystemComponentsContext';
+import { SystemUiContext } from '@/contexts/SystemUiContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { MaxFontScaleContext } from './CompactTextScope';
@@ -28,7 +28,7 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
-  const { SystemText } = use(SystemComponentsContext);
+  const { SystemText } = use(SystemUiContext);
   const maxFontScale = Math.min(use(MaxFontScaleContext), maxFontScales[variant] ?? Infinity);
   return (
     <SystemText

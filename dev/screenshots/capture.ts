@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { MAX_FONT_SCALE } from '@/constants/theme';
 import { PHONE_VIEWPORT } from '@/tests/browser/fixtures';
@@ -22,7 +22,8 @@ async function saveStableFrame(page: Page, path: string) {
 }
 
 /** Saves one picture. A layout fault in it fails the test, after its remaining pictures have been saved. */
-async function captureVariant(page: Page, fileName: string) {
+async function captureVariant(page: Page, fileName: string, subject?: Locator) {
+  await subject?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await saveStableFrame(page, `screenshots/${fileName}.png`);
   const faults = await page.evaluate(findLayoutFaults);
   expect.soft(faults.length, `Layout faults in ${fileName}: ${faults.join('; ')}`).toBe(0);
@@ -40,24 +41,24 @@ function updateDisplay(page: Page, settings: { designLanguage?: string; fontScal
   return page.evaluate((state) => window.displayStore.setState(state), settings);
 }
 
-/** Saves the current screen in the light and dark themes. `name` is `<area>/<screen>-<state>`. */
-export async function captureState(page: Page, name: string) {
-  await captureVariant(page, `${name}.light`);
+/** Saves the screen in the light and dark themes, scrolled to `subject`. `name` is `<area>/<screen>-<state>`. */
+export async function captureState(page: Page, name: string, subject?: Locator) {
+  await captureVariant(page, `${name}.light`, subject);
   await setColorScheme(page, 'dark');
-  await captureVariant(page, `${name}.dark`);
+  await captureVariant(page, `${name}.dark`, subject);
   await setColorScheme(page, 'light');
 }
 
 /** As `captureState`, and also at the largest text size, and in the Android theme at 360×640. */
-export async function captureContent(page: Page, name: string) {
-  await captureState(page, name);
+export async function captureContent(page: Page, name: string, subject?: Locator) {
+  await captureState(page, name, subject);
 
   await updateDisplay(page, { fontScale: MAX_FONT_SCALE });
-  await captureVariant(page, `${name}.large-text`);
+  await captureVariant(page, `${name}.large-text`, subject);
 
   await updateDisplay(page, { fontScale: 1, designLanguage: 'material' });
   await page.setViewportSize(SMALL_VIEWPORT);
-  await captureVariant(page, `${name}.android-small`);
+  await captureVariant(page, `${name}.android-small`, subject);
 
   await updateDisplay(page, { designLanguage: 'glass' });
   await page.setViewportSize(PHONE_VIEWPORT);

@@ -1,11 +1,10 @@
 import { App } from '@/App';
-import { SystemComponentsContext } from '@/contexts/SystemComponentsContext';
 import { mapLibreProvider } from '@/dev/map/mapLibre/mapLibreProvider';
 import type { SimulatedPhone } from '@/dev/simulated/SimulatedPhone';
 import { type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { browserSystemComponents } from './browserSystemComponents';
+import { BrowserSystemUi } from './BrowserSystemUi';
 import { displayStore } from './phoneWindow';
 import { SystemBars } from './SystemBars';
 
@@ -15,17 +14,16 @@ const SAFE_AREA_INSETS = {
 };
 
 export function PhoneScreen({ phone }: { phone: SimulatedPhone }): ReactElement {
-  const { designLanguage, fontScale } = useStore(displayStore);
+  const { designLanguage } = useStore(displayStore);
   const { isOnline } = useStore(phone.deviceStatus);
   const insets = SAFE_AREA_INSETS[designLanguage];
 
   useEffect(() => {
     document.body.className = designLanguage;
-    document.body.style.setProperty('--font-scale', String(fontScale));
-  }, [designLanguage, fontScale]);
+  }, [designLanguage]);
 
   return (
-    <SystemComponentsContext value={browserSystemComponents}>
+    <BrowserSystemUi>
       <App
         runtime={phone.runtime}
         mapProvider={mapLibreProvider}
@@ -33,6 +31,6 @@ export function PhoneScreen({ phone }: { phone: SimulatedPhone }): ReactElement 
         safeAreaInsets={insets}
       />
       <SystemBars statusBarHeight={insets.top} isOnline={isOnline} />
-    </SystemComponentsContext>
+    </BrowserSystemUi>
   );
 }

@@ -5,7 +5,7 @@ import { formatClockTime } from '@/lib/i18n/dates';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { statusBarStyles } from './browserSystemComponents';
+import { statusBarStyles } from './BrowserSystemUi';
 
 interface SystemBarsProps {
   statusBarHeight: number;

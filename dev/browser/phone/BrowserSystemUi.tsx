@@ -1,6 +1,6 @@
-import type { SystemComponents } from '@/contexts/SystemComponentsContext';
+import { SystemUiContext } from '@/contexts/SystemUiContext';
 import type { StatusBarProps } from 'expo-status-bar';
-import { type ReactElement, useEffect, useId } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useId, useMemo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
@@ -9,7 +9,20 @@ import { displayStore } from './phoneWindow';
 /** The style of every mounted status bar by component id, in the order of mounting. */
 export const statusBarStyles = createStore<Record<string, StatusBarProps['style']>>(() => ({}));
 
-/** Applies the simulated font scale as a phone does; react-native-web has none. */
+/** Gives the app a font scale and a status bar, which react-native-web lacks. */
+export function BrowserSystemUi({ children }: { children: ReactNode }): ReactElement {
+  const fontScale = useStore(displayStore, (state) => state.fontScale);
+  const systemUi = useMemo(
+    () => ({ SystemText: ScaledText, SystemStatusBar: StackedStatusBar, fontScale }),
+    [fontScale],
+  );
+
+  // preview.css scales the inputs.
+  useEffect(() => document.body.style.setProperty('--font-scale', String(fontScale)), [fontScale]);
+
+  return <SystemUiContext value={systemUi}>{children}</SystemUiContext>;
+}
+
 function ScaledText({
   allowFontScaling = true,
   maxFontSizeMultiplier,
@@ -34,8 +47,3 @@ function StackedStatusBar({ style }: StatusBarProps): null {
   }, [id, style]);
   return null;
 }
-
-export const browserSystemComponents: SystemComponents = {
-  SystemText: ScaledText,
-  SystemStatusBar: StackedStatusBar,
-};
