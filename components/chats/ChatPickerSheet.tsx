@@ -18,7 +18,7 @@ import { useMainNavigation } from '@/navigation/useMainNavigation';
 
 import { ChatAvatar } from './ChatAvatar';
 
-/** A sheet's content is not virtualized. The search field reaches the other chats. */
+/** A sheet's content is not virtualized. Chats beyond this count are found by search. */
 const MAX_ROW_COUNT = 12;
 
 interface ChatPickerSheetProps {

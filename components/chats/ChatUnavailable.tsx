@@ -6,25 +6,23 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { AppError } from '@/domain/errors';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useChatList } from '@/lib/hooks/chats/useChatList';
-import { useIsOnline } from '@/lib/hooks/useIsOnline';
+import { useLoadError } from '@/lib/hooks/useLoadError';
 import { useMainNavigation } from '@/navigation/useMainNavigation';
 
 import { MessagesSkeleton } from './messages/MessagesSkeleton';
 
-/** Takes the place of a screen whose chat is not among the user's chats. */
+/** Replaces a screen whose chat is not in the user's chat list. */
 export function ChatUnavailable({ isLoading = false }: { isLoading?: boolean }): ReactElement {
   const { t } = useTranslation('chats');
   const navigation = useMainNavigation();
-  const isOnline = useIsOnline();
-  const { isFromServer, error, reloadChats } = useChatList();
+  const { isFromServer, error: listError, reloadChats } = useChatList();
+  // Offline, the list can lack a chat that exists, so it never counts as loaded.
+  const error = useLoadError({ isLoaded: false, error: listError });
 
-  function renderContent(): ReactElement {
-    if (error || !isOnline) {
-      return <ErrorState error={error ?? new AppError('common/UNREACHABLE')} onRetry={reloadChats} />;
-    }
-    if (isLoading || !isFromServer) return <MessagesSkeleton />;
+  function renderState(): ReactElement {
+    if (error) return <ErrorState error={error} onRetry={reloadChats} />;
     return (
       <EmptyState
         icon="chat-remove-outline"
@@ -39,10 +37,11 @@ export function ChatUnavailable({ isLoading = false }: { isLoading?: boolean }):
     );
   }
 
+  const showsSkeleton = !error && (isLoading || !isFromServer);
   return (
     <Screen>
       <ScreenHeader />
-      {renderContent()}
+      {showsSkeleton ? <MessagesSkeleton /> : <ScrollContent>{renderState()}</ScrollContent>}
     </Screen>
   );
 }

@@ -1,24 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { spacing } from '@/constants/theme';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useToast } from '@/contexts/ToastContext';
 import type { OutgoingContent } from '@/domain/chats/outgoingMessage';
-import { type AppLink, getCardLink } from '@/domain/links/appLink';
+import { type AppLink, formatLink, getCardLink } from '@/domain/links/appLink';
 import { useSendToChat } from '@/lib/hooks/chats/useSendMessage';
-import { useShareLink } from '@/lib/hooks/links/useShareLink';
+import { useShareText } from '@/lib/hooks/links/useShareText';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
 import { useLastPresentValue } from '@/lib/hooks/useLastPresentValue';
 import { useMainNavigation } from '@/navigation/useMainNavigation';
 
 import { ChatPickerSheet } from './ChatPickerSheet';
-
-const LINK_ACTIONS = [
-  { name: 'shareLink', icon: 'share-variant-outline' },
-  { name: 'copyLink', icon: 'link-variant' },
-] as const;
 
 interface ShareToChatSheetProps {
   /** Null closes the sheet. */
@@ -28,7 +22,7 @@ interface ShareToChatSheetProps {
   onClose: () => void;
 }
 
-/** Sends `content` to a chat that the user picks. A card can also leave the app as a link. */
+/** Sends `content` to a chat that the user selects. A card can also be shared or copied as a link. */
 export function ShareToChatSheet({
   content,
   link: contentLink,
@@ -39,9 +33,13 @@ export function ShareToChatSheet({
   const { showToast } = useToast();
   const isOnline = useIsOnline();
   const sendToChat = useSendToChat();
-  const linkActions = useShareLink();
+  const { shareText, copyText } = useShareText(t('share.linkCopied'));
   const displayedContent = useLastPresentValue(content);
   const link = contentLink ?? (displayedContent && getCardLink(displayedContent));
+  const linkActions = [
+    { icon: 'share-variant-outline', label: t('share.shareLink'), exportUrl: shareText },
+    { icon: 'link-variant', label: t('share.copyLink'), exportUrl: copyText },
+  ] as const;
 
   async function sendContent(chatId: string, title: string): Promise<void> {
     if (!content || !(await sendToChat(chatId, content))) return;
@@ -59,28 +57,22 @@ export function ShareToChatSheet({
       onClose={onClose}
     >
       {link && (
-        <View style={styles.linkActions}>
-          {LINK_ACTIONS.map(({ name, icon }) => (
+        <ButtonRow>
+          {linkActions.map(({ icon, label, exportUrl }) => (
             <Button
-              key={name}
+              key={label}
               variant="tonal"
               size="medium"
               icon={icon}
-              label={t(`share.${name}`)}
+              label={label}
               onPress={() => {
                 onClose();
-                linkActions[name](link);
+                exportUrl(formatLink(link));
               }}
-              style={styles.linkAction}
             />
           ))}
-        </View>
+        </ButtonRow>
       )}
     </ChatPickerSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  linkActions: { flexDirection: 'row', gap: spacing.sm },
-  linkAction: { flex: 1 },
-});

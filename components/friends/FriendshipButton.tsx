@@ -21,7 +21,7 @@ interface FriendshipButtonProps {
   size?: 'small' | 'medium';
 }
 
-/** The next step with a user: Add friend, Accept, Cancel request, Unblock or Message. Nothing for oneself. */
+/** Add friend, Accept, Cancel request, Unblock or Message, by relationship status. Null for the signed-in user. */
 export function FriendshipButton({ userId, size = 'small' }: FriendshipButtonProps): ReactElement | null {
   const status = useRelationshipStatus(userId);
   if (userId === useUserId()) return null;

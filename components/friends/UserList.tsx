@@ -25,7 +25,7 @@ interface UserListProps extends Pick<
   FlashListProps<UserItem>,
   'ListFooterComponent' | 'onScroll' | 'scrollEventThrottle'
 > {
-  /** A section without users is left out. */
+  /** A section without users is omitted. */
   sections: readonly UserSection[];
   onSelect?: (user: UserProfile) => void;
 }

@@ -20,7 +20,7 @@ interface UserSearchResultsProps {
   onSelect: (user: UserProfile) => void;
 }
 
-/** Friends are matched on the phone: at once, offline too, and however many others share their nickname. */
+/** Friends are matched locally, so they are found offline and regardless of the server's result limit. */
 export function UserSearchResults({ query, search, onSelect }: UserSearchResultsProps): ReactElement {
   const { t } = useTranslation('friends');
   const term = toSearchTerm(query);

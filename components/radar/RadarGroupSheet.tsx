@@ -1,21 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { GroupFields } from '@/components/chats/groups/GroupFields';
 import { Button } from '@/components/ui/Button';
 import { FieldMessage } from '@/components/ui/FieldMessage';
 import { Sheet } from '@/components/ui/Sheet';
-import { TextField } from '@/components/ui/TextField';
 import { useUserId } from '@/contexts/RuntimeContext';
 import { useToast } from '@/contexts/ToastContext';
 import { groupFormSchema } from '@/domain/chats/chat';
-import { MAX_GROUP_NAME_LENGTH } from '@/domain/chats/limits';
 import { useUserProfile } from '@/lib/hooks/account/useUserProfiles';
 import { useCreateRadarGroup } from '@/lib/hooks/radar/useCreateRadarGroup';
 import { getErrorMessage } from '@/lib/i18n/errorMessage';
-
-const nameFormSchema = groupFormSchema.pick({ name: true });
 
 interface RadarGroupSheetProps {
   isOpen: boolean;
@@ -33,43 +30,37 @@ export function RadarGroupSheet({
   const { t } = useTranslation('radar');
   const { showToast } = useToast();
   const { nickname } = useUserProfile(useUserId());
-  const creation = useCreateRadarGroup();
+  const createMutation = useCreateRadarGroup();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(nameFormSchema),
-    defaultValues: { name: String(t('group.defaultName', { nickname })) },
+    resolver: zodResolver(groupFormSchema),
+    defaultValues: { name: String(t('group.defaultName', { nickname })), mode: null },
   });
-  const { field, fieldState } = useController({ control, name: 'name' });
-  const count = inviteeIds.length;
+  const inviteeCount = inviteeIds.length;
 
   function handleCreated(chatId: string): void {
-    showToast(t('group.sent', { count }));
+    showToast(t('group.sent', { count: inviteeCount }));
     onCreated(chatId);
   }
 
   function submitGroup(): void {
-    void handleSubmit(({ name }) => creation.mutate({ name, inviteeIds }, { onSuccess: handleCreated }))();
+    void handleSubmit((form) =>
+      createMutation.mutate({ ...form, inviteeIds }, { onSuccess: handleCreated }),
+    )();
   }
 
   return (
     <Sheet
       isOpen={isOpen}
       title={t('group.title')}
-      subtitle={count === 0 ? t('group.nobodySelected') : t('group.subtitle', { count })}
+      subtitle={t('group.subtitle', { count: inviteeCount })}
       onClose={onClose}
     >
-      <TextField
-        label={t('group.name')}
-        value={field.value}
-        onChangeText={field.onChange}
-        error={fieldState.invalid ? t('group.nameInvalid', { max: MAX_GROUP_NAME_LENGTH }) : null}
-        selectTextOnFocus
-        enterKeyHint="done"
-      />
-      <FieldMessage error={creation.error && getErrorMessage(creation.error)} />
+      <GroupFields control={control} />
+      <FieldMessage error={createMutation.error && getErrorMessage(createMutation.error)} />
       <Button
-        label={t('group.submit', { count })}
-        isBusy={creation.isPending}
-        isDisabled={count === 0}
+        label={t('group.submit', { count: inviteeCount })}
+        isBusy={createMutation.isPending}
+        isDisabled={inviteeCount === 0}
         onPress={submitGroup}
       />
     </Sheet>

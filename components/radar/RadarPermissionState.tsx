@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useLocationPermission } from '@/lib/hooks/location/useLocationPermission';
 
-/** Explains why Radar needs precise location, with the way to grant it. Renders nothing once it has it. */
+/** Explains why Radar needs precise location, with the button that grants it. Renders nothing once granted. */
 export function RadarPermissionState(): ReactElement | null {
   const { t } = useTranslation(['radar', 'common']);
   const { access, requestPermission, openSettings } = useLocationPermission();

@@ -44,7 +44,7 @@ export function RadarScan({ onOpenChat }: { onOpenChat: (chatId: string) => void
 
   return (
     <>
-      {/* An automatic screen lock would take a user who is waiting for the others off Radar. */}
+      {/* An automatic screen lock would move the app to the background, which stops the scan. */}
       {phase !== 'expired' && <WakeLock />}
       <RadarHeader expiresAtMs={radar.nearbyUsers ? radar.expiresAtMs : null} scrollOffset={scrollOffset} />
       <FlashList

@@ -12,10 +12,10 @@ import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { useTheme } from '@/contexts/ThemeContext';
 
 const ROTATION_DURATION_MS = 3600;
-/** The upper left quarter of a circle. Its vertical edge leads. */
-const BEAM_PATH = 'M0 0V-100A100 100 0 0 0-100 0Z';
+/** The upper left quarter of a circle. Its vertical edge is the leading one. */
+const SECTOR_PATH = 'M0 0V-100A100 100 0 0 0-100 0Z';
 
-/** The rotating beam. It fills its parent, and stands still when the system reduces motion. */
+/** The rotating sector. It fills its parent, and is static under the system's reduced-motion setting. */
 export function RadarSweep(): ReactElement {
   const { colors } = useTheme();
   const rotationDeg = useSharedValue(0);
@@ -31,12 +31,12 @@ export function RadarSweep(): ReactElement {
     <Animated.View renderToHardwareTextureAndroid style={[StyleSheet.absoluteFill, rotationStyle]}>
       <Svg width="100%" height="100%" viewBox="-100 -100 200 200">
         <Defs>
-          <LinearGradient id="radarBeam" x1="0.6" y1="1" x2="1" y2="0.1">
+          <LinearGradient id="radarSweep" x1="0.6" y1="1" x2="1" y2="0.1">
             <Stop offset="0.15" stopColor={colors.primaryForeground} stopOpacity={0} />
             <Stop offset="1" stopColor={colors.primaryForeground} stopOpacity={0.4} />
           </LinearGradient>
         </Defs>
-        <Path d={BEAM_PATH} fill="url(#radarBeam)" />
+        <Path d={SECTOR_PATH} fill="url(#radarSweep)" />
       </Svg>
     </Animated.View>
   );

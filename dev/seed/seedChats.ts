@@ -35,7 +35,7 @@ function seedConversation(
       });
     }
     messages.forEach((message) => writeMessage(context, transaction, message));
-    // Keeps the message trigger from pushing old messages.
+    // Prevents the message trigger from sending pushes for the seeded messages.
     transaction.update(getChatReference(context, chatId), {
       handledMessageIds: messages.map(({ id }) => id),
     });

@@ -41,7 +41,7 @@ export class SimulatedPushService implements PushService {
     return this.bannerFilter?.(data) ?? false;
   }
 
-  /** Taps a notification. Before the app listens, the tap waits, as one that launches the app does. */
+  /** Taps a notification. Without an `onOpen` handler the tap is queued, like one that launches the app. */
   openNotification(data: unknown): void {
     if (this.openHandlers.size === 0) this.pendingTaps.push(data);
     this.openHandlers.forEach((handler) => handler(data));

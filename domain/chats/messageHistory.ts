@@ -44,7 +44,7 @@ interface MessageSources {
   failedIds: readonly string[];
 }
 
-/** Lists each message once: those that the server holds, then those on their way to it. */
+/** Lists each message once: `sentMessages`, then the `outboxEntries` that are not among them. */
 export function listDisplayedMessages({
   userId,
   sentMessages,

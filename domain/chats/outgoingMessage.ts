@@ -20,7 +20,7 @@ export const outboxEntrySchema = z.object({
   chatId: idSchema,
   content: outgoingContentSchema,
   queuedAt: dateSchema,
-  /** The server refused it. It stays in the outbox until the user retries or deletes it. */
+  /** The server refused it. It remains in the outbox until the user retries or deletes it. */
   isRefused: z.boolean(),
 });
 export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
@@ -33,7 +33,7 @@ export function getLocalMedia({ content }: OutboxEntry): LocalMedia | null {
   return 'media' in content.body ? content.body.media : null;
 }
 
-/** Returns null for media, which belongs to its sender. A forwarded location card guides nobody. */
+/** Returns null for media, which belongs to its sender. A forwarded location card has `isGuide` false. */
 export function getForwardableContent(message: DisplayedMessage): OutgoingContent | null {
   if (message.kind === 'location') return { kind: 'location', body: { ...message.body, isGuide: false } };
   return inlineContentSchema.safeParse(message).data ?? null;

@@ -11,9 +11,9 @@ export type Block = z.infer<typeof blockSchema>;
 /** One user's friendships and blocks, as the ids of the other users. */
 export const relationshipsSchema = z.object({
   friendIds: z.array(idSchema),
-  /** Users whose request awaits this user's answer. */
+  /** The senders of pending requests to this user. */
   requestSenderIds: z.array(idSchema),
-  /** Users who have not answered this user's request. */
+  /** The recipients of this user's pending requests. */
   requestRecipientIds: z.array(idSchema),
   blockedUserIds: z.array(idSchema),
 });

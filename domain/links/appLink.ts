@@ -23,7 +23,7 @@ export type AppLink = z.infer<typeof appLinkSchema>;
 
 /**
  * A point is `lat_lon` or `lat_lon_heading`, after `RECORDED_PREFIX` if it comes from a recording. The
- * underscore needs no escaping, which keeps links short.
+ * underscore needs no escaping, which shortens links.
  */
 function formatPoint({ lat, lon, headingDeg, isRecorded }: Coordinate & Partial<ViaPoint>): string {
   const values = typeof headingDeg === 'number' ? [lat, lon, Math.round(headingDeg)] : [lat, lon];
@@ -41,7 +41,7 @@ function parseViaPoint(text: string): object {
   return { ...parsePoint(text.slice(RECORDED_PREFIX.length)), isRecorded: true };
 }
 
-/** `mode` is required and comes last, so that a truncated link is refused and opens no other roads. */
+/** `mode` is required and comes last, so that a truncated link fails to parse instead of opening another route. */
 function getRouteParameters(plan: RoutePlan): string[][] {
   return [
     ['to', formatPoint(plan.destination)],
@@ -70,7 +70,7 @@ export function formatLink(link: AppLink): string {
   return `${LINK_PREFIX}${link.kind}?${getParameters(link).toString()}`;
 }
 
-/** False for a URL that only launches the app: the bare scheme, or the scheme of a development build. */
+/** False for a URL that only launches the app: the scheme without a path, or the scheme of a development build. */
 export function hasLinkTarget(url: string): boolean {
   return url.toLowerCase().startsWith(LINK_PREFIX) && /[^/]/.test(url.slice(LINK_PREFIX.length));
 }
@@ -80,7 +80,7 @@ export function parseLink(url: string): AppLink {
   const [, kind, query] = /^(\w+)\/?\?([^#]*)/.exec(url.slice(LINK_PREFIX.length)) ?? [];
   const parameters = new URLSearchParams(query);
   const place = { ...parsePoint(parameters.get('to')), name: parameters.get('name') };
-  // The schema keeps only the fields of `kind`.
+  // The schema strips the fields of the other kinds.
   const link = appLinkSchema.safeParse({
     kind,
     place,

@@ -1,5 +1,15 @@
-/** Punctuation at the end belongs to the sentence. The capture group makes `split` keep each URL. */
-const URL_PATTERN = /((?:https?|flockway):\/\/\S*[^\s.,;:!?)”’])/i;
+const SCHEME = '(?:https?|flockway)://';
+/** Excludes CJK punctuation, which no space separates from the text after it. */
+const URL_CHARACTER = '[^\\s()<>"“”、。「」（），！？]';
+/** A URL contains parentheses only in pairs, as in `/wiki/Alder_(river)`. */
+const PARENTHESIZED_PART = `\\(${URL_CHARACTER}*\\)`;
+const FINAL_CHARACTER = `(?![.,;:!?’])${URL_CHARACTER}`;
+
+/** The capture group makes `split` return each URL. */
+const URL_PATTERN = new RegExp(
+  `(${SCHEME}(?:${URL_CHARACTER}|${PARENTHESIZED_PART})*(?:${FINAL_CHARACTER}|${PARENTHESIZED_PART}))`,
+  'i',
+);
 
 export interface TextSegment {
   text: string;

@@ -65,11 +65,13 @@ function queryLatestPage(backend: Backend, { chatId, since }: MessageRange): Que
 
 /** A message never changes, so those of `previousPage` are not parsed again. */
 function parsePage({ docs }: QuerySnapshot, previousPage: MessageHistory | null = null): MessageHistory {
-  const knownMessages = new Map(previousPage?.messages.map((message) => [message.id, message]));
+  const parsedMessagesById = new Map(previousPage?.messages.map((message) => [message.id, message]));
   const lastDocumentOfFullPage = docs[MESSAGE_PAGE_SIZE - 1];
   return {
     messages: docs
-      .flatMap((document) => knownMessages.get(document.id) ?? parseDocument(document, messageSchema) ?? [])
+      .flatMap(
+        (document) => parsedMessagesById.get(document.id) ?? parseDocument(document, messageSchema) ?? [],
+      )
       .reverse(),
     olderCursor: lastDocumentOfFullPage ? parseDocument(lastDocumentOfFullPage, messageCursorSchema) : null,
   };
@@ -112,7 +114,7 @@ export function fetchMessage(backend: Backend, chatId: string, messageId: string
   return fetchDocument(doc(getMessagesReference(backend, chatId), messageId), messageSchema);
 }
 
-/** Counts up to `MAX_UNREAD_COUNT` messages of senders other than `userId`, for the price of one read. */
+/** Counts up to `MAX_UNREAD_COUNT` messages of senders other than `userId`. It is billed as one read. */
 export async function countIncomingMessages(
   backend: Backend,
   { chatId, since }: MessageRange,

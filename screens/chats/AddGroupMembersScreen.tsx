@@ -19,7 +19,7 @@ export function AddGroupMembersScreen({
 }: MainScreenProps<'AddGroupMembers'>): ReactElement {
   const { t } = useTranslation('chats');
   const group = useChat(route.params.chatId);
-  const addition = useAddGroupMembers(route.params.chatId);
+  const addMutation = useAddGroupMembers(route.params.chatId);
   const [friendIds, setFriendIds] = useState<string[]>([]);
 
   if (!group) return <ChatUnavailable />;
@@ -28,12 +28,12 @@ export function AddGroupMembersScreen({
       <ScreenHeader title={t('group.addFriends')} subtitle={group.name ?? undefined} />
       <FriendChecklist memberIds={group.memberIds} selectedIds={friendIds} onChange={setFriendIds} />
       <ActionBar>
-        <FieldMessage error={addition.error && getErrorMessage(addition.error)} />
+        <FieldMessage error={addMutation.error && getErrorMessage(addMutation.error)} />
         <Button
           label={t('group.addCount', { count: friendIds.length })}
           isDisabled={friendIds.length === 0}
-          isBusy={addition.isPending}
-          onPress={() => addition.mutate(friendIds, { onSuccess: () => navigation.goBack() })}
+          isBusy={addMutation.isPending}
+          onPress={() => addMutation.mutate(friendIds, { onSuccess: () => navigation.goBack() })}
         />
       </ActionBar>
     </Screen>

@@ -35,7 +35,7 @@ function ChatContent({ chatId }: { chatId: string }): ReactElement {
       ) : (
         <GroupChatHeader chat={chat} isMember={isWritable} />
       )}
-      {/* The keyboard covers the safe area, so the input keeps only a small gap above it. */}
+      {/* The keyboard covers the safe area, so the offset reduces the gap above it to `spacing.sm`. */}
       <KeyboardAvoidingView
         automaticOffset
         behavior="padding"

@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChatListHeader } from '@/components/chats/list/ChatListHeader';
@@ -14,6 +15,7 @@ import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { spacing } from '@/constants/theme';
 import { useTabBarClearance } from '@/contexts/TabBarContext';
+import type { Chat } from '@/domain/chats/chat';
 import { MINUTE_MS } from '@/domain/time';
 import { useChatList } from '@/lib/hooks/chats/useChatList';
 import { useNowMs } from '@/lib/hooks/useNowMs';
@@ -26,6 +28,8 @@ export function ChatsScreen({ navigation }: TabScreenProps<'Chats'>): ReactEleme
   const { scrollOffset, scrollProps } = useScreenScroll();
   const paddingBottom = useTabBarClearance();
   const nowMs = useNowMs(MINUTE_MS);
+  const listRef = useRef<FlashListRef<Chat>>(null);
+  useScrollToTop(listRef);
 
   function renderEmptyList(): ReactElement {
     if (error) return <ErrorState error={error} onRetry={reloadChats} />;
@@ -45,6 +49,7 @@ export function ChatsScreen({ navigation }: TabScreenProps<'Chats'>): ReactEleme
     <Screen>
       <TabHeader title={t('list.title')} trailing={<FriendsButton />} scrollOffset={scrollOffset} />
       <FlashList
+        ref={listRef}
         {...scrollProps}
         data={error ? [] : chats}
         extraData={nowMs}

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChatUnavailable } from '@/components/chats/ChatUnavailable';
 import { GroupSettings } from '@/components/chats/groups/GroupSettings';
 import { LeaveGroupButton } from '@/components/chats/groups/LeaveGroupButton';
+import { MemberMenu } from '@/components/chats/groups/MemberMenu';
 import { MemberRow } from '@/components/chats/groups/MemberRow';
-import { MemberSheet } from '@/components/chats/groups/MemberSheet';
 import { ListCell } from '@/components/ui/ListCell';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -29,14 +29,18 @@ export function GroupDetailsScreen({ navigation, route }: MainScreenProps<'Group
   const { showError } = useToast();
   const { scrollOffset, scrollProps } = useScreenScroll();
   const [selectedMember, setSelectedMember] = useState<UserProfile | null>(null);
-  const leaving = useLeaveGroup(route.params.chatId);
+  const menuMember = useLastPresentValue(selectedMember);
+  const leaveMutation = useLeaveGroup(route.params.chatId);
   const currentGroup = useChat(route.params.chatId);
   const lastKnownGroup = useLastPresentValue(currentGroup);
-  // The group leaves the user's chats before the request returns and the screen closes.
-  const group = leaving.isPending || leaving.isSuccess ? lastKnownGroup : currentGroup;
+  // The listener removes the group from the chat list before the request returns and the screen closes.
+  const group = leaveMutation.isPending || leaveMutation.isSuccess ? lastKnownGroup : currentGroup;
 
   function leaveGroup(): void {
-    leaving.mutate(undefined, { onSuccess: () => navigation.pop(GROUP_SCREEN_COUNT), onError: showError });
+    leaveMutation.mutate(undefined, {
+      onSuccess: () => navigation.pop(GROUP_SCREEN_COUNT),
+      onError: showError,
+    });
   }
 
   if (!group) return <ChatUnavailable />;
@@ -50,7 +54,7 @@ export function GroupDetailsScreen({ navigation, route }: MainScreenProps<'Group
         contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottom + spacing.lg }}
         ListHeaderComponent={<GroupSettings group={group} />}
         ListFooterComponent={
-          <LeaveGroupButton group={group} isBusy={leaving.isPending} onConfirm={leaveGroup} />
+          <LeaveGroupButton group={group} isBusy={leaveMutation.isPending} onConfirm={leaveGroup} />
         }
         renderItem={({ item: memberId, index }) => (
           <ListCell index={index} itemCount={group.memberIds.length}>
@@ -62,7 +66,14 @@ export function GroupDetailsScreen({ navigation, route }: MainScreenProps<'Group
           </ListCell>
         )}
       />
-      <MemberSheet group={group} selectedMember={selectedMember} onClose={() => setSelectedMember(null)} />
+      {menuMember && (
+        <MemberMenu
+          group={group}
+          member={menuMember}
+          isOpen={selectedMember !== null}
+          onClose={() => setSelectedMember(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -22,26 +22,26 @@ export function NewGroupScreen({ navigation }: MainScreenProps<'NewGroup'>): Rea
   const userId = useUserId();
   const [chatId] = useState(useAppServices().createId);
   const [friendIds, setFriendIds] = useState<string[]>([]);
-  const creation = useCreateGroup(chatId);
+  const createMutation = useCreateGroup(chatId);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(groupFormSchema),
     defaultValues: { name: '', mode: null },
   });
   const count = friendIds.length;
 
-  useConfirmDiscard((formState.isDirty || count > 0) && !creation.isSuccess, {
+  useConfirmDiscard((formState.isDirty || count > 0) && !createMutation.isSuccess, {
     title: t('group.discardTitle'),
     message: t('group.discardMessage'),
     confirmLabel: t('group.discardConfirm'),
   });
 
-  // An effect, so that the screen closes only after the discard confirmation has been lifted.
+  // An effect, so that the screen closes only after `useConfirmDiscard` has been disabled.
   useEffect(() => {
-    if (creation.isSuccess) navigation.replace('Chat', { chatId });
-  }, [chatId, creation.isSuccess, navigation]);
+    if (createMutation.isSuccess) navigation.replace('Chat', { chatId });
+  }, [chatId, createMutation.isSuccess, navigation]);
 
   function submitGroup(): void {
-    void handleSubmit((form) => creation.mutate({ ...form, friendIds }))();
+    void handleSubmit((form) => createMutation.mutate({ ...form, friendIds }))();
   }
 
   return (
@@ -51,11 +51,11 @@ export function NewGroupScreen({ navigation }: MainScreenProps<'NewGroup'>): Rea
         <GroupFields control={control} />
       </FriendChecklist>
       <ActionBar>
-        <FieldMessage error={creation.error && getErrorMessage(creation.error)} />
+        <FieldMessage error={createMutation.error && getErrorMessage(createMutation.error)} />
         <Button
           label={t('group.create')}
           isDisabled={count === 0}
-          isBusy={creation.isPending}
+          isBusy={createMutation.isPending}
           onPress={submitGroup}
         />
       </ActionBar>

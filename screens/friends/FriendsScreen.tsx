@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FriendList } from '@/components/friends/FriendList';
+import { UserRowMenu } from '@/components/friends/UserRowMenu';
 import { UserSearchResults } from '@/components/friends/UserSearchResults';
-import { UserSheet } from '@/components/friends/UserSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
@@ -23,7 +23,7 @@ export function FriendsScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const search = useUserSearch(query);
   const [selectedUser, setSelectedUser] = useState<UserProfile | null>(null);
-  const sheetUser = useLastPresentValue(selectedUser);
+  const menuUser = useLastPresentValue(selectedUser);
 
   return (
     <Screen>
@@ -47,8 +47,8 @@ export function FriendsScreen(): ReactElement {
       ) : (
         <FriendList onSelect={setSelectedUser} />
       )}
-      {sheetUser && (
-        <UserSheet user={sheetUser} isOpen={selectedUser !== null} onClose={() => setSelectedUser(null)} />
+      {menuUser && (
+        <UserRowMenu user={menuUser} isOpen={selectedUser !== null} onClose={() => setSelectedUser(null)} />
       )}
     </Screen>
   );

@@ -51,7 +51,7 @@ export function InvitationsScreen({ navigation }: MainScreenProps<'Invitations'>
     <Screen>
       <ScreenHeader title={t('invitations.title')} scrollOffset={scrollOffset} />
       <ScrollContent {...scrollProps}>
-        <OfflineNotice message={t('invitations.offline')} />
+        {!error && <OfflineNotice message={t('invitations.offline')} />}
         {renderContent()}
       </ScrollContent>
     </Screen>

@@ -1,13 +1,13 @@
 import { offsetCoordinate } from '@/domain/geo/spherical';
 import { startPhone } from '@/tests/support/phones';
-import { openRadar, pickRemoteCoordinate } from '@/tests/support/radar';
+import { openRadar, createRandomCoordinate } from '@/tests/support/radar';
 import { renderApps } from '@/tests/support/renderApps';
 import { createUser } from '@/tests/support/users';
 
 test('two users 200 m apart form a group on Radar once the invitee accepts', async () => {
   const theoPhone = await startPhone(await createUser('Theo'));
   const noorPhone = await startPhone(await createUser('Noor'));
-  const position = pickRemoteCoordinate();
+  const position = createRandomCoordinate();
   theoPhone.gps.setPosition(position);
   noorPhone.gps.setPosition(offsetCoordinate(position, 60, 200));
   const [theo, noor] = renderApps(theoPhone, noorPhone);

@@ -15,12 +15,12 @@ test.beforeEach(async ({ adminContext, openPhone, users: { mara, jonas } }) => {
   chatId = getDirectChatId(mara.id, jonas.id);
   const startMs = Date.now() - MESSAGE_COUNT;
   await adminContext.firestore.runTransaction(async (transaction) => {
-    for (let number = 1; number <= MESSAGE_COUNT; number += 1) {
-      const fields = { chatId, senderId: jonas.id, sentAt: new Date(startMs + number) };
+    for (let messageNumber = 1; messageNumber <= MESSAGE_COUNT; messageNumber += 1) {
+      const fields = { chatId, senderId: jonas.id, sentAt: new Date(startMs + messageNumber) };
       writeMessage(
         adminContext,
         transaction,
-        createMessage({ ...fields, ...createTextContent(`Text ${number}`) }),
+        createMessage({ ...fields, ...createTextContent(`Text ${messageNumber}`) }),
       );
     }
   });
@@ -29,8 +29,8 @@ test.beforeEach(async ({ adminContext, openPhone, users: { mara, jonas } }) => {
   await expect(getBubble(MESSAGE_COUNT)).toBeInViewport();
 });
 
-function getBubble(number: number) {
-  return page.getByRole('button', { name: `Jonas: Text ${number}`, exact: true });
+function getBubble(messageNumber: number) {
+  return page.getByRole('button', { name: `Jonas: Text ${messageNumber}`, exact: true });
 }
 
 /** Offline, the older page does not load until Retry is pressed. */

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { openChatList } from './chatScreens';
 import { pressButton } from './controls';
 import { test } from './fixtures';
 
@@ -7,11 +8,11 @@ test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
 test('the Radar sweep rotates', async ({ openPhone, users }) => {
   const page = await openPhone(users.theo);
-  await page.getByRole('tab', { name: 'Chats' }).click();
+  await openChatList(page);
 
   await pressButton(page, 'Radar');
 
-  const sweep = page.locator('div:has(> svg #radarBeam)');
+  const sweep = page.locator('div:has(> svg #radarSweep)');
   const firstTransform = await sweep.evaluate((element) => getComputedStyle(element).transform);
   await expect(sweep).not.toHaveCSS('transform', firstTransform);
 });

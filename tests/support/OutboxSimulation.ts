@@ -9,11 +9,11 @@ import { UserStorage } from '@/lib/storage/UserStorage';
 import { FaultyFileStore } from './FaultyFileStore';
 
 /** `lostResponse`: the server applies the request, and the phone sees a failure. */
-type RequestOutcome = 'answered' | 'lostRequest' | 'lostResponse';
+type RequestOutcome = 'succeeded' | 'lostRequest' | 'lostResponse';
 
 /**
  * The real outbox and upload queue on a faulty disk, with a server whose requests complete only when a
- * test says so. Route lib/api/messages to `createMessage` and `fetchMessage`.
+ * test calls `completeRequest`. Route lib/api/messages to `createMessage` and `fetchMessage`.
  */
 export class OutboxSimulation {
   readonly deviceStatus = createStore(() => ({ isOnline: true, isForeground: true }));
@@ -76,15 +76,15 @@ export class OutboxSimulation {
   }
 
   completeRequest(outcome: RequestOutcome, index = 0) {
-    const [complete] = this.pendingRequests.splice(index % this.pendingRequests.length, 1);
-    complete?.(outcome);
+    const [resolveRequest] = this.pendingRequests.splice(index % this.pendingRequests.length, 1);
+    resolveRequest?.(outcome);
   }
 
-  /** Answers every request and fires every timer until neither is left. Needs Jest's fake timers. */
+  /** Completes every request and fires every timer until neither is left. Needs Jest's fake timers. */
   async runUntilIdle() {
     await jest.runAllTimersAsync();
     while (this.pendingRequests.length > 0) {
-      this.completeRequest('answered');
+      this.completeRequest('succeeded');
       await jest.runAllTimersAsync();
     }
   }
@@ -96,7 +96,7 @@ export class OutboxSimulation {
   private async sendRequest<Response>(handleRequest: () => Response) {
     const outcome = await new Promise<RequestOutcome>((resolve) => this.pendingRequests.push(resolve));
     const response = outcome === 'lostRequest' ? undefined : handleRequest();
-    if (outcome !== 'answered') throw new AppError('common/UNREACHABLE');
+    if (outcome !== 'succeeded') throw new AppError('common/UNREACHABLE');
     return response;
   }
 }

@@ -1,10 +1,11 @@
+import { waitUntil } from '@/dev/simulated/waitUntil';
 import { chatSchema, getDirectChatId } from '@/domain/chats/chat';
 import { type Message, messageSchema } from '@/domain/chats/message';
 import { createGroupChat } from '@/functions/src/chats/membership';
 import { parseDocument, parseDocuments } from '@/functions/src/core/documents';
 
 import { createFriendship } from './friends';
-import { getTexts } from './messages';
+import { createMessage, createTextContent, getTexts } from './messages';
 import { adminContext, createUser } from './users';
 
 /** Creates a group that the first of `users` owns, and returns its id. They need not be friends. */
@@ -33,6 +34,15 @@ export async function storeMessages(messages: Message[], { firestore } = adminCo
   await batch.commit();
 }
 
+/** Each text is also its message's id. Returns the `sentAt` that the messages share. */
+export async function storeTexts(chatId: string, sender: { id: string }, texts: string[]) {
+  const fields = { chatId, senderId: sender.id, sentAt: new Date() };
+  await storeMessages(
+    texts.map((text) => createMessage({ ...fields, id: text, ...createTextContent(text) })),
+  );
+  return fields.sentAt;
+}
+
 export async function readStoredChat(chatId: string, { firestore } = adminContext) {
   return parseDocument(await firestore.doc(`chats/${chatId}`).get(), chatSchema);
 }
@@ -47,4 +57,12 @@ export async function readStoredMessages(chatId: string, { firestore } = adminCo
 
 export async function readStoredTexts(chatId: string, context = adminContext) {
   return getTexts(await readStoredMessages(chatId, context));
+}
+
+export async function readStoredKinds(chatId: string) {
+  return (await readStoredMessages(chatId)).map(({ kind }) => kind);
+}
+
+export function waitForStoredKinds(chatId: string, expectedKinds: Message['kind'][]) {
+  return waitUntil(async () => expect(await readStoredKinds(chatId)).toEqual(expectedKinds));
 }

@@ -23,7 +23,7 @@ export function MessageComposer({ chatId }: { chatId: string }): ReactElement {
   const { t } = useTranslation('chats');
   const { draft, setDraft, sendDraft } = useMessageDraft(chatId);
   const recorder = useVoiceNoteRecorder(chatId);
-  const [isHeld, setIsHeld] = useState(false);
+  const [isLongPressed, setIsLongPressed] = useState(false);
   const text = draft.trim();
   const excessLength = countCharacters(text) - MAX_MESSAGE_LENGTH;
 
@@ -46,7 +46,7 @@ export function MessageComposer({ chatId }: { chatId: string }): ReactElement {
           {recorder.isRecording ? (
             <View style={styles.recording}>
               <RecordingMeter durationS={recorder.durationS} levels={recorder.levels} />
-              {isHeld && (
+              {isLongPressed && (
                 <Text variant="footnote" color="onSurfaceVariant">
                   {t('composer.slideToCancel')}
                 </Text>
@@ -63,7 +63,7 @@ export function MessageComposer({ chatId }: { chatId: string }): ReactElement {
             />
           )}
           {text === '' || recorder.isRecording ? (
-            <VoiceNoteButton recorder={recorder} onHoldChange={setIsHeld} />
+            <VoiceNoteButton recorder={recorder} onLongPressChange={setIsLongPressed} />
           ) : (
             <IconButton
               variant="filled"

@@ -11,38 +11,38 @@ import type { AudioRecorderControls } from '@/lib/hooks/media/useAudioRecorder';
 
 export const SEND_BUTTON_SIZE = 40;
 
-const HOLD_DELAY_MS = 300;
-const MIN_HELD_DURATION_S = 0.5;
+const LONG_PRESS_DELAY_MS = 300;
+const MIN_RECORDING_DURATION_S = 0.5;
 const CANCEL_SLIDE_DISTANCE = 80;
 
-/** A press ends when the finger leaves this area, which it should do only by sliding to cancel. */
-const PRESS_AREA = { left: CANCEL_SLIDE_DISTANCE, top: 1000, right: 1000, bottom: 1000 };
+/** Only a slide to the left moves the touch out of this area, which ends the press. */
+const PRESS_RETENTION_OFFSET = { left: CANCEL_SLIDE_DISTANCE, top: 1000, right: 1000, bottom: 1000 };
 
 interface VoiceNoteButtonProps {
   recorder: AudioRecorderControls;
-  onHoldChange: (isHeld: boolean) => void;
+  onLongPressChange: (isLongPressed: boolean) => void;
 }
 
-/** A tap starts recording and a second tap sends. Holding records until release; sliding left cancels. */
-export function VoiceNoteButton({ recorder, onHoldChange }: VoiceNoteButtonProps): ReactElement {
+/** A tap starts recording and a second tap sends. A long press records until release; sliding left cancels. */
+export function VoiceNoteButton({ recorder, onLongPressChange }: VoiceNoteButtonProps): ReactElement {
   const { t } = useTranslation('chats');
   const { colors } = useTheme();
   const { isRecording, durationS, startRecording, stopRecording, cancelRecording } = recorder;
-  /** Null unless the button is being held. */
-  const holdStartXRef = useRef<number | null>(null);
+  /** Null except during a long press. */
+  const longPressStartXRef = useRef<number | null>(null);
 
-  function startHold({ nativeEvent }: GestureResponderEvent): void {
-    holdStartXRef.current = nativeEvent.pageX;
-    onHoldChange(true);
+  function startLongPress({ nativeEvent }: GestureResponderEvent): void {
+    longPressStartXRef.current = nativeEvent.pageX;
+    onLongPressChange(true);
     startRecording();
   }
 
-  function endHold({ nativeEvent }: GestureResponderEvent): void {
-    if (holdStartXRef.current === null) return;
-    const hasSlidAway = holdStartXRef.current - nativeEvent.pageX >= CANCEL_SLIDE_DISTANCE;
-    holdStartXRef.current = null;
-    onHoldChange(false);
-    if (hasSlidAway || durationS < MIN_HELD_DURATION_S) cancelRecording();
+  function endLongPress({ nativeEvent }: GestureResponderEvent): void {
+    if (longPressStartXRef.current === null) return;
+    const isCancelGesture = longPressStartXRef.current - nativeEvent.pageX >= CANCEL_SLIDE_DISTANCE;
+    longPressStartXRef.current = null;
+    onLongPressChange(false);
+    if (isCancelGesture || durationS < MIN_RECORDING_DURATION_S) cancelRecording();
     else stopRecording();
   }
 
@@ -50,12 +50,12 @@ export function VoiceNoteButton({ recorder, onHoldChange }: VoiceNoteButtonProps
     <PressTarget
       label={t(isRecording ? 'composer.sendRecording' : 'composer.record')}
       hitSlop={4}
-      delayLongPress={HOLD_DELAY_MS}
-      pressRetentionOffset={PRESS_AREA}
+      delayLongPress={LONG_PRESS_DELAY_MS}
+      pressRetentionOffset={PRESS_RETENTION_OFFSET}
       onPressIn={() => void impactAsync(ImpactFeedbackStyle.Light)}
       onPress={isRecording ? stopRecording : startRecording}
-      onLongPress={startHold}
-      onPressOut={endHold}
+      onLongPress={startLongPress}
+      onPressOut={endLongPress}
       style={[styles.button, { backgroundColor: colors.primary }]}
     >
       <Icon name={isRecording ? 'arrow-up' : 'microphone'} size={20} color="onPrimary" />

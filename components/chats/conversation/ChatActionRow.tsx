@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { GuideMeButton } from '@/components/sharing/GuideMeButton';
 import { JoinTeamBanners } from '@/components/team/JoinTeamBanners';
 import { Button } from '@/components/ui/Button';
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
 import { spacing } from '@/constants/theme';
 import type { Chat } from '@/domain/chats/chat';
 import { useMainNavigation } from '@/navigation/useMainNavigation';
@@ -28,33 +29,35 @@ export function ChatActionRow({
   const navigation = useMainNavigation();
   return (
     <View>
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.buttons}
-      >
-        <Button
-          variant="surface"
-          size="small"
-          icon="access-point"
-          label={shareLabel}
-          accessibilityLabel={t('chat.shareLocation')}
-          onPress={onShareLocation}
-          style={styles.button}
-        />
-        <Button
-          variant="surface"
-          size="small"
-          icon="account-group"
-          label={t('chat.teamTrip')}
-          isDisabled={chat.teamSessionId !== null}
-          onPress={() => navigation.navigate('PlaceSearch', { teamChatId: chat.id })}
-          style={styles.button}
-        />
-        {friendId && <GuideMeButton chatId={chat.id} friendId={friendId} style={styles.button} />}
-      </ScrollView>
+      <CompactTextScope>
+        <ScrollView
+          horizontal
+          alwaysBounceHorizontal={false}
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.buttons}
+        >
+          <Button
+            variant="surface"
+            size="small"
+            icon="access-point"
+            label={shareLabel}
+            accessibilityLabel={t('chat.shareLocation')}
+            onPress={onShareLocation}
+            style={styles.button}
+          />
+          <Button
+            variant="surface"
+            size="small"
+            icon="account-group"
+            label={t('chat.teamTrip')}
+            isDisabled={chat.teamSessionId !== null}
+            onPress={() => navigation.navigate('PlaceSearch', { teamChatId: chat.id })}
+            style={styles.button}
+          />
+          {friendId && <GuideMeButton chatId={chat.id} friendId={friendId} style={styles.button} />}
+        </ScrollView>
+      </CompactTextScope>
       <View style={styles.banner}>
         <JoinTeamBanners chatId={chat.id} />
       </View>

@@ -9,6 +9,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Notice } from '@/components/ui/Notice';
 import { spacing } from '@/constants/theme';
 import type { Chat } from '@/domain/chats/chat';
+import { useAnnounceIncomingMessages } from '@/lib/hooks/chats/useAnnounceIncomingMessages';
 import { useChatMessages } from '@/lib/hooks/chats/useChatMessages';
 import { useMarkChatRead } from '@/lib/hooks/chats/useMarkChatRead';
 
@@ -16,6 +17,7 @@ export function ChatHistory({ chat }: { chat: Chat }): ReactElement {
   const { t } = useTranslation(['chats', 'common']);
   const { isLoading, error, reloadMessages, ...history } = useChatMessages(chat.id);
   useMarkChatRead(chat.id, history.messages);
+  useAnnounceIncomingMessages(chat.id);
 
   if (history.messages.length > 0) {
     return (

@@ -29,21 +29,21 @@ export function EditGroupSheet({ group, isOpen, onClose }: EditGroupSheetProps):
 
 function EditGroupForm({ group, onSaved }: { group: Chat; onSaved: () => void }): ReactElement {
   const { t } = useTranslation();
-  const update = useUpdateGroup(group.id);
+  const updateMutation = useUpdateGroup(group.id);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(groupFormSchema),
     defaultValues: { name: group.name ?? '', mode: group.mode },
   });
 
   function submitChanges(): void {
-    void handleSubmit((form) => update.mutate(form, { onSuccess: onSaved }))();
+    void handleSubmit((form) => updateMutation.mutate(form, { onSuccess: onSaved }))();
   }
 
   return (
     <>
       <GroupFields control={control} />
-      <FieldMessage error={update.error && getErrorMessage(update.error)} />
-      <Button label={t('actions.save')} isBusy={update.isPending} onPress={submitChanges} />
+      <FieldMessage error={updateMutation.error && getErrorMessage(updateMutation.error)} />
+      <Button label={t('actions.save')} isBusy={updateMutation.isPending} onPress={submitChanges} />
     </>
   );
 }

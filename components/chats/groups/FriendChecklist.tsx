@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -19,6 +20,13 @@ import { matchesSearchQuery } from '@/domain/text';
 import { useUserProfiles } from '@/lib/hooks/account/useUserProfiles';
 import { useRelationships } from '@/lib/hooks/friends/useRelationships';
 import { useMainNavigation } from '@/navigation/useMainNavigation';
+
+/** The height of one result and the screen's action bar, which fit between the search field and the keyboard. */
+const KEYBOARD_OFFSET = 164;
+
+function renderScrollView(props: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
+}
 
 interface FriendChecklistProps {
   /** The group's current members, who are not listed and count towards its limit. */
@@ -44,10 +52,10 @@ export function FriendChecklist({
     .sort((left, right) => left.nickname.localeCompare(right.nickname));
 
   function toggleFriend(friendId: string): void {
+    const isGroupFull = memberIds.length + selectedIds.length >= MAX_GROUP_MEMBER_COUNT;
     if (selectedIds.includes(friendId)) onChange(selectedIds.filter((id) => id !== friendId));
-    else if (memberIds.length + selectedIds.length < MAX_GROUP_MEMBER_COUNT) {
-      onChange([...selectedIds, friendId]);
-    } else showToast(t('errors.GROUP_FULL', { max: MAX_GROUP_MEMBER_COUNT }));
+    else if (isGroupFull) showToast(t('errors.GROUP_FULL', { max: MAX_GROUP_MEMBER_COUNT }));
+    else onChange([...selectedIds, friendId]);
   }
 
   return (
@@ -55,6 +63,7 @@ export function FriendChecklist({
       data={matches}
       extraData={selectedIds}
       keyExtractor={({ id }) => id}
+      renderScrollComponent={renderScrollView}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

@@ -14,7 +14,7 @@ export function GroupFields({ control }: { control: Control<GroupForm> }): React
   const { t } = useTranslation('chats');
   const { field, fieldState } = useController({ control, name: 'name' });
   const { ref: registerInput, value: name, onChange: setName } = field;
-  const mode = useController({ control, name: 'mode' });
+  const { field: modeField } = useController({ control, name: 'mode' });
   return (
     <View style={styles.fields}>
       <TextField
@@ -23,9 +23,10 @@ export function GroupFields({ control }: { control: Control<GroupForm> }): React
         value={name}
         onChangeText={setName}
         error={fieldState.invalid ? t('group.nameInvalid', { max: MAX_GROUP_NAME_LENGTH }) : null}
+        selectTextOnFocus
         enterKeyHint="done"
       />
-      <GroupIconPicker mode={mode.field.value} onChange={mode.field.onChange} />
+      <GroupIconPicker mode={modeField.value} onChange={modeField.onChange} />
     </View>
   );
 }

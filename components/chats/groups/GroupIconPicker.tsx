@@ -10,7 +10,7 @@ import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { TRAVEL_MODES, type TravelMode } from '@/domain/travelMode';
 
-const OPTIONS = [null, ...TRAVEL_MODES];
+const MODE_OPTIONS = [null, ...TRAVEL_MODES];
 
 interface GroupIconPickerProps {
   mode: TravelMode | null;
@@ -24,7 +24,7 @@ export function GroupIconPicker({ mode, onChange }: GroupIconPickerProps): React
   const unselectedStyle = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
   return (
     <View role="radiogroup" style={styles.options}>
-      {OPTIONS.map((option) => (
+      {MODE_OPTIONS.map((option) => (
         <PressTarget
           key={getGroupIcon(option)}
           role="radio"

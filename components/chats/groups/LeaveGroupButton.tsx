@@ -30,7 +30,7 @@ export function LeaveGroupButton({ group, isBusy, onConfirm }: LeaveGroupButtonP
   async function confirmLeaving(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       icon: 'logout',
-      title: t('group.leaveTitle', { name: group.name }),
+      title: t('group.leaveTitle'),
       message: getWarning(),
       confirmLabel: t('group.leaveConfirm'),
       isDestructive: true,

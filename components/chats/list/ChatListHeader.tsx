@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { GroupInvitations } from '@/components/radar/GroupInvitations';
 import { JoinTeamBanners } from '@/components/team/JoinTeamBanners';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { spacing } from '@/constants/theme';
 import { useMainNavigation } from '@/navigation/useMainNavigation';
@@ -14,14 +15,13 @@ export function ChatListHeader(): ReactElement {
   const navigation = useMainNavigation();
   return (
     <View style={styles.header}>
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           variant="surface"
           size="medium"
           icon="account-multiple-plus-outline"
           label={t('list.newGroup')}
           onPress={() => navigation.navigate('NewGroup')}
-          style={styles.button}
         />
         <Button
           variant="surface"
@@ -29,9 +29,8 @@ export function ChatListHeader(): ReactElement {
           icon="radar"
           label={t('list.radar')}
           onPress={() => navigation.navigate('Radar')}
-          style={styles.button}
         />
-      </View>
+      </ButtonRow>
       <OfflineNotice message={t('list.offline')} />
       <JoinTeamBanners />
       <GroupInvitations />
@@ -41,6 +40,4 @@ export function ChatListHeader(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.md },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
 });

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ChatAvatar } from '@/components/chats/ChatAvatar';
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { Chat } from '@/domain/chats/chat';
 import { useChatMute } from '@/lib/hooks/chats/useChatMute';
@@ -44,12 +45,14 @@ export function ChatRow({ chat, nowMs }: { chat: Chat; nowMs: number }): ReactEl
       <ChatAvatar chat={chat} size={52} />
       <View style={styles.lines}>
         <View style={styles.line}>
-          <Text variant="rowTitle" numberOfLines={1} style={styles.mainText}>
+          <Text variant="rowTitle" numberOfLines={2} style={styles.mainText}>
             {title}
           </Text>
-          <Text variant="footnote" color="onSurfaceVariant" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-            {timeLabel}
-          </Text>
+          <CompactTextScope>
+            <Text variant="footnote" color="onSurfaceVariant">
+              {timeLabel}
+            </Text>
+          </CompactTextScope>
         </View>
         <View style={styles.line}>
           {icon && <Icon name={icon} size={16} color="onSurfaceVariant" />}

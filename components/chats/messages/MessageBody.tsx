@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AudioClipPlayer } from '@/components/media/AudioClipPlayer';
 import { WorkLink } from '@/components/tracks/WorkLink';
 import { Card } from '@/components/ui/Card';
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
 import { radius } from '@/constants/theme';
 import type { OutgoingContent } from '@/domain/chats/outgoingMessage';
 
@@ -36,7 +37,9 @@ export function MessageBody({ message, ...props }: MessageProps<OutgoingContent[
     case 'track':
       return (
         <Card style={styles.track}>
-          <WorkLink trackId={message.body.trackId} fallbackTitle={message.body.title} />
+          <CompactTextScope>
+            <WorkLink trackId={message.body.trackId} fallbackTitle={message.body.title} />
+          </CompactTextScope>
         </Card>
       );
   }

@@ -4,46 +4,55 @@ import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type NativeScrollEvent, type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
 
+import { ShareToChatSheet } from '@/components/chats/ShareToChatSheet';
 import { MediaViewer } from '@/components/media/MediaViewer';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { createMessageRows, type MessageRow } from '@/domain/chats/messageRows';
-import type { DisplayedMessage } from '@/domain/chats/outgoingMessage';
+import {
+  type DisplayedMessage,
+  getForwardableContent,
+  type OutgoingContent,
+} from '@/domain/chats/outgoingMessage';
 import { MINUTE_MS } from '@/domain/time';
 import type { ChatMessages } from '@/lib/hooks/chats/useChatMessages';
+import { useLastPresentValue } from '@/lib/hooks/useLastPresentValue';
 import { useNowMs } from '@/lib/hooks/useNowMs';
 import { formatDay } from '@/lib/i18n/dates';
 
 import { MessageItem } from './MessageItem';
-import { MessageOptionsSheet } from './MessageOptionsSheet';
+import type { MessageOfKind } from './messageProps';
 import { OlderMessagesStatus } from './OlderMessagesStatus';
+import { TextMessageMenu } from './TextMessageMenu';
 
-/** Starts at the newest message, follows new ones from near the end, and holds still when older ones load. */
+/** Starts at the end, scrolls to appended rows from near the end, and anchors the visible rows on a prepend. */
 const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
-const END_TOLERANCE = 80;
+const END_SCROLL_TOLERANCE = 80;
 
-interface MessageListProps extends Pick<ChatMessages, 'messages' | 'hasOlderMessages' | 'olderPage'> {
+interface MessageListProps extends Pick<ChatMessages, 'messages' | 'hasOlderMessages' | 'olderPageMutation'> {
   isInGroupChat: boolean;
 }
 
 export function MessageList({
   messages,
   hasOlderMessages,
-  olderPage,
+  olderPageMutation,
   isInGroupChat,
 }: MessageListProps): ReactElement {
   const { t } = useTranslation('chats');
   const { colors } = useTheme();
   const listRef = useRef<FlashListRef<MessageRow>>(null);
   const isAtEndRef = useRef(true);
-  const [selectedMessage, setSelectedMessage] = useState<DisplayedMessage | null>(null);
+  const [selectedMessage, setSelectedMessage] = useState<MessageOfKind<'text'> | null>(null);
+  const menuMessage = useLastPresentValue(selectedMessage);
+  const [forwardedContent, setForwardedContent] = useState<OutgoingContent | null>(null);
   const [viewedMessageId, setViewedMessageId] = useState<string | null>(null);
   const [showsScrollButton, setShowsScrollButton] = useState(false);
   const nowMs = useNowMs(MINUTE_MS);
-  // A row's height depends on the message before it, so the oldest row waits for the older page.
+  // A row's height depends on the message before it, so the oldest row is omitted until that one loads.
   const rows = useMemo(
     () => createMessageRows(messages).slice(hasOlderMessages ? 1 : 0),
     [hasOlderMessages, messages],
@@ -59,13 +68,18 @@ export function MessageList({
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
     const distanceFromEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    isAtEndRef.current = distanceFromEnd < END_TOLERANCE;
+    isAtEndRef.current = distanceFromEnd < END_SCROLL_TOLERANCE;
     setShowsScrollButton(distanceFromEnd > layoutMeasurement.height);
   }
 
-  /** Keeps the newest message in view as the keyboard opens or the input grows. */
+  /** The list shrinks as the keyboard opens or the input grows, which would hide the newest message. */
   function handleResize(): void {
     if (isAtEndRef.current) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
+  function openOptions(message: DisplayedMessage): void {
+    if (message.kind === 'text') setSelectedMessage(message);
+    else setForwardedContent(getForwardableContent(message));
   }
 
   return (
@@ -83,10 +97,10 @@ export function MessageList({
         onScroll={handleScroll}
         onStartReachedThreshold={0.5}
         onStartReached={() => {
-          if (hasOlderMessages && !olderPage.isPending) olderPage.mutate();
+          if (hasOlderMessages && !olderPageMutation.isPending) olderPageMutation.mutate();
         }}
         ListHeaderComponent={
-          <OlderMessagesStatus hasOlderMessages={hasOlderMessages} olderPage={olderPage} />
+          <OlderMessagesStatus hasOlderMessages={hasOlderMessages} olderPageMutation={olderPageMutation} />
         }
         renderItem={({ item: row }) => (
           <View>
@@ -98,7 +112,7 @@ export function MessageList({
             <MessageItem
               row={row}
               isInGroupChat={isInGroupChat}
-              onOpenOptions={setSelectedMessage}
+              onOpenOptions={openOptions}
               onOpenImage={setViewedMessageId}
             />
           </View>
@@ -119,7 +133,16 @@ export function MessageList({
         initialIndex={viewedIndex === -1 ? null : viewedIndex}
         onClose={() => setViewedMessageId(null)}
       />
-      <MessageOptionsSheet message={selectedMessage} onClose={() => setSelectedMessage(null)} />
+      {menuMessage && (
+        <TextMessageMenu
+          message={menuMessage}
+          nowMs={nowMs}
+          isOpen={selectedMessage !== null}
+          onForward={() => setForwardedContent(getForwardableContent(menuMessage))}
+          onClose={() => setSelectedMessage(null)}
+        />
+      )}
+      <ShareToChatSheet content={forwardedContent} onClose={() => setForwardedContent(null)} />
     </View>
   );
 }

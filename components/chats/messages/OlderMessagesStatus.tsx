@@ -6,29 +6,29 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import type { ChatMessages } from '@/lib/hooks/chats/useChatMessages';
 
-/** Scrolling loads older messages by itself; the button serves screen readers and a list that does not scroll. */
+/** Scrolling loads older messages automatically; the button is for screen readers and a list that does not scroll. */
 export function OlderMessagesStatus({
   hasOlderMessages,
-  olderPage,
-}: Pick<ChatMessages, 'hasOlderMessages' | 'olderPage'>): ReactElement {
+  olderPageMutation,
+}: Pick<ChatMessages, 'hasOlderMessages' | 'olderPageMutation'>): ReactElement {
   const { t } = useTranslation(['chats', 'common']);
   // FlashList does not compensate for a change in its header's height.
   if (!hasOlderMessages) return <View style={styles.status} />;
   return (
     <View style={styles.status}>
-      {olderPage.isError ? (
+      {olderPageMutation.isError ? (
         <Notice
           icon="cloud-off-outline"
           message={t('chat.olderFailed')}
-          action={{ label: t('common:actions.retry'), onPress: olderPage.mutate }}
+          action={{ label: t('common:actions.retry'), onPress: olderPageMutation.mutate }}
         />
       ) : (
         <Button
           variant="plain"
           size="small"
           label={t('chat.loadOlder')}
-          isBusy={olderPage.isPending}
-          onPress={olderPage.mutate}
+          isBusy={olderPageMutation.isPending}
+          onPress={olderPageMutation.mutate}
         />
       )}
     </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { type AccessibilityActionEvent, StyleSheet } from 'react-native';
 
 import { PressTarget } from '@/components/ui/PressTarget';
 import { Text } from '@/components/ui/Text';
@@ -19,17 +19,24 @@ export function TextBubble({ message, isOwn, onLongPress }: MessageProps<'text'>
   const openUrl = useOpenUrl();
   const { text } = message.body;
   const segments = splitTextAtUrls(text);
-  const firstUrl = segments.find(({ isUrl }) => isUrl);
   const color = isOwn ? 'onPrimary' : 'onSurface';
+  // A screen reader treats the bubble as one element, and cannot focus a link inside it.
+  const linkActions = segments
+    .filter(({ isUrl }) => isUrl)
+    .map(({ text: url }) => ({ name: url, label: t('message.openLink', { url }) }));
+
+  function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
+    if (actionName === 'longpress') onLongPress();
+    else openUrl(actionName);
+  }
 
   return (
     <PressTarget
       label={t('list.withSender', { sender: isOwn ? t('common:you') : nickname, text })}
-      accessibilityHint={t('message.optionsHint')}
+      accessibilityActions={[...linkActions, { name: 'longpress', label: t('message.options') }]}
+      onAccessibilityAction={handleAccessibilityAction}
       feedback="card"
       hitSlop={2}
-      // A screen reader treats the bubble as one element, and cannot reach a link inside it.
-      onAccessibilityTap={firstUrl && (() => openUrl(firstUrl.text))}
       onLongPress={onLongPress}
       style={[styles.bubble, { backgroundColor: isOwn ? colors.primary : colors.surface }]}
     >

@@ -1,8 +1,10 @@
 import type { DisplayedMessage } from '@/domain/chats/outgoingMessage';
 
-/** The props of the component that draws one kind of message. */
+export type MessageOfKind<Kind extends DisplayedMessage['kind']> = Extract<DisplayedMessage, { kind: Kind }>;
+
+/** The props of the component that renders one kind of message. */
 export interface MessageProps<Kind extends DisplayedMessage['kind']> {
-  message: Extract<DisplayedMessage, { kind: Kind }>;
+  message: MessageOfKind<Kind>;
   isOwn: boolean;
   /** Opens the message's options. */
   onLongPress: () => void;

@@ -10,7 +10,7 @@ test.each([
   expect(getMessagePreview({ kind: 'system', body }, (userId) => userId, 'Theo')).toBe(expected);
 });
 
-test('template syntax in a group name stays text', () => {
+test('template syntax in a group name is not interpolated', () => {
   const body = { event: 'groupCreated', actorId: 'Mara', groupName: '{{actor}} $t(appName)' };
 
   expect(getMessagePreview({ kind: 'system', body }, (userId) => userId)).toBe(

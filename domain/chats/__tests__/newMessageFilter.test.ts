@@ -2,10 +2,10 @@ import { createNewMessageFilter } from '../newMessageFilter';
 
 /** Passes each history, given as the `sentAt` of its messages, and returns the last result in that form. */
 function filterHistories(startedAtMs, ...histories) {
-  const takeNewMessages = createNewMessageFilter(new Date(startedAtMs));
+  const filterNewMessages = createNewMessageFilter(new Date(startedAtMs));
   return histories
     .map((timesMs) =>
-      takeNewMessages(timesMs.map((timeMs) => ({ id: String(timeMs), sentAt: new Date(timeMs) }))),
+      filterNewMessages(timesMs.map((timeMs) => ({ id: String(timeMs), sentAt: new Date(timeMs) }))),
     )
     .at(-1)
     .map(({ sentAt }) => sentAt.getTime());

@@ -6,17 +6,17 @@ import { PROPERTY_OPTIONS } from '@/tests/support/properties';
 import { getCellCenter, roundRadarDistanceM } from '../grid';
 import { RADAR_CELL_SIZE_M } from '../limits';
 
-function generateNumber(min: number, max: number) {
+function createNumberArbitrary(min: number, max: number) {
   return fc.integer({ min: min * 1e6, max: max * 1e6 }).map((value) => value / 1e6);
 }
 
-function generateCoordinate(maxLat: number) {
-  return fc.record({ lat: generateNumber(-maxLat, maxLat), lon: generateNumber(-180, 180) });
+function createCoordinateArbitrary(maxLat: number) {
+  return fc.record({ lat: createNumberArbitrary(-maxLat, maxLat), lon: createNumberArbitrary(-180, 180) });
 }
 
 test('a position is less than one cell from its centre, at the poles and the antimeridian too', () => {
   fc.assert(
-    fc.property(generateCoordinate(90), (position) => {
+    fc.property(createCoordinateArbitrary(90), (position) => {
       expect(getDistanceM(position, getCellCenter(position))).toBeLessThan(RADAR_CELL_SIZE_M);
     }),
     PROPERTY_OPTIONS,
@@ -26,9 +26,9 @@ test('a position is less than one cell from its centre, at the poles and the ant
 test('every position within 24 m of a centre has that centre', () => {
   fc.assert(
     fc.property(
-      generateCoordinate(85),
-      generateNumber(0, 360),
-      generateNumber(0, 24),
+      createCoordinateArbitrary(85),
+      createNumberArbitrary(0, 360),
+      createNumberArbitrary(0, 24),
       (position, bearingDeg, distanceM) => {
         const center = getCellCenter(position);
 

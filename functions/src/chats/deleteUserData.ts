@@ -8,8 +8,8 @@ import type { ServerContext } from '@/functions/src/serverContext';
 import { getChatReference, readChat } from './chatDocuments';
 import { removeChatMember } from './membership';
 
-/** How far back to look for the message that replaces a deleted `lastMessage`. */
-const MAX_CANDIDATE_COUNT = 50;
+/** The number of recent messages searched for the replacement of a deleted `lastMessage`. */
+const REPLACEMENT_QUERY_LIMIT = 50;
 
 async function removeMemberships(context: ServerContext, userId: string): Promise<void> {
   const { firestore } = context;
@@ -46,14 +46,14 @@ function replaceLastMessage(context: ServerContext, chatId: string, deletedIds: 
 
     // Every member reads the chat's document, so the replacement must not precede anyone's joining.
     const latestJoinMs = Math.max(0, ...Object.values(chat.joinedAt).map((joinedAt) => joinedAt.getTime()));
-    const candidates = await transaction.get(
+    const recentMessages = await transaction.get(
       reference
         .collection('messages')
         .where('sentAt', '>=', new Date(latestJoinMs))
         .orderBy('sentAt', 'desc')
-        .limit(MAX_CANDIDATE_COUNT),
+        .limit(REPLACEMENT_QUERY_LIMIT),
     );
-    const document = candidates.docs.find(({ id }) => !deletedIds.has(id));
+    const document = recentMessages.docs.find(({ id }) => !deletedIds.has(id));
     const lastMessage = messageSchema.safeParse({ ...document?.data(), id: document?.id }).data ?? null;
     transaction.update(reference, { lastMessage });
   });

@@ -100,7 +100,7 @@ export async function removeGroupMember(
   return null;
 }
 
-/** The last member's leaving deletes the group. */
+/** Deletes the group if the caller is its last member. */
 export async function leaveGroup(
   context: ServerContext,
   { userId }: Caller,

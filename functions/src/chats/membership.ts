@@ -24,7 +24,7 @@ function createJoinTimes(userIds: readonly string[], joinedAt: Date): Chat['join
   return Object.fromEntries(userIds.map((userId) => [userId, joinedAt]));
 }
 
-/** Users who become friends again keep their chat and its whole history. */
+/** Merges into an existing chat, so that a restored friendship has its whole message history. */
 export function ensureDirectChat(
   context: ServerContext,
   transaction: Transaction,
@@ -46,7 +46,7 @@ export function ensureDirectChat(
   );
 }
 
-/** The transaction fails if `chatId` is taken. */
+/** The transaction fails if a chat with `chatId` exists. */
 export function createGroupChat(context: ServerContext, transaction: Transaction, group: NewGroup): void {
   const { chatId, name, ownerId, mode = null } = group;
   const memberIds = [...new Set([ownerId, ...group.memberIds])];
@@ -99,7 +99,7 @@ export function addChatMembers(
   return addedIds;
 }
 
-/** Ownership passes to the member who joined first. Returns whether the chat is left without members. */
+/** Transfers ownership to the member who joined first. Returns whether the chat is left without members. */
 export function removeChatMember(
   context: ServerContext,
   transaction: Transaction,

@@ -8,10 +8,10 @@ import type { ServerContext } from '@/functions/src/serverContext';
 
 import { getChatReference } from './chatDocuments';
 
-type ChatHead = Pick<Chat, 'id' | 'lastMessage'>;
+type ChatWithLastMessage = Pick<Chat, 'id' | 'lastMessage'>;
 
 /** Returns the current time, moved past the last message if Firestore's clock is ahead of this one. */
-export function getEventTime(context: ServerContext, { lastMessage }: ChatHead): Date {
+export function getEventTime(context: ServerContext, { lastMessage }: ChatWithLastMessage): Date {
   return new Date(Math.max(context.getNowMs(), (lastMessage?.sentAt.getTime() ?? 0) + 1));
 }
 
@@ -30,7 +30,7 @@ export function writeMessage(context: ServerContext, transaction: Transaction, m
 export function writeSystemMessage(
   context: ServerContext,
   transaction: Transaction,
-  chat: ChatHead,
+  chat: ChatWithLastMessage,
   body: SystemBody,
 ): void {
   writeMessage(context, transaction, {

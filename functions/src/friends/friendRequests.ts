@@ -69,7 +69,7 @@ export async function sendFriendRequest(
       readFriendship(context, transaction, caller.userId, userId),
     ]);
     if (isRecipientBlocked) throw new AppError('friends/USER_BLOCKED');
-    // A blocked caller gets the same answer as for a missing account.
+    // A blocked caller gets the same error as for a missing account.
     if (!recipient || isCallerBlocked) throw new AppError('friends/USER_NOT_FOUND');
     if (friendship?.status === 'accepted' || friendship?.requestedBy === caller.userId) return null;
     if (friendship) return writeAcceptance(context, transaction, userId, callerProfile);
@@ -104,7 +104,7 @@ export async function acceptFriendRequest(
   return null;
 }
 
-/** Leaves an accepted friendship in place, so that a late cancellation cannot end it with its shares active. */
+/** Ignores an accepted friendship, so that a late cancellation cannot end it with its shares active. */
 export async function deleteFriendRequest(
   context: ServerContext,
   caller: Caller,

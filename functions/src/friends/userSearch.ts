@@ -51,7 +51,7 @@ async function findByPublicId(firestore: Firestore, query: string): Promise<User
   return parseDocuments(snapshot, userProfileSchema);
 }
 
-/** The shortest nicknames that contain the query come first, so an exact match is never crowded out. */
+/** The shortest nicknames that contain the query come first, so the result limit never excludes an exact match. */
 async function findByNickname(firestore: Firestore, query: string): Promise<UserProfile[]> {
   const snapshot = await firestore
     .collection('userSearch')
@@ -62,7 +62,7 @@ async function findByNickname(firestore: Firestore, query: string): Promise<User
   return parseDocuments(snapshot, userProfileSchema);
 }
 
-/** Leaves out the caller and the users who have blocked the caller. */
+/** Excludes the caller and the users who have blocked the caller. */
 export async function searchUsers(
   context: ServerContext,
   caller: Caller,

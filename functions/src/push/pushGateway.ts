@@ -7,7 +7,7 @@ const GATEWAY_TIMEOUT_MS = 5 * SECOND_MS;
 const GORUSH_PLATFORMS = { ios: 1, android: 2 };
 
 /**
- * The reasons of APNs and the messages of FCM for a token that will never work again. `BadDeviceToken`
+ * The reasons of APNs and the messages of FCM for a permanently invalid token. `BadDeviceToken`
  * is not among them: a gateway set to the wrong APNs environment reports it for every token.
  */
 const UNREGISTERED_TOKEN_PATTERN =

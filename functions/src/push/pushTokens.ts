@@ -65,7 +65,7 @@ export async function registerPushToken(
   return null;
 }
 
-/** Leaves the token in place if it has passed to another user. */
+/** Does nothing if the token has been reassigned to another user. */
 export async function unregisterPushToken(
   { firestore }: ServerContext,
   { userId }: Caller,

@@ -8,7 +8,7 @@ import type { ServerContext } from '@/functions/src/serverContext';
 import { MAX_NOTIFICATIONS_PER_REQUEST, type PushNotification } from './pushGateway';
 import { deletePushTokens, fetchPushTokens } from './pushTokens';
 
-/** APNs and FCM reject a payload over 4 KB, and JSON spends up to 6 bytes on a character. */
+/** APNs and FCM reject a payload over 4 KB, and JSON encodes a character in up to 6 bytes. */
 export const MAX_PUSH_TEXT_LENGTH = 200;
 
 function truncatePushText(text: string): string {
@@ -34,7 +34,7 @@ function logPushError(error: unknown): void {
   logError('sendPush', error);
 }
 
-/** Notifies every phone of `userIds`. It never rejects: a failed push must not fail the action behind it. */
+/** Notifies every phone of `userIds`. It never rejects: a failed push must not fail the calling handler. */
 export async function sendPush(
   context: ServerContext,
   userIds: readonly string[],

@@ -36,7 +36,7 @@ export function queryInvitesBetween(firestore: Firestore, userA: string, userB: 
 export async function createRadarGroup(
   context: ServerContext,
   caller: Caller,
-  { chatId, name, inviteeIds: requestedIds }: RequestOf<typeof createRadarGroupContract>,
+  { chatId, name, mode, inviteeIds: requestedIds }: RequestOf<typeof createRadarGroupContract>,
 ): Promise<null> {
   const { firestore } = context;
   const inviteeIds = [...new Set(requestedIds)];
@@ -52,7 +52,7 @@ export async function createRadarGroup(
     const invitableIds = await findInvitableUserIds(context, caller.userId);
     if (!inviteeIds.every((id) => invitableIds.includes(id))) throw new AppError('radar/USER_NOT_NEARBY');
 
-    createGroupChat(context, transaction, { chatId, name, ownerId: caller.userId, memberIds: [] });
+    createGroupChat(context, transaction, { chatId, name, mode, ownerId: caller.userId, memberIds: [] });
     const expiresAt = new Date(context.getNowMs() + GROUP_INVITE_LIFETIME_MS);
     for (const inviteeId of inviteeIds) {
       const invite: GroupInvite = { chatId, groupName: name, inviterId: caller.userId, inviteeId, expiresAt };

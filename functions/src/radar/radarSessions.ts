@@ -44,7 +44,7 @@ export function getSessionReference(firestore: Firestore, userId: string): Docum
   return firestore.doc(`radarSessions/${userId}`);
 }
 
-function isOpen({ scannedAt, expiresAt }: RadarSession, nowMs: number): boolean {
+function isSessionActive({ scannedAt, expiresAt }: RadarSession, nowMs: number): boolean {
   return nowMs < expiresAt.getTime() && nowMs < scannedAt.getTime() + RADAR_PRESENCE_TIMEOUT_MS;
 }
 
@@ -74,7 +74,7 @@ async function findNearbyUsers(
   ]);
   const nearbyUsers = sessions
     .filter(({ userId }) => userId !== viewerId && !blockedUserIds.has(userId))
-    .filter((session) => isOpen(session, getNowMs()) && getDistanceM(position, session) <= rangeM)
+    .filter((session) => isSessionActive(session, getNowMs()) && getDistanceM(position, session) <= rangeM)
     .map((session) => ({
       userId: session.userId,
       distanceM: roundRadarDistanceM(getDistanceM(position, session)),
@@ -91,13 +91,13 @@ export async function findInvitableUserIds(context: ServerContext, viewerId: str
     await getSessionReference(context.firestore, viewerId).get(),
     radarSessionSchema,
   );
-  if (!session || !isOpen(session, context.getNowMs())) throw new AppError('radar/SESSION_EXPIRED');
+  if (!session || !isSessionActive(session, context.getNowMs())) throw new AppError('radar/SESSION_EXPIRED');
   // A scan measures from the viewer's exact position, and this from the centre of their cell.
   const nearbyUsers = await findNearbyUsers(context, viewerId, session, RADAR_RANGE_M + RADAR_CELL_SIZE_M);
   return nearbyUsers.map(({ userId }) => userId);
 }
 
-/** Lists the caller on Radar, and returns the others nearby. Nobody can look without being seen. */
+/** Lists the caller on Radar, and returns the others nearby. A caller cannot scan without being listed. */
 export async function scanRadar(
   context: ServerContext,
   caller: Caller,

@@ -5,19 +5,18 @@ import { useStore } from 'zustand';
 import { useSessionServices, useUserId } from '@/contexts/RuntimeContext';
 import { listDisplayedMessages } from '@/domain/chats/messageHistory';
 import type { DisplayedMessage } from '@/domain/chats/outgoingMessage';
-import { AppError } from '@/domain/errors';
-import { useIsOnline } from '@/lib/hooks/useIsOnline';
+import type { AppError } from '@/domain/errors';
+import { useLoadError } from '@/lib/hooks/useLoadError';
 
 export interface ChatMessages {
   /** Oldest first, followed by the user's unsent messages. */
   messages: DisplayedMessage[];
   /** True until the phone's storage or the server has supplied the chat's messages. */
   isLoading: boolean;
-  /** Being offline before the first load counts as an error. */
   error: AppError | null;
   reloadMessages: () => void;
   hasOlderMessages: boolean;
-  olderPage: UseMutationResult<void, Error, void>;
+  olderPageMutation: UseMutationResult<void, Error, void>;
 }
 
 export function useChatMessages(chatId: string): ChatMessages {
@@ -26,8 +25,7 @@ export function useChatMessages(chatId: string): ChatMessages {
   const feed = services.messages.getFeed(chatId);
   const { history, acknowledgedMessages, error } = useStore(feed.store);
   const { entries, failedIds } = useStore(services.outbox.store);
-  const isUnreachable = !useIsOnline() && history === null;
-  const olderPage = useMutation({ mutationFn: () => feed.loadOlderMessages() });
+  const olderPageMutation = useMutation({ mutationFn: () => feed.loadOlderMessages() });
 
   useEffect(() => feed.addConsumer(), [feed]);
 
@@ -45,9 +43,9 @@ export function useChatMessages(chatId: string): ChatMessages {
   return {
     messages,
     isLoading: history === null,
-    error: isUnreachable ? new AppError('common/UNREACHABLE') : error,
+    error: useLoadError({ isLoaded: history !== null, error }),
     reloadMessages: () => feed.restartListener(),
     hasOlderMessages: Boolean(history?.olderCursor),
-    olderPage,
+    olderPageMutation,
   };
 }

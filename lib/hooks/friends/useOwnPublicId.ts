@@ -1,11 +1,9 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
 
 import { useUserId } from '@/contexts/RuntimeContext';
-import { useToast } from '@/contexts/ToastContext';
 import { formatPublicId } from '@/domain/users/publicId';
 import { useUserProfile } from '@/lib/hooks/account/useUserProfiles';
+import { useShareText } from '@/lib/hooks/links/useShareText';
 
 interface OwnPublicId {
   /** Formatted for display. */
@@ -16,16 +14,11 @@ interface OwnPublicId {
 
 export function useOwnPublicId(): OwnPublicId {
   const { t } = useTranslation('friends');
-  const { showToast, showError } = useToast();
+  const { shareText, copyText } = useShareText(t('shareId.copied'));
   const publicId = formatPublicId(useUserProfile(useUserId()).publicId);
-
-  function copyPublicId(): void {
-    setStringAsync(publicId).then(() => showToast(t('shareId.copied')), showError);
-  }
-
-  function sharePublicId(): void {
-    Share.share({ message: t('shareId.message', { publicId }) }).catch(copyPublicId);
-  }
-
-  return { publicId, copyPublicId, sharePublicId };
+  return {
+    publicId,
+    copyPublicId: () => copyText(publicId),
+    sharePublicId: () => shareText(t('shareId.message', { publicId })),
+  };
 }

@@ -19,7 +19,7 @@ function openLink(navigation: MainNavigation, link: AppLink): void {
   }
 }
 
-/** Opens the links that the app receives. Call it from a signed-in screen, so that a link waits for sign-in. */
+/** Opens the links that the app receives. Call it from a signed-in screen, so that a link is deferred until sign-in. */
 export function useOpenPendingLink(): void {
   const { pendingLink } = useAppServices();
   const url = useStore(pendingLink, (state) => state.url);

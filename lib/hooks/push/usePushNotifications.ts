@@ -28,18 +28,18 @@ function useOpenTappedNotification(): void {
   useEffect(() => push.subscribeToOpenedTargets((target) => openTarget(target)), [push]);
 }
 
-/** Asks once the user has someone to hear from, when the reason for the system's prompt is evident. */
+/** Requests the permission once the user has a chat or a sent request, and so can receive a notification. */
 function useNotificationPermissionRequest(): void {
   const { deviceStatus, errorReporter } = useAppServices();
   const { push, friends, chats } = useSessionServices();
   const isForeground = useStore(deviceStatus, (status) => status.isForeground);
   const hasSentRequest = useStore(friends.store, (state) => state.requestRecipientIds.length > 0);
   const hasChat = useStore(chats.store, (state) => Boolean(state.chats?.length));
-  const shouldOffer = isForeground && (hasSentRequest || hasChat);
+  const shouldRequest = isForeground && (hasSentRequest || hasChat);
 
   useEffect(() => {
-    if (shouldOffer) push.offerPermission().catch(errorReporter.reportError);
-  }, [errorReporter, push, shouldOffer]);
+    if (shouldRequest) push.requestPermissionOnce().catch(errorReporter.reportError);
+  }, [errorReporter, push, shouldRequest]);
 }
 
 /** Call it inside the main stack: a tap that launched the app is then opened once its screen can be shown. */

@@ -6,21 +6,26 @@ import type { GroupInvite } from '@/domain/radar/groupInvite';
 import { MINUTE_MS } from '@/domain/time';
 import type { Observer } from '@/lib/api/listeners';
 import { answerGroupInvite, subscribeToGroupInvites } from '@/lib/api/radar';
+import { useLoadError } from '@/lib/hooks/useLoadError';
 import { useNowMs } from '@/lib/hooks/useNowMs';
 import { type SubscriptionResult, useSubscription } from '@/lib/hooks/useSubscription';
 
-/** The unexpired invitations that await the user's answer. */
+/** The user's pending, unexpired invitations. */
 export function useGroupInvites(): SubscriptionResult<GroupInvite[]> {
   const { backend } = useAppServices();
   const userId = useUserId();
   const nowMs = useNowMs(MINUTE_MS);
-  const result = useSubscription(
+  const { data, error, resubscribe } = useSubscription(
     useCallback(
       (observer: Observer<GroupInvite[]>) => subscribeToGroupInvites(backend, userId, observer),
       [backend, userId],
     ),
   );
-  return { ...result, data: result.data?.filter(({ expiresAt }) => expiresAt.getTime() > nowMs) };
+  return {
+    data: data?.filter(({ expiresAt }) => expiresAt.getTime() > nowMs),
+    error: useLoadError({ isLoaded: data !== undefined, error }),
+    resubscribe,
+  };
 }
 
 export function useAnswerGroupInvite(

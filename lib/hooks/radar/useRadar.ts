@@ -5,7 +5,7 @@ import { useUserSession } from '@/contexts/RuntimeContext';
 import { useIsScreenVisible } from '@/lib/hooks/useIsScreenVisible';
 import { RadarScanner, type RadarState } from '@/lib/services/radar/RadarScanner';
 
-/** Keeps the user on Radar while the screen is focused and the app is in the foreground. */
+/** Scans while the screen is focused and the app is in the foreground. */
 export function useRadar(): RadarState & { restartScanning: () => void } {
   const { context, services } = useUserSession();
   const [scanner] = useState(() => new RadarScanner(context, services));
@@ -13,7 +13,8 @@ export function useRadar(): RadarState & { restartScanning: () => void } {
 
   useEffect(() => {
     if (!isVisible) return undefined;
-    scanner.startScanning();
+    // After expiry, only `restartScanning` lists the user again; unlocking the phone must not.
+    if (scanner.store.getState().status !== 'expired') scanner.startScanning();
     return () => scanner.stopScanning();
   }, [isVisible, scanner]);
 

@@ -11,7 +11,7 @@ export interface PushService {
   unregister(): Promise<void>;
   /** `handler` must not call `register`, which emits this event. */
   onTokenChange(handler: (pushToken: PushToken) => void): Unsubscribe;
-  /** Passes on the data of each tapped notification once, including a tap that launched the app. */
+  /** Emits the data of each tapped notification once, including a tap that launched the app. */
   onOpen(handler: (data: unknown) => void): Unsubscribe;
   /** Without a filter, no notification is shown in the foreground. */
   setBannerFilter(filter: BannerFilter | null): void;

@@ -25,7 +25,7 @@ function applyChanges(states: StatesByChatId, changesByChatId: StatesByChatId): 
   return changedStates;
 }
 
-/** Read markers and mute settings. A change applies at once, and is stored until the server has it. */
+/** Read markers and mute settings. A change applies at once, and is persisted until the server acknowledges it. */
 export class ChatStateStore implements SessionService {
   private readonly state = createStore<ChatStates>(() => ({ statesByChatId: {}, isLoaded: false }));
   private readonly file: JsonFile<StoredChatStates>;

@@ -26,7 +26,7 @@ export interface MessageFeedState {
   error: AppError | null;
 }
 
-/** One chat's messages. It listens to the latest page while it has consumers, and keeps that page in a file. */
+/** One chat's messages. It listens to the latest page while it has consumers, and caches that page in a file. */
 export class MessageFeed {
   private readonly state = createStore<MessageFeedState>(() => ({
     history: null,
@@ -48,7 +48,7 @@ export class MessageFeed {
     this.runInBackground(() => this.loadStoredPage());
   }
 
-  /** Sets what the user may read. With null the feed keeps its messages and stops following the server. */
+  /** Sets what the user may read. Null detaches the listener and retains the loaded messages. */
   setRange(range: MessageRange | null): void {
     if (range?.since.getTime() === this.range?.since.getTime()) return;
     this.range = range;

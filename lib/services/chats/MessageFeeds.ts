@@ -14,7 +14,7 @@ import { MessageFeed, type MessageFeedState } from './MessageFeed';
 /** The number of most recently active chats whose messages are stored without being opened. */
 const PREFETCHED_CHAT_COUNT = 20;
 
-/** Lets a burst of messages share one query, and keeps the queries out of the app's launch. */
+/** Coalesces a burst of messages into one query, and defers the queries until after launch. */
 const PREFETCH_DELAY_MS = 2 * SECOND_MS;
 
 /** Holds one MessageFeed per chat, so that a chat's screen and the navigation screen share a listener. */
@@ -58,7 +58,7 @@ export class MessageFeeds implements SessionService {
     return feed;
   }
 
-  /** Keeps a sent message on screen between its acknowledgement and its arrival through the listener. */
+  /** Lists a sent message between its acknowledgement and its arrival through the listener. */
   addAcknowledgedMessage(message: Message): void {
     this.feeds.get(message.chatId)?.addAcknowledgedMessage(message);
   }
@@ -66,11 +66,11 @@ export class MessageFeeds implements SessionService {
   /** Calls `onMessage` once for each message that others send from now on, in order. */
   subscribeToIncomingMessages(chatId: string, onMessage: (message: Message) => void): Unsubscribe {
     const { userId } = this.context;
-    const takeNewMessages = createNewMessageFilter(new Date());
+    const filterNewMessages = createNewMessageFilter(new Date());
 
     function emitNewMessages({ history, isLive }: MessageFeedState): void {
       if (!history || !isLive) return;
-      const newMessages = takeNewMessages(history.messages);
+      const newMessages = filterNewMessages(history.messages);
       newMessages.filter(({ senderId }) => senderId !== userId).forEach((message) => onMessage(message));
     }
 
@@ -88,8 +88,8 @@ export class MessageFeeds implements SessionService {
   private handleChatsChange(previousState: ChatListState): void {
     const { fileStore, storage, errorReporter } = this.context;
     this.feeds.forEach((feed, chatId) => feed.setRange(this.getReadableRange(chatId)));
-    const leftChats = previousState.chats.filter(({ id }) => !this.dependencies.chats.findChat(id));
-    for (const { id } of leftChats) {
+    const removedChats = previousState.chats.filter(({ id }) => !this.dependencies.chats.findChat(id));
+    for (const { id } of removedChats) {
       fileStore
         .deleteDirectory(storage.resolvePath(getChatDirectoryPath(id)))
         .catch(errorReporter.reportError);

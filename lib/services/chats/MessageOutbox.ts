@@ -8,7 +8,7 @@ import {
   type OutgoingContent,
   outgoingContentSchema,
 } from '@/domain/chats/outgoingMessage';
-import { AppError, hasErrorCode } from '@/domain/errors';
+import { AppError } from '@/domain/errors';
 import type { UploadState } from '@/domain/media/uploadState';
 import { SECOND_MS } from '@/domain/time';
 import type { UploadQueue } from '@/lib/services/media/UploadQueue';
@@ -36,14 +36,14 @@ interface OutboxState {
 
 /**
  * Delivers each message once, in the order of its chat, across restarts and offline periods.
- * A failed message waits for the user and does not block the messages after it.
+ * A failed message remains until the user retries or discards it, and does not block later ones.
  */
 export class MessageOutbox implements SessionService {
   private readonly state = createStore<OutboxState>(() => ({ entries: [], failedIds: [] }));
   private readonly storedEntries: PersistedState<OutboxEntry[]>;
   /** Results that the file does not hold yet, so that delivery continues on a full disk. */
   private readonly unsavedResults = new Map<string, 'delivered' | 'refused'>();
-  private readonly busyChatIds = new Set<string>();
+  private readonly inFlightChatIds = new Set<string>();
   private retryTimer: ReturnType<typeof setTimeout> | null = null;
   private subscriptions: Unsubscribe[] = [];
   private isRunning = false;
@@ -76,7 +76,7 @@ export class MessageOutbox implements SessionService {
     if (this.retryTimer) clearTimeout(this.retryTimer);
   }
 
-  /** Leaves out refused messages, which no waiting would send, and those that the upload queue counts. */
+  /** Excludes refused messages, which are not retried automatically, and those that the upload queue counts. */
   countUnsentItems(): number {
     return this.state
       .getState()
@@ -84,7 +84,7 @@ export class MessageOutbox implements SessionService {
       .length;
   }
 
-  /** Resolves with the message's id once it is stored on the phone; it never waits for the network. */
+  /** Resolves with the message's id once it is stored on the phone; it awaits no network request. */
   async enqueueMessage(chatId: string, content: OutgoingContent): Promise<string> {
     const validContent = outgoingContentSchema.safeParse(content).data;
     if (!validContent) throw new AppError('common/INVALID_REQUEST');
@@ -105,7 +105,7 @@ export class MessageOutbox implements SessionService {
     this.processEntries();
   }
 
-  /** Only a failed message can be discarded: any other may already be on its way. */
+  /** Only a failed message can be discarded: any other can have a write in flight. */
   async discardMessage(messageId: string): Promise<void> {
     const entry = this.findFailedEntry(messageId);
     if (!entry) return;
@@ -163,7 +163,7 @@ export class MessageOutbox implements SessionService {
     for (const entry of this.state.getState().entries) {
       if (this.hasFailed(entry) || visitedChatIds.has(entry.chatId)) continue;
       visitedChatIds.add(entry.chatId);
-      if (!this.busyChatIds.has(entry.chatId)) this.advanceEntry(entry);
+      if (!this.inFlightChatIds.has(entry.chatId)) this.advanceEntry(entry);
     }
   }
 
@@ -178,15 +178,15 @@ export class MessageOutbox implements SessionService {
   }
 
   private async runChatTask(chatId: string, task: () => Promise<void>): Promise<void> {
-    this.busyChatIds.add(chatId);
+    this.inFlightChatIds.add(chatId);
     try {
       await task();
     } catch (error) {
       if (!this.isRunning) return;
-      if (!hasErrorCode(error, 'common/UNREACHABLE')) this.context.errorReporter.reportError(error);
+      this.context.errorReporter.reportError(error);
       this.retryTimer ??= setTimeout(() => this.resumeDelivery(), RETRY_DELAY_MS);
     }
-    this.busyChatIds.delete(chatId);
+    this.inFlightChatIds.delete(chatId);
     this.processEntries();
   }
 

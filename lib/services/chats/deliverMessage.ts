@@ -5,7 +5,7 @@ import { GUIDE_REQUEST_LIFETIME_MS } from '@/domain/sharing/guideRequest';
 import type { Backend } from '@/lib/api/backend';
 import { createMessage, fetchMessage, type NewGuideRequest, type NewMessage } from '@/lib/api/messages';
 
-function ignoreRefusal(error: unknown): null {
+function ignoreForbiddenError(error: unknown): null {
   if (hasErrorCode(error, 'common/FORBIDDEN')) return null;
   throw error;
 }
@@ -27,7 +27,7 @@ function removeGuideFlag(message: NewMessage): NewMessage {
 
 /**
  * Resolves with the message once the server holds it, and with null if it refuses it. Safe to repeat.
- * A guide card whose request has expired or is refused goes as a plain location card.
+ * A guide card whose request has expired or is refused is sent with `isGuide` false.
  */
 export async function deliverMessage(
   backend: Backend,
@@ -36,10 +36,10 @@ export async function deliverMessage(
 ): Promise<Message | null> {
   const guideRequest = getGuideRequest(message, queuedAt);
   const guideCard =
-    guideRequest && (await createMessage(backend, message, guideRequest).catch(ignoreRefusal));
+    guideRequest && (await createMessage(backend, message, guideRequest).catch(ignoreForbiddenError));
   if (guideCard) return guideCard;
 
-  const createdMessage = await createMessage(backend, removeGuideFlag(message)).catch(ignoreRefusal);
+  const createdMessage = await createMessage(backend, removeGuideFlag(message)).catch(ignoreForbiddenError);
   // After a lost acknowledgement the repeated write is an update, which the rules refuse.
-  return createdMessage ?? fetchMessage(backend, message.chatId, message.id).catch(ignoreRefusal);
+  return createdMessage ?? fetchMessage(backend, message.chatId, message.id).catch(ignoreForbiddenError);
 }

@@ -1,7 +1,7 @@
 import { hasErrorCode } from '@/domain/errors';
 import type { SessionContext } from '@/lib/services/sessionService';
 
-/** A background read is expected to fail without a connection, and just after leaving a chat or signing out. */
+/** Ignores `common/FORBIDDEN`, which a background read gets just after a sign-out or the end of a membership. */
 export function reportUnexpectedError({ errorReporter }: SessionContext, error: unknown): void {
-  if (!hasErrorCode(error, 'common/UNREACHABLE', 'common/FORBIDDEN')) errorReporter.reportError(error);
+  if (!hasErrorCode(error, 'common/FORBIDDEN')) errorReporter.reportError(error);
 }

@@ -6,13 +6,13 @@ import type { SessionContext, SessionService } from '@/lib/services/sessionServi
 import { SerialQueue } from '@/lib/utils/SerialQueue';
 import type { Unsubscribe } from '@/lib/utils/store';
 
-/** Keeps this phone's token assigned to the signed-in user, and accepts only that user's notifications. */
+/** Assigns this phone's token to the signed-in user, and accepts only that user's notifications. */
 export class PushRegistration implements SessionService {
-  /** Stops a slow registration from reaching the server after the removal at sign-out. */
-  private readonly requests = new SerialQueue();
+  /** Orders the removal at sign-out after a registration in flight. */
+  private readonly requestQueue = new SerialQueue();
   private subscriptions: Unsubscribe[] = [];
   private isRunning = false;
-  private hasOfferedPermission = false;
+  private hasRequestedPermission = false;
   private deviceToken: PushToken | null = null;
   private acknowledgedToken: string | null = null;
   private openChatId: string | null = null;
@@ -25,7 +25,7 @@ export class PushRegistration implements SessionService {
     pushService.setBannerFilter((data) => this.shouldShowBanner(data));
     this.subscriptions = [
       pushService.onTokenChange((pushToken) => this.uploadToken(pushToken)),
-      // Repeats a failed upload, and notices a permission that was granted in the system's settings.
+      // Retries a failed upload, and detects a permission that was granted in the system's settings.
       deviceStatus.subscribe(({ isOnline, isForeground }) => {
         if (isOnline && isForeground) this.refreshToken();
       }),
@@ -42,7 +42,7 @@ export class PushRegistration implements SessionService {
   /** Removes the token from the server. `revokePushWhileSignedOut` then revokes it on the device. */
   prepareSignOut(): Promise<void> {
     this.stop();
-    return this.requests.runTask(async () => {
+    return this.requestQueue.runTask(async () => {
       if (this.deviceToken) await unregisterPushToken(this.context.backend, this.deviceToken);
     });
   }
@@ -55,9 +55,9 @@ export class PushRegistration implements SessionService {
   }
 
   /** Prompts at most once per launch, because Android would prompt again after a first refusal. */
-  async offerPermission(): Promise<void> {
-    if (this.hasOfferedPermission) return;
-    this.hasOfferedPermission = true;
+  async requestPermissionOnce(): Promise<void> {
+    if (this.hasRequestedPermission) return;
+    this.hasRequestedPermission = true;
     if ((await this.context.permissions.getStatus('notifications')) === 'undetermined') {
       await this.requestPermission();
     }
@@ -68,7 +68,7 @@ export class PushRegistration implements SessionService {
     this.openChatId = chatId;
   }
 
-  /** A tap that launched the app waits for the first subscriber. */
+  /** A tap that launched the app is delivered to the first subscriber. */
   subscribeToOpenedTargets(listener: (target: PushTarget) => void): Unsubscribe {
     return this.context.pushService.onOpen((data) => {
       const target = this.parseOwnTarget(data);
@@ -85,7 +85,7 @@ export class PushRegistration implements SessionService {
   private uploadToken(pushToken: PushToken): void {
     const { backend, deviceStatus, errorReporter } = this.context;
     this.deviceToken = pushToken;
-    this.requests
+    this.requestQueue
       .runTask(async () => {
         const canUpload = this.isRunning && deviceStatus.getState().isOnline;
         if (!canUpload || pushToken.token === this.acknowledgedToken) return;
@@ -102,7 +102,7 @@ export class PushRegistration implements SessionService {
 
   private shouldShowBanner(data: unknown): boolean {
     const target = this.parseOwnTarget(data);
-    // In the foreground, a guide request starts navigation by itself.
+    // In the foreground, a guide request starts navigation automatically.
     if (target === null || target.kind === 'guideRequest') return false;
     return !('chatId' in target && target.chatId === this.openChatId);
   }

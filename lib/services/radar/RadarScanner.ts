@@ -15,7 +15,7 @@ export interface RadarState {
   expiresAtMs: number;
   /** Null until the first scan has succeeded. */
   nearbyUsers: NearbyUser[] | null;
-  /** Why the latest scan failed, or null. Scanning continues. */
+  /** The error of the latest scan, or null. Scanning continues after an error. */
   error: unknown;
 }
 
@@ -31,8 +31,8 @@ const STOPPED_STATE: RadarState = { status: 'stopped', expiresAtMs: 0, nearbyUse
 /** Lists the user on Radar, and polls for the others, from `startScanning` until it is stopped or expires. */
 export class RadarScanner {
   private readonly state = createStore(() => STOPPED_STATE);
-  /** Stops a slow scan from listing the user again after they have left. */
-  private readonly requests = new SerialQueue();
+  /** Orders `leaveRadar` after a scan in flight, which would otherwise recreate the session. */
+  private readonly requestQueue = new SerialQueue();
   private session: ScanSession | null = null;
   readonly store: ReadableStore<RadarState> = this.state;
 
@@ -57,14 +57,14 @@ export class RadarScanner {
 
   stopScanning(): void {
     const { session } = this;
-    this.session = null;
-    this.state.setState(STOPPED_STATE);
     if (!session) return;
 
+    this.session = null;
+    this.state.setState(STOPPED_STATE);
     clearTimeout(session.expiryTimer);
     clearTimeout(session.scanTimer);
     session.removeLocationConsumer();
-    this.requests
+    this.requestQueue
       .runTask(() => leaveRadar(this.context.backend, session.id))
       .catch(this.context.errorReporter.reportError);
   }
@@ -91,8 +91,10 @@ export class RadarScanner {
     const fix = await location.getCurrentFix();
     if (session !== this.session) return [];
 
-    const nearbyUsers = await this.requests.runTask(() => scanRadar(this.context.backend, session.id, fix));
-    // A row then appears with its name.
+    const nearbyUsers = await this.requestQueue.runTask(() =>
+      scanRadar(this.context.backend, session.id, fix),
+    );
+    // Prefetches the profiles, so that no row renders with a placeholder nickname.
     await Promise.all(nearbyUsers.map(({ userId }) => profiles.getProfile(userId)));
     return nearbyUsers;
   }

@@ -97,7 +97,7 @@ describe('from the menu of a friend', () => {
     expect(await app.findByText(EMPTY_TITLE)).toBeOnTheScreen();
   });
 
-  test('a block can be lifted in Blocked people', async () => {
+  test('a blocked user can be unblocked in Blocked people', async () => {
     await app.pressControl('Block Mara');
     await app.pressControl('Block');
     await app.findByText(EMPTY_TITLE);

@@ -2,9 +2,9 @@ import { sendFriendRequest } from '@/functions/src/friends/friendRequests';
 import { createRadarGroup } from '@/functions/src/radar/groupInvites';
 import { scanRadar } from '@/functions/src/radar/radarSessions';
 import { createGroup } from '@/tests/support/chats';
-import { waitForPush, waitForPushRegistration } from '@/tests/support/friends';
 import { startPhone } from '@/tests/support/phones';
-import { pickRemoteCoordinate } from '@/tests/support/radar';
+import { waitForPush, waitForPushRegistration } from '@/tests/support/push';
+import { createRandomCoordinate } from '@/tests/support/radar';
 import { renderApps } from '@/tests/support/renderApps';
 import { createCaller } from '@/tests/support/serverContext';
 import { adminContext, createUser } from '@/tests/support/users';
@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 async function inviteFromRadar(inviter, invitee, name) {
-  const scan = { sessionId: 'session', position: pickRemoteCoordinate() };
+  const scan = { sessionId: 'session', position: createRandomCoordinate() };
   await Promise.all([inviter, invitee].map(({ id }) => scanRadar(adminContext, createCaller(id), scan)));
   const group = { chatId: crypto.randomUUID(), name, inviteeIds: [invitee.id] };
   await createRadarGroup(adminContext, createCaller(inviter.id), group);
@@ -56,4 +56,15 @@ test('an invitation that is tapped while the app runs opens Invitations', async 
   phone.pushService.openNotification((await waitForPush(phone, 'groupInvite')).data);
 
   expect(await app.findByRole('button', { name: 'Accept invitation to Ferry queue' })).toBeOnTheScreen();
+});
+
+test('an invitation that is tapped offline offers Retry', async () => {
+  const phone = await startPhone(theo);
+  const [app] = renderApps(phone);
+  await app.findByRole('tab', { name: 'Map' });
+  await phone.setOnline(false);
+
+  phone.pushService.openNotification({ recipientId: theo.id, target: { kind: 'groupInvite' } });
+
+  expect(await app.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });

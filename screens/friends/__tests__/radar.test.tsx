@@ -1,6 +1,8 @@
+import { act } from '@testing-library/react-native';
+
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { startPhone } from '@/tests/support/phones';
-import { openRadar, pickRemoteCoordinate } from '@/tests/support/radar';
+import { openRadar, createRandomCoordinate } from '@/tests/support/radar';
 import { renderApps } from '@/tests/support/renderApps';
 import { adminContext, createUser } from '@/tests/support/users';
 
@@ -9,7 +11,7 @@ let theo, phone, app;
 beforeEach(async () => {
   theo = await createUser('Theo');
   phone = await startPhone(theo);
-  phone.gps.setPosition(pickRemoteCoordinate());
+  phone.gps.setPosition(createRandomCoordinate());
   [app] = renderApps(phone);
   await app.findByRole('tab', { name: 'Map' });
 });
@@ -32,7 +34,7 @@ test('allowing location starts the countdown', async () => {
   expect(await app.findByText(/^Visible nearby for [45]:\d\d$/)).toBeOnTheScreen();
 });
 
-test('with location denied, Radar leads to the settings', async () => {
+test('with location denied, Radar opens the system settings', async () => {
   await setPermission('denied');
   await openRadar(app);
 
@@ -44,19 +46,31 @@ test('with location denied, Radar leads to the settings', async () => {
 test.each([
   ['the screen', () => app.pressControl('Back')],
   ['the app', () => phone.setForeground(false)],
-])('leaving %s removes the user from Radar', async (_description, leave) => {
+])('leaving %s removes the user from Radar', async (_description, leaveRadar) => {
   await openRadar(app);
   await waitUntil(hasRadarSession);
 
-  await leave();
+  await leaveRadar();
 
   await waitUntil(async () => expect(await hasRadarSession()).toBe(false));
 });
 
-test('offline, Radar says that it cannot search', async () => {
+test('Radar shows an error while offline', async () => {
   await phone.setOnline(false);
 
   await openRadar(app);
 
   expect(await app.findByText('Radar can’t search right now')).toBeOnTheScreen();
+});
+
+test('returning to the foreground does not restart an expired Radar', async () => {
+  await openRadar(app);
+  await waitUntil(hasRadarSession);
+  await adminContext.firestore.doc(`radarSessions/${theo.id}`).update({ expiresAt: new Date() });
+  await app.findByText('Your 5 minutes are up');
+
+  act(() => phone.setForeground(false));
+  act(() => phone.setForeground(true));
+
+  expect(app.getByText('Your 5 minutes are up')).toBeOnTheScreen();
 });

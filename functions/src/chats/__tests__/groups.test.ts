@@ -28,7 +28,7 @@ function seedFriends(userId: string, friendIds: string[]) {
   );
 }
 
-function seedGroupOf(memberIds = ['owner', 'member', 'third']) {
+function seedGroupWithMembers(memberIds = ['owner', 'member', 'third']) {
   return seedGroup(
     memberIds.map((id) => ({ id })),
     'Coast weekend',
@@ -56,7 +56,7 @@ describe('createGroup', () => {
     });
   });
 
-  test('creates nothing twice when it is retried', async () => {
+  test('is idempotent', async () => {
     await createGroup(context, OWNER, NEW_GROUP);
 
     await createGroup(context, OWNER, NEW_GROUP);
@@ -82,14 +82,14 @@ describe('createGroup', () => {
 test.each([createGroup, updateGroup, addGroupMembers, removeGroupMember, leaveGroup])(
   '$name refuses a caller who is not a member',
   async (handler) => {
-    const request = { ...NEW_GROUP, chatId: await seedGroupOf(), memberId: 'member' };
+    const request = { ...NEW_GROUP, chatId: await seedGroupWithMembers(), memberId: 'member' };
 
     await expect(handler(context, createCaller('stranger'), request)).rejects.toThrow('chats/NOT_MEMBER');
   },
 );
 
 test('a repeated rename by a member posts one system line', async () => {
-  const chatId = await seedGroupOf();
+  const chatId = await seedGroupWithMembers();
   await updateGroup(context, MEMBER, { chatId, name: 'Renamed', mode: null });
 
   await updateGroup(context, MEMBER, { chatId, name: 'Renamed', mode: null });
@@ -99,7 +99,7 @@ test('a repeated rename by a member posts one system line', async () => {
 
 describe('addGroupMembers', () => {
   test('leaves no earlier message in the document that the new member reads', async () => {
-    const chatId = await seedGroupOf();
+    const chatId = await seedGroupWithMembers();
 
     await addGroupMembers(context, MEMBER, { chatId, friendIds: ['friend'] });
 
@@ -107,8 +107,8 @@ describe('addGroupMembers', () => {
     expect(lastMessage).toMatchObject({ sentAt: joinedAt.friend, body: { event: 'membersAdded' } });
   });
 
-  test('adds nobody twice when it is retried', async () => {
-    const chatId = await seedGroupOf(['owner']);
+  test('is idempotent', async () => {
+    const chatId = await seedGroupWithMembers(['owner']);
     await addGroupMembers(context, OWNER, { chatId, friendIds: ['friend'] });
 
     await addGroupMembers(context, OWNER, { chatId, friendIds: ['friend'] });
@@ -117,7 +117,7 @@ describe('addGroupMembers', () => {
   });
 
   test('refuses a user who is not a friend of the caller', async () => {
-    const request = { chatId: await seedGroupOf(), friendIds: ['stranger'] };
+    const request = { chatId: await seedGroupWithMembers(), friendIds: ['stranger'] };
 
     await expect(addGroupMembers(context, OWNER, request)).rejects.toThrow('chats/NOT_FRIENDS');
   });
@@ -125,7 +125,7 @@ describe('addGroupMembers', () => {
 
 describe('removeGroupMember', () => {
   test('removes the entry that lets the member read messages', async () => {
-    const chatId = await seedGroupOf();
+    const chatId = await seedGroupWithMembers();
 
     await removeGroupMember(context, OWNER, { chatId, memberId: 'member' });
 
@@ -133,7 +133,7 @@ describe('removeGroupMember', () => {
   });
 
   test('posts one system line when it is retried', async () => {
-    const chatId = await seedGroupOf();
+    const chatId = await seedGroupWithMembers();
     await removeGroupMember(context, OWNER, { chatId, memberId: 'member' });
 
     await removeGroupMember(context, OWNER, { chatId, memberId: 'member' });
@@ -142,15 +142,15 @@ describe('removeGroupMember', () => {
   });
 
   test('refuses a caller who is not the owner', async () => {
-    const request = { chatId: await seedGroupOf(), memberId: 'third' };
+    const request = { chatId: await seedGroupWithMembers(), memberId: 'third' };
 
     await expect(removeGroupMember(context, MEMBER, request)).rejects.toThrow('chats/NOT_OWNER');
   });
 });
 
 describe('leaveGroup', () => {
-  test('passes ownership to the member who joined first', async () => {
-    const chatId = await seedGroupOf();
+  test('transfers ownership to the member who joined first', async () => {
+    const chatId = await seedGroupWithMembers();
 
     await leaveGroup(context, OWNER, { chatId });
 
@@ -161,7 +161,7 @@ describe('leaveGroup', () => {
   });
 
   test('deletes the group and its messages with the last member', async () => {
-    const chatId = await seedGroupOf(['owner']);
+    const chatId = await seedGroupWithMembers(['owner']);
 
     await leaveGroup(context, OWNER, { chatId });
 
@@ -174,7 +174,7 @@ test.each([
   ['leaves', (chatId) => leaveGroup(context, MEMBER, { chatId })],
   ['is removed from', (chatId) => removeGroupMember(context, OWNER, { chatId, memberId: 'member' })],
 ])('a member who %s a group also leaves its team trip', async (_description, removeMember) => {
-  const chatId = await seedGroupOf();
+  const chatId = await seedGroupWithMembers();
   await startTeam(context, OWNER, { teamSessionId: 'trip', chatId, plan: createRoutePlan() });
   await joinTeam(context, MEMBER, { teamSessionId: 'trip' });
 

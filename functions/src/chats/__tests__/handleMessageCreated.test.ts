@@ -85,7 +85,7 @@ test('a repeated event sends one push', async () => {
   expect(pushes).toHaveLength(1);
 });
 
-test('a member who was added after a message is told of the group and not of the message', async () => {
+test('a member who was added after a message gets no push for it', async () => {
   const chatId = await createGroup([THEO], 'Coast weekend', context);
   const message = await storeMessage(chatId);
   context.advanceClock(10);

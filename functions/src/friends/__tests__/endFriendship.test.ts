@@ -61,7 +61,7 @@ describe('after a block', () => {
     expect(await isBlockedEitherWay(context.firestore, theo.id, mara.id)).toBe(false);
   });
 
-  test('the blocked user cannot lift it', async () => {
+  test('the blocked user cannot remove it', async () => {
     await unblockUser(context, mara, { userId: theo.id });
 
     expect(await isBlockedEitherWay(context.firestore, mara.id, theo.id)).toBe(true);

@@ -41,7 +41,7 @@ describe('sendFriendRequest', () => {
     expect(await readCollection(context, 'friendships')).toMatchObject([{ status: 'accepted' }]);
   });
 
-  test('leaves an existing friendship accepted', async () => {
+  test('does not change an accepted friendship', async () => {
     await createFriendship(mara, theo, context);
 
     await sendRequest(theo, mara);
@@ -58,13 +58,13 @@ describe('sendFriendRequest', () => {
   test('refuses a request from a deleted account', () =>
     expect(sendRequest(createCaller('deleted'), mara)).rejects.toMatchObject({ code: 'common/FORBIDDEN' }));
 
-  test('answers a blocked user as if the blocker did not exist', async () => {
+  test('refuses a blocked caller with USER_NOT_FOUND', async () => {
     await createBlock(mara, theo, context);
 
     await expect(sendRequest(theo, mara)).rejects.toMatchObject({ code: 'friends/USER_NOT_FOUND' });
   });
 
-  test('tells the blocker to unblock first', async () => {
+  test('refuses the blocker with USER_BLOCKED', async () => {
     await createBlock(theo, mara, context);
 
     await expect(sendRequest(theo, mara)).rejects.toMatchObject({ code: 'friends/USER_BLOCKED' });
@@ -114,7 +114,7 @@ describe('with a pending request', () => {
     });
   });
 
-  test('a cancellation after the acceptance leaves the friendship', async () => {
+  test('a cancellation after the acceptance does not delete the friendship', async () => {
     await acceptFriendRequest(context, mara, { userId: theo.id });
 
     await deleteFriendRequest(context, theo, { userId: mara.id });

@@ -68,7 +68,7 @@ test('an exact match comes first among more matches than are returned', async ()
   expect((await findUsers('ines'))[0]).toEqual(INES);
 });
 
-test.each(['', 'i', '../users', '.*'])('the query "%s" finds nobody', async (query) => {
+test.each(['', 'i', '../users', '.*'])('the query "%s" has no results', async (query) => {
   expect(await findUsers(query)).toEqual([]);
 });
 

@@ -1,4 +1,5 @@
 import { offsetCoordinate } from '@/domain/geo/spherical';
+import { createRadarGroupContract } from '@/domain/radar/contracts';
 import { GROUP_INVITE_LIFETIME_MS } from '@/domain/radar/limits';
 import { createSocialContext, readCollection } from '@/tests/support/socialContext';
 
@@ -23,6 +24,7 @@ function inviteUser(inviter, invitee) {
   return createRadarGroup(context, inviter, {
     chatId: 'group',
     name: 'Ferry queue',
+    mode: 'moto',
     inviteeIds: [invitee.id],
   });
 }
@@ -34,6 +36,12 @@ function answerInvite(user, { isAccepted = true } = {}) {
 async function readMemberIds() {
   return (await context.firestore.doc('chats/group').get()).get('memberIds');
 }
+
+test('the contract defaults mode to null', () => {
+  const request = { chatId: 'group', name: 'Ferry queue', inviteeIds: [mara.id] };
+
+  expect(createRadarGroupContract.requestSchema.parse(request).mode).toBeNull();
+});
 
 test('a user out of range cannot be invited', async () => {
   await scanRadar(context, mara, { ...SCAN, position: offsetCoordinate(SCAN.position, 0, 1200) });
@@ -55,6 +63,10 @@ test('a user who is not on Radar cannot invite', async () => {
 
 describe('after an invitation', () => {
   beforeEach(() => inviteUser(theo, mara));
+
+  test('the group has the requested mode', async () => {
+    expect(await readCollection(context, 'chats')).toMatchObject([{ mode: 'moto' }]);
+  });
 
   test('the invitee is not yet a member', async () => {
     expect(await readMemberIds()).toEqual([theo.id]);

@@ -17,31 +17,33 @@ beforeEach(async () => {
   [theo, mara] = setup.users;
 });
 
-async function scanFrom(user, position = ORIGIN, sessionId = 'first') {
+async function scanNearbyUsers(user, position = ORIGIN, sessionId = 'first') {
   return (await scanRadar(context, user, { sessionId, position })).nearbyUsers;
 }
 
 test('a nearby user is listed with a rounded distance and nothing else', async () => {
-  await scanFrom(mara);
+  await scanNearbyUsers(mara);
 
-  expect(await scanFrom(theo, offsetCoordinate(ORIGIN, 40, 230))).toEqual([
+  expect(await scanNearbyUsers(theo, offsetCoordinate(ORIGIN, 40, 230))).toEqual([
     { userId: mara.id, distanceM: 200 },
   ]);
 });
 
 test.each([0, 90, 180, 270])('the range ends at 1 km on bearing %d', async (bearingDeg) => {
-  await scanFrom(mara);
+  await scanNearbyUsers(mara);
 
-  const usersInside = await scanFrom(theo, offsetCoordinate(ORIGIN, bearingDeg, 990));
-  const usersOutside = await scanFrom(theo, offsetCoordinate(ORIGIN, bearingDeg, 1010));
+  const usersInside = await scanNearbyUsers(theo, offsetCoordinate(ORIGIN, bearingDeg, 990));
+  const usersOutside = await scanNearbyUsers(theo, offsetCoordinate(ORIGIN, bearingDeg, 1010));
 
   expect([usersInside.length, usersOutside.length]).toEqual([1, 0]);
 });
 
 test('users see each other across the antimeridian', async () => {
-  await scanFrom(mara, { lat: -16.8, lon: 179.999 });
+  await scanNearbyUsers(mara, { lat: -16.8, lon: 179.999 });
 
-  expect(await scanFrom(theo, { lat: -16.8, lon: -179.999 })).toEqual([{ userId: mara.id, distanceM: 200 }]);
+  expect(await scanNearbyUsers(theo, { lat: -16.8, lon: -179.999 })).toEqual([
+    { userId: mara.id, distanceM: 200 },
+  ]);
 });
 
 test('two positions in one grid cell give every viewer identical responses', async () => {
@@ -50,9 +52,9 @@ test('two positions in one grid cell give every viewer identical responses', asy
     [149, 151, 999, 1001].map((distanceM) => offsetCoordinate(ORIGIN, bearingDeg, distanceM)),
   );
   async function collectResponses(position) {
-    await scanFrom(mara, position);
+    await scanNearbyUsers(mara, position);
     const responses = [];
-    for (const viewpoint of viewpoints) responses.push(await scanFrom(theo, viewpoint));
+    for (const viewpoint of viewpoints) responses.push(await scanNearbyUsers(theo, viewpoint));
     return responses;
   }
 
@@ -63,60 +65,60 @@ test('two positions in one grid cell give every viewer identical responses', asy
 });
 
 test('only the centre of the cell is stored', async () => {
-  await scanFrom(mara, offsetCoordinate(ORIGIN, 45, 20));
+  await scanNearbyUsers(mara, offsetCoordinate(ORIGIN, 45, 20));
 
   expect(await readCollection(context, 'radarSessions')).toMatchObject([ORIGIN]);
 });
 
 test('neither user of a block sees the other', async () => {
   await createBlock(theo, mara, context);
-  await scanFrom(mara);
+  await scanNearbyUsers(mara);
 
-  expect([await scanFrom(theo), await scanFrom(mara)]).toEqual([[], []]);
+  expect([await scanNearbyUsers(theo), await scanNearbyUsers(mara)]).toEqual([[], []]);
 });
 
 test('a user who left is not listed', async () => {
-  await scanFrom(mara);
+  await scanNearbyUsers(mara);
 
   await leaveRadar(context, mara, { sessionId: 'first' });
 
-  expect(await scanFrom(theo)).toEqual([]);
+  expect(await scanNearbyUsers(theo)).toEqual([]);
 });
 
-test('leaving an earlier session keeps the current one', async () => {
-  await scanFrom(mara, ORIGIN, 'second');
+test('leaving an earlier session does not delete the current one', async () => {
+  await scanNearbyUsers(mara, ORIGIN, 'second');
 
   await leaveRadar(context, mara, { sessionId: 'first' });
 
-  expect(await scanFrom(theo)).toHaveLength(1);
+  expect(await scanNearbyUsers(theo)).toHaveLength(1);
 });
 
 test('a user whose app stopped scanning is not listed', async () => {
-  await scanFrom(mara);
+  await scanNearbyUsers(mara);
 
   context.advanceClock(RADAR_PRESENCE_TIMEOUT_MS);
 
-  expect(await scanFrom(theo)).toEqual([]);
+  expect(await scanNearbyUsers(theo)).toEqual([]);
 });
 
 describe('five minutes after a session began', () => {
   beforeEach(async () => {
-    await scanFrom(mara);
+    await scanNearbyUsers(mara);
     context.advanceClock(RADAR_DURATION_MS - SECOND_MS);
-    await scanFrom(mara);
+    await scanNearbyUsers(mara);
     context.advanceClock(SECOND_MS);
   });
 
   test('its user is not listed', async () => {
-    expect(await scanFrom(theo)).toEqual([]);
+    expect(await scanNearbyUsers(theo)).toEqual([]);
   });
 
   test('it cannot scan', () =>
-    expect(scanFrom(mara)).rejects.toMatchObject({ code: 'radar/SESSION_EXPIRED' }));
+    expect(scanNearbyUsers(mara)).rejects.toMatchObject({ code: 'radar/SESSION_EXPIRED' }));
 
   test('a new session lists the user again', async () => {
-    await scanFrom(mara, ORIGIN, 'second');
+    await scanNearbyUsers(mara, ORIGIN, 'second');
 
-    expect(await scanFrom(theo)).toHaveLength(1);
+    expect(await scanNearbyUsers(theo)).toHaveLength(1);
   });
 });

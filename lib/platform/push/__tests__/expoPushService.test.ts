@@ -56,7 +56,7 @@ test('unregister dismisses the notifications even if the token cannot be revoked
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
 
-test('onTokenChange passes on a new token', () => {
+test('onTokenChange emits a new token', () => {
   const handler = jest.fn();
   expoPushService.onTokenChange(handler);
 
@@ -65,7 +65,7 @@ test('onTokenChange passes on a new token', () => {
   expect(handler).toHaveBeenCalledWith({ platform: Platform.OS, token: 'rotated' });
 });
 
-test('onOpen passes on the data of a tapped notification', () => {
+test('onOpen emits the data of a tapped notification', () => {
   const handler = jest.fn();
   expoPushService.onOpen(handler);
 
@@ -74,7 +74,7 @@ test('onOpen passes on the data of a tapped notification', () => {
   expect(handler.mock.calls).toEqual([[DATA]]);
 });
 
-test('onOpen passes on the tap that launched the app only once', () => {
+test('onOpen emits the tap that launched the app only once', () => {
   Notifications.getLastNotificationResponse.mockReturnValue({ notification: NOTIFICATION });
   const handler = jest.fn();
 

@@ -27,7 +27,7 @@ const scheduleArbitrary = fc.array(
       isRefused: fc.constantFrom(false, false, false, true),
     }),
     createStepArbitrary('completeRequest', 8, {
-      outcome: fc.constantFrom('answered', 'answered', 'lostRequest', 'lostResponse'),
+      outcome: fc.constantFrom('succeeded', 'succeeded', 'lostRequest', 'lostResponse'),
       requestIndex: fc.nat(5),
     }),
     createStepArbitrary('fireTimers', 2),
@@ -94,7 +94,7 @@ async function runSchedule(steps) {
   return { simulation, acceptedIndexes, failedIndexes };
 }
 
-test('under any schedule of faults no accepted message is lost, doubled or reordered', () =>
+test('under any schedule of faults no accepted message is lost, duplicated or reordered', () =>
   fc.assert(
     fc.asyncProperty(scheduleArbitrary, async (steps) => {
       const { simulation, acceptedIndexes, failedIndexes } = await runSchedule(steps);
@@ -108,7 +108,7 @@ test('under any schedule of faults no accepted message is lost, doubled or reord
       expect(entries.filter((entry) => !steps[getStepIndex(entry)].isRefused)).toEqual([]);
       expect(failedIds).toHaveLength(entries.length);
 
-      // Later messages may pass one that has failed, and no other.
+      // Only a message that has failed can be delivered out of order.
       for (const chatId of CHAT_IDS) {
         const deliveryOrder = simulation.storedMessages
           .filter((message) => message.chatId === chatId)

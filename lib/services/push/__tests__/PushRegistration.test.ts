@@ -1,7 +1,7 @@
 import { SimulatedPushService } from '@/dev/simulated/SimulatedPushService';
 import { waitUntil } from '@/dev/simulated/waitUntil';
-import { fetchTokenOwnerId, waitForPushRegistration } from '@/tests/support/friends';
 import { restartPhone, startPhone } from '@/tests/support/phones';
+import { fetchTokenOwnerId, waitForPushRegistration } from '@/tests/support/push';
 import { createUser } from '@/tests/support/users';
 
 let theo, phone;
@@ -36,7 +36,7 @@ describe('without the notification permission', () => {
   });
 
   test('accepting the prompt registers the phone', async () => {
-    await phone.session.push.offerPermission();
+    await phone.session.push.requestPermissionOnce();
 
     expect(await waitForTokenOwnerId()).toBe(theo.id);
   });
@@ -55,8 +55,8 @@ describe('without the notification permission', () => {
       .spyOn(phone.permissions, 'requestPermission')
       .mockResolvedValue('undetermined');
 
-    await phone.session.push.offerPermission();
-    await phone.session.push.offerPermission();
+    await phone.session.push.requestPermissionOnce();
+    await phone.session.push.requestPermissionOnce();
 
     expect(requestPermission).toHaveBeenCalledTimes(1);
   });
@@ -101,7 +101,7 @@ describe('on a registered phone', () => {
     expect(phone.pushService.token).not.toBe(token);
   });
 
-  test('reconnecting while signed in keeps the token', async () => {
+  test('reconnecting while signed in does not revoke the token', async () => {
     const { token } = phone.pushService;
     await phone.setOnline(false);
 

@@ -32,7 +32,7 @@ function resolveAfterLatency(value) {
   return new Promise((resolve) => setTimeout(() => resolve(value), LATENCY_MS));
 }
 
-async function scanFor(durationMs) {
+async function runScanner(durationMs) {
   scanner.startScanning();
   await jest.advanceTimersByTimeAsync(durationMs);
 }
@@ -40,7 +40,7 @@ async function scanFor(durationMs) {
 test('a user who opens Radar later appears with the next scan', async () => {
   scanRadar.mockResolvedValueOnce([]);
 
-  await scanFor(RADAR_SCAN_INTERVAL_MS);
+  await runScanner(RADAR_SCAN_INTERVAL_MS);
 
   expect(scanner.store.getState().nearbyUsers).toEqual(NEARBY_USERS);
 });
@@ -48,27 +48,27 @@ test('a user who opens Radar later appears with the next scan', async () => {
 test('a failed scan is repeated', async () => {
   scanRadar.mockRejectedValueOnce(new AppError('common/UNREACHABLE'));
 
-  await scanFor(RADAR_SCAN_INTERVAL_MS);
+  await runScanner(RADAR_SCAN_INTERVAL_MS);
 
   expect(scanner.store.getState()).toMatchObject({ nearbyUsers: NEARBY_USERS, error: null });
 });
 
 test('the session expires after five minutes', async () => {
-  await scanFor(RADAR_DURATION_MS);
+  await runScanner(RADAR_DURATION_MS);
 
   expect(scanner.store.getState()).toMatchObject({ status: 'expired', nearbyUsers: null });
 });
 
-test('the session expires when the server says so', async () => {
+test('the session expires on the error radar/SESSION_EXPIRED', async () => {
   scanRadar.mockRejectedValue(new AppError('radar/SESSION_EXPIRED'));
 
-  await scanFor(0);
+  await runScanner(0);
 
   expect(scanner.store.getState().status).toBe('expired');
 });
 
 test('stopping leaves no timer or location subscription', async () => {
-  await scanFor(RADAR_SCAN_INTERVAL_MS);
+  await runScanner(RADAR_SCAN_INTERVAL_MS);
 
   scanner.stopScanning();
 
@@ -76,9 +76,9 @@ test('stopping leaves no timer or location subscription', async () => {
   expect(removeConsumer).toHaveBeenCalledTimes(1);
 });
 
-test('leaving waits for a scan that is in flight', async () => {
+test('leaveRadar is called only after the scan in flight completes', async () => {
   scanRadar.mockImplementation(() => resolveAfterLatency(NEARBY_USERS));
-  await scanFor(0);
+  await runScanner(0);
 
   scanner.stopScanning();
   await jest.advanceTimersByTimeAsync(LATENCY_MS - 1);
@@ -90,7 +90,7 @@ test('leaving waits for a scan that is in flight', async () => {
 
 test('a fix that arrives after stopping is not sent', async () => {
   location.getCurrentFix.mockImplementation(() => resolveAfterLatency({ lat: 43.7, lon: 7.4 }));
-  await scanFor(0);
+  await runScanner(0);
 
   scanner.stopScanning();
   await jest.advanceTimersByTimeAsync(LATENCY_MS);
