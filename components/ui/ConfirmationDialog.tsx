@@ -62,23 +62,23 @@ export function ConfirmationDialog({
           <Text color="onSurfaceVariant" isCentered>
             {message}
           </Text>
-          <View style={styles.buttons}>
+        </ScrollView>
+        <View style={styles.buttons}>
+          <Button
+            size="medium"
+            variant={isDestructive ? 'danger' : 'filled'}
+            label={confirmLabel}
+            onPress={() => onAnswer(true)}
+          />
+          {cancelLabel !== null && (
             <Button
               size="medium"
-              variant={isDestructive ? 'danger' : 'filled'}
-              label={confirmLabel}
-              onPress={() => onAnswer(true)}
+              variant="text"
+              label={cancelLabel ?? t('actions.cancel')}
+              onPress={() => onAnswer(false)}
             />
-            {cancelLabel !== null && (
-              <Button
-                size="medium"
-                variant="text"
-                label={cancelLabel ?? t('actions.cancel')}
-                onPress={() => onAnswer(false)}
-              />
-            )}
-          </View>
-        </ScrollView>
+          )}
+        </View>
       </Card>
     </Animated.View>
   );
@@ -89,5 +89,10 @@ const styles = StyleSheet.create({
   dialog: { width: '100%', maxWidth: 340, maxHeight: '85%', borderRadius: radius.banner },
   content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.lg },
   icon: { alignSelf: 'center', marginBottom: spacing.xs, padding: 14, borderRadius: radius.full },
-  buttons: { gap: spacing.xs, marginTop: spacing.md },
+  buttons: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+  },
 });

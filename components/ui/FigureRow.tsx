@@ -30,6 +30,6 @@ export function FigureRow({ figures, color }: FigureRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: spacing.md },
   figure: { flexGrow: 1, flexShrink: 1 },
 });
