@@ -1,7 +1,7 @@
 const resolveReactNative = require('@react-native/jest-preset/jest/resolver');
 
-// Firestore's phone build needs XMLHttpRequest, which Jest lacks, so the tests use its Node build.
-const NODE_PACKAGE_PATTERN = /^(firebase|@firebase\/(?!auth)|@grpc\/|protobufjs)/;
+// Packages of the Admin SDK, and those of the client SDK that have no React Native build.
+const NODE_PACKAGE_PATTERN = /^(firebase|@firebase\/(?!auth|firestore$)|@grpc\/|protobufjs)/;
 
 module.exports = (request, options) => {
   if (NODE_PACKAGE_PATTERN.test(request) || request === 'uuid') {

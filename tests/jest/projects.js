@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@react-navigation',
   'standard-navigation',
+  '@firebase/firestore/',
   '@gorhom',
   '@rnmapbox',
   '@sentry/react-native',
@@ -37,8 +38,8 @@ exports.sharedOptions = { rootDir, testTimeout: 120_000, workerIdleMemoryLimit: 
 exports.createNodeProject = (testMatch) => ({
   ...projectOptions,
   displayName: 'Node',
-  testEnvironment: 'node',
-  setupFilesAfterEnv: ['<rootDir>/tests/jest/emulatorSetup.js'],
+  testEnvironment: '<rootDir>/tests/jest/NodeEnvironment.js',
+  resolver: '<rootDir>/tests/jest/nodeResolver.js',
   testMatch,
   transform: {
     '\\.[jt]sx?$': [
@@ -53,7 +54,7 @@ exports.createPhoneProject = (platform, testMatch) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   testMatch,
-  testEnvironment: '<rootDir>/tests/jest/phoneEnvironment.js',
+  testEnvironment: '<rootDir>/tests/jest/PhoneEnvironment.js',
   resolver: '<rootDir>/tests/jest/phoneResolver.js',
-  setupFilesAfterEnv: ['<rootDir>/tests/jest/emulatorSetup.js', '<rootDir>/tests/jest/phoneSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/jest/phoneSetup.js'],
 });

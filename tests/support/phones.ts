@@ -1,10 +1,14 @@
 import { updateCurrentUser } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
 
 import { SimulatedPhone } from '@/dev/simulated/SimulatedPhone';
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import type { AppServices } from '@/lib/platform/appServices';
 
 import { registerCleanup } from './cleanup';
+
+// The SDK warns of each refused transaction or count, although the caller receives the error.
+setLogLevel('error');
 
 const runningPhones = new Set<SimulatedPhone>();
 

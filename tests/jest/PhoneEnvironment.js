@@ -1,7 +1,7 @@
-const { TestEnvironment } = require('jest-environment-node');
+const NodeEnvironment = require('./NodeEnvironment');
 
 /** React Native's test environment, keeping Node's network globals for phoneSetup.js to restore. */
-module.exports = class PhoneEnvironment extends TestEnvironment {
+module.exports = class PhoneEnvironment extends NodeEnvironment {
   customExportConditions = ['require', 'react-native'];
 
   async setup() {
