@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '@/domain/chunks';
+import { splitIntoChunks } from '@/domain/array';
 import { TEAM_IDLE_TIMEOUT_MS } from '@/domain/team/teamSession';
 import { dateSchema } from '@/domain/time';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { splitIntoChunks } from '@/domain/chunks';
+import { splitIntoChunks } from '@/domain/array';
 import { idSchema } from '@/domain/id';
 import { type PushToken, pushTokenSchema } from '@/domain/push/pushToken';
 import { dateSchema } from '@/domain/time';

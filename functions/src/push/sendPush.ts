@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '@/domain/chunks';
+import { splitIntoChunks } from '@/domain/array';
 import type { PushPayload } from '@/domain/push/pushPayload';
 import { countCharacters, truncateText } from '@/domain/text';
 
