@@ -10,7 +10,7 @@ export function defineSeedUser(nickname: string, id: string): SeedUser {
   return { id, nickname, email: `${id}@flockway.test` };
 }
 
-/** `idSuffix` gives a browser test its own copy of the users. */
+/** An id selects the avatar colour, hence the two with an initial. `idSuffix` gives a test its own copy. */
 export function defineSeedUsers(idSuffix = ''): SeedUsers {
   return {
     theo: defineSeedUser('Theo', `theo${idSuffix}`),
