@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/components/ui/useFontScale';
 import { Avatar } from '@/components/users/Avatar';
 import { radius, spacing } from '@/constants/theme';
 import { useUserId } from '@/contexts/RuntimeContext';
@@ -16,31 +17,34 @@ import { useMainNavigation } from '@/navigation/useMainNavigation';
 
 import { ProfileFigures } from './ProfileFigures';
 
+const MIN_NAME_WIDTH = 130;
+
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation(['profile', 'friends']);
   const navigation = useMainNavigation();
   const user = useUserProfile(useUserId());
   const { publicId, copyPublicId } = useOwnPublicId();
+  const flexBasis = MIN_NAME_WIDTH * useFontScale();
 
   return (
     <Card style={styles.card}>
-      <View style={styles.identity}>
-        <Avatar user={user} size={64} />
-        <View style={styles.names}>
-          <Text variant="sheetTitle" numberOfLines={2}>
-            {user.nickname}
-          </Text>
-          <PressTarget
-            label={t('copyId', { publicId })}
-            hitSlop={spacing.md}
-            onPress={copyPublicId}
-            style={styles.publicId}
-          >
-            <Text variant="secondary" color="onSurfaceVariant">
-              {t('friends:publicId', { publicId })}
-            </Text>
-            <Icon name="content-copy" size={14} color="onSurfaceVariant" />
-          </PressTarget>
+      <View style={styles.header}>
+        <View style={styles.identity}>
+          <Avatar user={user} size={64} />
+          <View style={[styles.names, { flexBasis }]}>
+            <Text variant="sheetTitle">{user.nickname}</Text>
+            <PressTarget
+              label={t('copyId', { publicId })}
+              hitSlop={spacing.md}
+              onPress={copyPublicId}
+              style={styles.publicId}
+            >
+              <Text variant="secondary" color="onSurfaceVariant">
+                {t('friends:publicId', { publicId })}
+              </Text>
+              <Icon name="content-copy" size={14} color="onSurfaceVariant" />
+            </PressTarget>
+          </View>
         </View>
         <IconButton
           variant="plain"
@@ -56,8 +60,9 @@ export function ProfileCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg, borderRadius: radius.feedCard },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginRight: -spacing.sm },
-  names: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  identity: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  names: { flexGrow: 1, flexShrink: 1 },
   publicId: {
     alignSelf: 'flex-start',
     flexDirection: 'row',

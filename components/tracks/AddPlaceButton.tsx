@@ -1,6 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { PlacePicker } from '@/components/routing/PlacePicker';
 import { Button } from '@/components/ui/Button';
@@ -12,10 +11,9 @@ interface AddPlaceButtonProps {
   /** The track's layers, for the picker's map. */
   mapChildren: ReactNode;
   onAdd: (place: NamedCoordinate) => void;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function AddPlaceButton({ places, mapChildren, onAdd, style }: AddPlaceButtonProps): ReactElement {
+export function AddPlaceButton({ places, mapChildren, onAdd }: AddPlaceButtonProps): ReactElement {
   const { t } = useTranslation('tracks');
   const ensurePlaceCapacity = useEnsurePlaceCapacity(places.length);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -27,7 +25,6 @@ export function AddPlaceButton({ places, mapChildren, onAdd, style }: AddPlaceBu
         icon="map-marker-plus-outline"
         label={t('places.add')}
         onPress={() => setIsPickerOpen(ensurePlaceCapacity())}
-        style={style}
       />
       <PlacePicker
         isOpen={isPickerOpen}

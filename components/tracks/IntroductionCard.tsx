@@ -8,10 +8,13 @@ import { Card } from '@/components/ui/Card';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/components/ui/useFontScale';
 import { spacing } from '@/constants/theme';
 import type { Attachment, LocalMedia } from '@/domain/media/media';
 import { useHasFailedUpload } from '@/lib/hooks/tracks/useTrack';
 import { formatAttachments } from '@/lib/i18n/trackTexts';
+
+const EXPANDED_LINE_COUNT = 6;
 
 interface IntroductionCardProps extends Pick<
   PressableProps,
@@ -52,6 +55,7 @@ export function IntroductionCard({
   ...headerProps
 }: IntroductionCardProps): ReactElement {
   const { t } = useTranslation('tracks');
+  const collapsedLineCount = Math.ceil(useFontScale());
   const hasFailedUpload = useHasFailedUpload(media);
   const mediaSummary = isExpanded && text !== '' ? '' : formatAttachments(media);
   const summary = [mediaSummary, text].filter(Boolean).join(' · ') || t('summary.empty');
@@ -73,7 +77,11 @@ export function IntroductionCard({
             <Text variant="rowTitle" numberOfLines={2}>
               {title}
             </Text>
-            <Text variant="secondary" color="onSurfaceVariant" numberOfLines={isExpanded ? 6 : 1}>
+            <Text
+              variant="secondary"
+              color="onSurfaceVariant"
+              numberOfLines={isExpanded ? EXPANDED_LINE_COUNT : collapsedLineCount}
+            >
               {summary}
             </Text>
             {(isHiddenFromOthers || hasFailedUpload) && (

@@ -11,6 +11,7 @@ interface NameFieldProps<Values extends FieldValues> extends Pick<
   label: string;
   maxLength: number;
   autoFocus?: boolean;
+  onSubmitEditing?: () => void;
 }
 
 /** The title of a track or the name of a place. */

@@ -25,7 +25,7 @@ interface NameTrackSheetProps {
   onClose: () => void;
 }
 
-/** The last step of a manual track. The form keeps its values while the sheet is closed. */
+/** The last step of a manual track. The form's values persist while the sheet is closed. */
 export function NameTrackSheet({
   isOpen,
   isSaving,
@@ -40,6 +40,10 @@ export function NameTrackSheet({
   });
   const { field: modeField } = useController({ control, name: 'mode' });
 
+  function submitForm(): void {
+    void handleSubmit(onSubmit)();
+  }
+
   return (
     <Sheet isOpen={isOpen} title={t('create.nameTitle')} onClose={onClose}>
       <NameField
@@ -48,10 +52,11 @@ export function NameTrackSheet({
         name="title"
         label={t('fields.title')}
         maxLength={MAX_TRACK_TITLE_LENGTH}
+        onSubmitEditing={submitForm}
       />
       <ModeSwitch isFloating={false} mode={modeField.value} onChange={modeField.onChange} />
       <FieldMessage error={error && getErrorMessage(error)} />
-      <Button label={t('create.save')} isBusy={isSaving} onPress={() => void handleSubmit(onSubmit)()} />
+      <Button label={t('create.save')} isBusy={isSaving} onPress={submitForm} />
     </Sheet>
   );
 }

@@ -13,7 +13,7 @@ import { useMainNavigation } from '@/navigation/useMainNavigation';
 import { IntroductionCard } from './IntroductionCard';
 import { PlaceNumber } from './PlaceNumber';
 
-/** Short enough to feel immediate, long enough that a scroll that starts on the handle stays a scroll. */
+/** Distinguishes a drag from a scroll gesture that starts on the handle. */
 const HANDLE_PRESS_DELAY_MS = 100;
 
 interface PlaceCardProps {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
+import { Text } from '@/components/ui/Text';
 import { radius } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
@@ -12,9 +13,11 @@ export function PlaceNumber({ number }: { number: number }): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.disc, { backgroundColor: colors.primary }]}>
-      <Text variant="caption" color="onPrimary" isTabular maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-        {number}
-      </Text>
+      <CompactTextScope>
+        <Text variant="caption" color="onPrimary" isTabular>
+          {number}
+        </Text>
+      </CompactTextScope>
     </View>
   );
 }

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
+import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useIsRecording } from '@/lib/hooks/tracks/useRecording';
 
@@ -14,9 +15,11 @@ export function RecordingIndicator(): ReactElement | null {
   return (
     <View accessible aria-label={t('recording.indicatorLabel')} style={styles.indicator}>
       <Icon name="circle" size={9} color="error" />
-      <Text variant="label" color="error" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-        {t('recording.indicator')}
-      </Text>
+      <CompactTextScope>
+        <Text variant="label" color="error">
+          {t('recording.indicator')}
+        </Text>
+      </CompactTextScope>
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { type PlaceMarker, PlaceMarkers } from '@/components/map/PlaceMarkers';
 import { TrackLine } from '@/components/map/TrackLine';
 import { FigureRow } from '@/components/ui/FigureRow';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { decodePolyline } from '@/domain/geo/polyline';
@@ -46,9 +47,9 @@ export function RecordingSummary({ recording }: { recording: Recording }): React
           </Text>
           <Text variant="secondary" color="onSurfaceVariant">
             {formatDay(startedAt, nowMs)} · {formatClockTime(startedAt)}
-            {isRecovered && ` · ${t('save.recovered')}`}
           </Text>
         </View>
+        {isRecovered && <Notice icon="restore" message={t('save.recovered')} />}
         <FigureRow
           figures={[
             { label: t('save.distance'), value: formatDistance(recording.distanceM, units) },

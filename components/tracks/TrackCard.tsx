@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/components/ui/useFontScale';
 import { TRAVEL_MODE_ICONS } from '@/constants/icons';
 import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -21,6 +22,8 @@ import { TrackThumbnail } from './TrackThumbnail';
 
 export const FEATURED_MAP_HEIGHT = 148;
 export const ROW_MAP_SIZE = 88;
+/** Above this scale the text needs the card's full width. */
+const MAX_ROW_FONT_SCALE = 1.3;
 
 interface TrackCardProps {
   track: Track;
@@ -34,10 +37,11 @@ export function TrackCard({ track, isFeatured, nowMs }: TrackCardProps): ReactEl
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const navigation = useMainNavigation();
+  const isStacked = useFontScale() > MAX_ROW_FONT_SCALE || isFeatured;
   const units = useSetting('units');
   const syncStatus = useTrackSyncStatus(track);
   const { id, title, mode, status, polyline, durationS } = track;
-  const facts = [
+  const metadata = [
     formatDay(track.createdAt, nowMs),
     formatDistance(track.distanceM, units),
     durationS === null ? t('placeCount', { count: track.places.length }) : formatDuration(durationS),
@@ -48,7 +52,7 @@ export function TrackCard({ track, isFeatured, nowMs }: TrackCardProps): ReactEl
       label={[
         title,
         t(`common:modes.${mode}`),
-        ...facts,
+        ...metadata,
         t(`status.${status}`),
         t(`sync.${syncStatus}`),
       ].join(', ')}
@@ -56,7 +60,7 @@ export function TrackCard({ track, isFeatured, nowMs }: TrackCardProps): ReactEl
       onPress={() => navigation.navigate('TrackEditor', { trackId: id })}
       style={[styles.card, { backgroundColor: colors.surface }]}
     >
-      {isFeatured && (
+      {isStacked && (
         <TrackThumbnail
           polyline={polyline}
           width={width - 2 * spacing.lg}
@@ -64,24 +68,24 @@ export function TrackCard({ track, isFeatured, nowMs }: TrackCardProps): ReactEl
           borderRadius={0}
         />
       )}
-      <View style={[styles.body, isFeatured && styles.featuredBody]}>
-        {!isFeatured && <TrackThumbnail polyline={polyline} width={ROW_MAP_SIZE} />}
-        <View style={[styles.details, isFeatured && styles.featuredDetails]}>
+      <View style={[styles.body, isStacked && styles.stackedBody]}>
+        {!isStacked && <TrackThumbnail polyline={polyline} width={ROW_MAP_SIZE} />}
+        <View style={[styles.details, isStacked && styles.stackedDetails]}>
           <View style={styles.texts}>
             <Text variant="rowTitle" numberOfLines={2}>
               {title}
             </Text>
-            <View style={styles.facts}>
+            <View style={styles.metadata}>
               <Icon name={TRAVEL_MODE_ICONS[mode]} size={16} color="onSurfaceVariant" />
               <Text variant="secondary" color="onSurfaceVariant" style={styles.texts}>
-                {facts.join(' · ')}
+                {metadata.join(' · ')}
               </Text>
             </View>
           </View>
           <View style={styles.chips}>
             <TrackStatusChip status={status} />
-            {syncStatus === 'waiting' && (
-              <StatusChip tone="warning" icon="cloud-upload-outline" label={t('sync.waiting')} />
+            {syncStatus === 'pending' && (
+              <StatusChip tone="warning" icon="cloud-upload-outline" label={t('sync.pending')} />
             )}
             {syncStatus === 'uploadFailed' && (
               <StatusChip tone="error" icon="alert-circle-outline" label={t('sync.uploadFailed')} />
@@ -96,15 +100,15 @@ export function TrackCard({ track, isFeatured, nowMs }: TrackCardProps): ReactEl
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card, overflow: 'hidden' },
   body: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10 },
-  featuredBody: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  stackedBody: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   details: { flex: 1, gap: spacing.sm },
-  featuredDetails: {
+  stackedDetails: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
   },
   texts: { flexShrink: 1, gap: 2 },
-  facts: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  metadata: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });

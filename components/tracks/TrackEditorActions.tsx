@@ -1,10 +1,9 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Button } from '@/components/ui/Button';
-import { spacing } from '@/constants/theme';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { decodePolyline } from '@/domain/geo/polyline';
 import { hasRecordedLine, hasUnpublishedChanges, type Track } from '@/domain/tracks/track';
 import { useTrackEditor } from '@/lib/hooks/tracks/useTrackEditor';
@@ -28,21 +27,19 @@ export function TrackEditorActions({ track, publication }: TrackEditorActionsPro
 
   return (
     <ActionBar>
-      <View style={styles.buttons}>
+      <ButtonRow>
         <AddPlaceButton
           places={track.places}
           mapChildren={
             <TrackLayers line={line} places={track.places} hasRecordedLine={hasRecordedLine(track)} />
           }
           onAdd={addPlace}
-          style={styles.button}
         />
         {canPublish && (
           <Button
             label={t(track.status === 'draft' ? 'publication.publish' : 'publication.update')}
             isBusy={publication.isBusy}
             onPress={() => void publication.publishTrack(track)}
-            style={styles.button}
           />
         )}
         {!canPublish && track.status === 'published' && (
@@ -50,15 +47,9 @@ export function TrackEditorActions({ track, publication }: TrackEditorActionsPro
             label={t('publication.view')}
             isBusy={publication.isBusy}
             onPress={() => navigation.navigate('Work', { trackId: track.id })}
-            style={styles.button}
           />
         )}
-      </View>
+      </ButtonRow>
     </ActionBar>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-});

@@ -1,12 +1,19 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
+import Animated, {
+  interpolate,
+  type SharedValue,
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
 
 import { ShareToChatSheet } from '@/components/chats/ShareToChatSheet';
 import { BackButton } from '@/components/ui/BackButton';
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
 import type { OutgoingContent } from '@/domain/chats/outgoingMessage';
 import type { Track } from '@/domain/tracks/track';
 import type { TrackPublication } from '@/lib/hooks/tracks/useTrackPublication';
@@ -14,13 +21,15 @@ import type { TrackPublication } from '@/lib/hooks/tracks/useTrackPublication';
 import { useMapHeaderHeight } from './TrackMapHeader';
 import { TrackMenu } from './TrackMenu';
 
+const TITLE_FADE_DISTANCE = 64;
+
 interface TrackEditorHeaderProps {
   track: Track;
   publication: TrackPublication;
   scrollOffset: SharedValue<number>;
 }
 
-/** Floats over the map, and gains its surface as the map scrolls away. */
+/** Overlays the map. Its background and then its title fade in as the map scrolls out of view. */
 export function TrackEditorHeader({
   track,
   publication,
@@ -29,6 +38,9 @@ export function TrackEditorHeader({
   const { t } = useTranslation('tracks');
   const mapHeight = useMapHeaderHeight();
   const offsetPastMap = useDerivedValue(() => scrollOffset.get() - mapHeight / 2);
+  const titleStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(scrollOffset.get(), [mapHeight - TITLE_FADE_DISTANCE, mapHeight], [0, 1], 'clamp'),
+  }));
   const [sharedContent, setSharedContent] = useState<OutgoingContent | null>(null);
 
   async function shareTrack(): Promise<void> {
@@ -41,7 +53,11 @@ export function TrackEditorHeader({
     <View style={styles.header}>
       <HeaderBar scrollOffset={offsetPastMap}>
         <BackButton />
-        <View style={styles.spacer} />
+        <Animated.View aria-hidden style={[styles.title, titleStyle]}>
+          <Text variant="rowTitle" numberOfLines={1}>
+            {track.title}
+          </Text>
+        </Animated.View>
         {track.status !== 'hidden' && (
           <IconButton
             icon="share-outline"
@@ -59,5 +75,5 @@ export function TrackEditorHeader({
 
 const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, right: 0, left: 0, zIndex: 1 },
-  spacer: { flex: 1 },
+  title: { flex: 1, paddingLeft: spacing.xs },
 });

@@ -37,7 +37,7 @@ export function TrackEditorList({ track, scrollOffset }: TrackEditorListProps): 
   const [pendingMove, setPendingMove] = useState<{ placeId: string; index: number } | null>(null);
   const places = pendingMove ? movePlace(track.places, pendingMove.placeId, pendingMove.index) : track.places;
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
-  // Leaves the edge of the screen to the back gesture.
+  // Excludes the left edge of the screen, where the back gesture starts.
   const panGesture = useMemo(() => Gesture.Pan().hitSlop({ left: -spacing.xl }), []);
 
   function toggleCard(id: string): void {

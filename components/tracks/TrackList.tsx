@@ -1,8 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { isSameYear } from 'date-fns/isSameYear';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 
 import { SectionCaption } from '@/components/ui/SectionCaption';
@@ -22,6 +23,8 @@ interface TrackListProps extends Pick<ScrollViewProps, 'onScroll' | 'scrollEvent
 export function TrackList({ tracks, ...scrollProps }: TrackListProps): ReactElement {
   const paddingBottom = useTabBarClearance();
   const nowMs = useNowMs(MINUTE_MS);
+  const listRef = useRef<FlashListRef<Track>>(null);
+  useScrollToTop(listRef);
 
   function renderTrack({ item: track, index }: { item: Track; index: number }): ReactElement {
     const newerTrack = tracks[index - 1];
@@ -37,6 +40,7 @@ export function TrackList({ tracks, ...scrollProps }: TrackListProps): ReactElem
 
   return (
     <FlashList
+      ref={listRef}
       data={tracks}
       renderItem={renderTrack}
       keyExtractor={(track) => track.id}

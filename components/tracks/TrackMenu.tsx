@@ -17,6 +17,7 @@ export function TrackMenu({ track, onUnpublish }: TrackMenuProps): ReactElement 
   const { t } = useTranslation(['tracks', 'common']);
   const navigation = useMainNavigation();
   const gpxExport = useExportGpx();
+  // The editor closes first, because it would show its missing-track state during the transition.
   const deleteTrack = useDeleteTrack(track, () => navigation.goBack());
   const [isOpen, setIsOpen] = useState(false);
 

@@ -53,22 +53,22 @@ export function TrackOverview({ track, publicLine, scrollOffset }: TrackOverview
         <TrackLayers line={publicLine} places={track.places} hasRecordedLine={isRecorded} />
       </TrackMapHeader>
       <View style={styles.content}>
-        <View>
+        <View style={styles.heading}>
           <PressTarget
             label={track.title}
             accessibilityHint={t('editor.editDetails')}
             feedback="card"
             hitSlop={spacing.sm}
             onPress={() => navigation.navigate('TrackTexts', { trackId: track.id })}
-            style={styles.row}
+            style={styles.titleRow}
           >
             <Text variant="detailTitle" style={styles.title}>
               {track.title}
             </Text>
             <Icon name="pencil-outline" size={18} color="onSurfaceVariant" />
           </PressTarget>
-          <View style={styles.row}>
-            <Text variant="secondary" color="onSurfaceVariant" style={styles.facts}>
+          <View style={styles.statusRow}>
+            <Text variant="secondary" color="onSurfaceVariant" style={styles.metadata}>
               {formatTrackSize(track.distanceM, track.places.length, units)} · {t(`sync.${syncStatus}`)}
             </Text>
             <TrackStatusChip status={track.status} />
@@ -94,7 +94,9 @@ export function TrackOverview({ track, publicLine, scrollOffset }: TrackOverview
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  facts: { flex: 1 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  heading: { gap: 2 },
+  metadata: { flexGrow: 1, flexShrink: 1 },
+  statusRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flexShrink: 1 },
 });

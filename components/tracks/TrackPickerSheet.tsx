@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { radius } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
 import { matchesSearchQuery } from '@/domain/text';
 import type { Track } from '@/domain/tracks/track';
 import { useSetting } from '@/lib/hooks/account/useSettings';
@@ -18,7 +19,7 @@ import { formatTrackSize } from '@/lib/i18n/trackTexts';
 import { TrackStatusChip } from './TrackStatusChip';
 import { TrackThumbnail } from './TrackThumbnail';
 
-/** A sheet does not virtualize its rows; search reaches the older tracks. */
+/** A sheet does not virtualize its rows; older tracks are found by search. */
 const MAX_ROW_COUNT = 12;
 
 interface TrackPickerSheetProps {
@@ -30,6 +31,7 @@ interface TrackPickerSheetProps {
 
 export function TrackPickerSheet({ isOpen, onSelect, onClose }: TrackPickerSheetProps): ReactElement {
   const { t } = useTranslation('tracks');
+  const { colors } = useTheme();
   const units = useSetting('units');
   const { isBusy, ensurePublished } = useTrackPublication();
   const [query, setQuery] = useState('');
@@ -68,7 +70,7 @@ export function TrackPickerSheet({ isOpen, onSelect, onClose }: TrackPickerSheet
               trailing={
                 <View>
                   {isBusy && track.id === selectedId ? (
-                    <ActivityIndicator />
+                    <ActivityIndicator color={colors.primaryForeground} />
                   ) : (
                     <TrackStatusChip status={track.status} />
                   )}

@@ -18,11 +18,11 @@ const THUMBNAIL_SIZE = 48;
 
 interface WorkLinkProps {
   trackId: string;
-  /** Shown until the work has loaded, and once it is gone. */
+  /** Shown until the work has loaded, and if it is unavailable. */
   fallbackTitle?: string;
 }
 
-/** A row that opens a published track, or says why it cannot. */
+/** A row that opens a published track, or shows why it is unavailable. */
 export function WorkLink({ trackId, fallbackTitle }: WorkLinkProps): ReactElement {
   const { t } = useTranslation(['tracks', 'common']);
   const { colors } = useTheme();

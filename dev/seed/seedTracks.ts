@@ -24,7 +24,7 @@ function getStartMs(sample: SampleTrack): number {
   return Date.now() - sample.ageDays * DAY_MS;
 }
 
-/** In a region that has no place of the stop's name, the name selects another one. */
+/** In a region that has no place of the stop's name, a hash of the name selects another one. */
 function createStopPlace({ places }: RegionInfo, stop: SampleStop, index: number): TrackPlace {
   const nameHash = Buffer.from(stop.name).reduce((sum, byte) => sum + byte, 0);
   const place =
@@ -55,7 +55,7 @@ async function planSegment(
   return line.map((vertex, index) => ({ ...vertex, timestampMs: startMs + index * intervalMs }));
 }
 
-/** Leaves a track that exists as it is, because a phone may hold later revisions of it. */
+/** Skips an existing track, because a phone may have later revisions of it. */
 async function seedTrack(context: ServerContext, ownerId: string, sample: SampleTrack): Promise<void> {
   const trackId = getSeedTrackId(ownerId, sample.key);
   if ((await context.firestore.doc(`tracks/${trackId}`).get()).exists) return;

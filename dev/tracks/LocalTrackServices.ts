@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { LocationFix } from '@/domain/geo/fix';
 import type { TravelMode } from '@/domain/travelMode';
+import { createErrorReporter } from '@/lib/platform/errors/errorReporter';
 import type { FileStore } from '@/lib/platform/files/fileStore';
 import { type RecordedTrip, TrackRecorder } from '@/lib/services/tracks/TrackRecorder';
 import { TrackStore } from '@/lib/services/tracks/TrackStore';
@@ -18,7 +19,7 @@ export class LocalTrackServices {
   private onFix: ((fix: LocationFix) => void | Promise<void>) | undefined;
 
   constructor(fileStore: FileStore, backgroundPermission: 'granted' | 'denied' = 'granted') {
-    const errorReporter = { reportError: (error: unknown) => void this.reportedErrors.push(error) };
+    const errorReporter = createErrorReporter((error) => this.reportedErrors.push(error));
     this.context = {
       fileStore,
       errorReporter,

@@ -24,7 +24,7 @@ interface ImportReport extends RecordingReport {
   placeCount: number;
 }
 
-/** Returns the points that the recorder keeps of `fixes`. */
+/** Returns the points that the recorder stores for `fixes`. */
 export function filterFixes(fixes: readonly LocationFix[], mode: TravelMode): RecordedPoint[] {
   let state = createPointFilter(mode);
   return fixes.flatMap((fix) => {

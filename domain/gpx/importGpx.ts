@@ -39,22 +39,23 @@ export interface GpxImport {
   omittedPlaceCount: number;
 }
 
-function fitText(text: string | undefined, maxLength: number): string {
+function normalizeText(text: string | undefined, maxLength: number): string {
   return truncateText((text ?? '').normalize('NFC').trim(), maxLength);
 }
 
 function selectWaypoints({ waypoints, routePoints }: GpxDocument): GpxWaypoint[] {
   if (waypoints.length > 0) return waypoints;
   const namedPoints = routePoints.filter((point) => point.name);
-  // A route with more names than that numbers its vertices; they are not places.
+  // More than `MAX_PLACE_COUNT` names indicate generated vertex labels, not places.
   return namedPoints.length <= MAX_PLACE_COUNT ? namedPoints : [];
 }
 
 function createPlaces(waypoints: readonly GpxWaypoint[], points: readonly TrackPoint[]): TrackPlace[] {
   const places = waypoints.map((waypoint, index) => {
     const name =
-      fitText(waypoint.name, MAX_PLACE_NAME_LENGTH) || i18n.t('tracks:places.unnamed', { number: index + 1 });
-    const text = fitText(waypoint.desc, MAX_INTRODUCTION_LENGTH);
+      normalizeText(waypoint.name, MAX_PLACE_NAME_LENGTH) ||
+      i18n.t('tracks:places.unnamed', { number: index + 1 });
+    const text = normalizeText(waypoint.desc, MAX_INTRODUCTION_LENGTH);
     return createPlace(`waypoint-${index}`, { ...waypoint, name }, text);
   });
   if (places.length >= MIN_PLACE_COUNT || points.length === 0) return places;
@@ -68,7 +69,7 @@ function getStartDate(points: readonly TrackPoint[], nowMs: number): Date {
   return new Date(startMs >= Date.UTC(1990, 0) && startMs <= nowMs ? startMs : nowMs);
 }
 
-/** Turns a file's tracks, or else its routes, and its waypoints into a draft. Rejects only with an AppError. */
+/** Converts a file's tracks, or else its routes, and its waypoints to a draft. Rejects only with an AppError. */
 export async function importGpx(file: GpxFile, { defaultMode, nowMs }: ImportOptions): Promise<GpxImport> {
   if (file.sizeBytes > MAX_GPX_SIZE_BYTES) {
     throw new AppError('tracks/GPX_TOO_LARGE', { max: MAX_GPX_SIZE_MB });
@@ -90,8 +91,9 @@ export async function importGpx(file: GpxFile, { defaultMode, nowMs }: ImportOpt
   const title = labels.line.name || labels.file.name || file.name.replace(/\.\w+$/, '');
   const draft = createTrackDraft(
     {
-      title: fitText(title.replace(/\s+/g, ' '), MAX_TRACK_TITLE_LENGTH) || i18n.t('tracks:import.untitled'),
-      intro: fitText(labels.line.desc || labels.file.desc, MAX_INTRODUCTION_LENGTH),
+      title:
+        normalizeText(title.replace(/\s+/g, ' '), MAX_TRACK_TITLE_LENGTH) || i18n.t('tracks:import.untitled'),
+      intro: normalizeText(labels.line.desc || labels.file.desc, MAX_INTRODUCTION_LENGTH),
       source: 'imported',
       mode: parseTravelMode(labels.line.type ?? '') ?? defaultMode,
       places: createPlaces(waypoints.slice(0, MAX_PLACE_COUNT), points),

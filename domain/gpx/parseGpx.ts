@@ -20,7 +20,7 @@ export interface GpxDocument {
   routeSegments: TrackSegment[];
   routePoints: GpxWaypoint[];
   waypoints: GpxWaypoint[];
-  /** Points that were left out because their coordinates are missing or out of range. */
+  /** Points that were skipped because their coordinates are missing or out of range. */
   invalidPointCount: number;
 }
 
@@ -115,7 +115,7 @@ class GpxHandler implements Partial<Handler> {
   }
 }
 
-/** Rejects with `tracks/GPX_WRONG_FORMAT` or `tracks/GPX_TRUNCATED`. Empty segments are left out. */
+/** Rejects with `tracks/GPX_WRONG_FORMAT` or `tracks/GPX_TRUNCATED`. Empty segments are omitted. */
 export async function parseGpx(text: string): Promise<GpxDocument> {
   const handler = new GpxHandler();
   const parser = new Parser(handler, { xmlMode: true });

@@ -9,7 +9,7 @@ interface EndPlace extends Coordinate {
   media: never[];
 }
 
-/** Returns places at both ends of a non-empty `line`, with names that say nothing about where they are. */
+/** Returns places at both ends of a non-empty `line`, with generic names that disclose no location. */
 export function createEndPlaces(line: readonly Coordinate[], idPrefix = ''): [EndPlace, EndPlace] {
   function createEndPlace(end: 'start' | 'finish', index: number): EndPlace {
     const { lat, lon } = getElementAt(line, index);

@@ -3,7 +3,7 @@ import { AppError } from '@/domain/errors';
 import type { Coordinate } from '@/domain/geo/coordinate';
 import { decodePolyline } from '@/domain/geo/polyline';
 import { simplifyLine } from '@/domain/geo/simplify';
-import { getBearingDeg, getDistanceM, getLineLengthM, offsetCoordinate } from '@/domain/geo/spherical';
+import { getDistanceM, getLineLengthM, interpolateCoordinate } from '@/domain/geo/spherical';
 
 import { createEndPlaces } from './endPlaces';
 import { getHiddenDistanceM, selectHiddenZones } from './hiddenZones';
@@ -39,7 +39,7 @@ function createClearanceGetter(track: ViewedTrack, line: readonly Coordinate[]):
 function subdivideSegment(from: Coordinate, to: Coordinate, getClearanceM: GetClearanceM): Coordinate[] {
   const lengthM = getDistanceM(from, to);
   if (lengthM <= Math.max(CUT_PRECISION_M, Math.abs(getClearanceM(from)))) return [to];
-  const midpoint = offsetCoordinate(from, getBearingDeg(from, to), lengthM / 2);
+  const midpoint = interpolateCoordinate(from, to, 0.5);
   return [
     ...subdivideSegment(from, midpoint, getClearanceM),
     ...subdivideSegment(midpoint, to, getClearanceM),
@@ -48,7 +48,7 @@ function subdivideSegment(from: Coordinate, to: Coordinate, getClearanceM: GetCl
 
 function getVisibleLine(fullLine: readonly Coordinate[], getClearanceM: GetClearanceM): Coordinate[] {
   const isVisible = (vertex: Coordinate): boolean => getClearanceM(vertex) > 0;
-  // Drops the jump from a stray point, which leads from one zone to another and points at the real end.
+  // Drops the segment from an outlier, which connects two zones and discloses the bearing of the real end.
   const line = fullLine.some(isVisible)
     ? fullLine.slice(Math.max(0, fullLine.findIndex(isVisible) - 1), fullLine.findLastIndex(isVisible) + 2)
     : fullLine;
@@ -59,8 +59,8 @@ function getVisibleLine(fullLine: readonly Coordinate[], getClearanceM: GetClear
 }
 
 /**
- * Hides everything in a zone around either end. A length along the line would not do: GPS drift can
- * use it up indoors, and a track can pass its start again.
+ * Hides everything in a zone around either end. Trimming a length of the line is insufficient: GPS drift
+ * accumulates length without movement, and a track can pass its start again.
  */
 export function getPublicView(track: ViewedTrack): PublicView {
   const fullLine = decodePolyline(track.polyline);
@@ -78,9 +78,9 @@ export function getPublicView(track: ViewedTrack): PublicView {
     if (index === 0) return [startPlace];
     return index === track.places.length - 1 ? [finishPlace] : [];
   });
-  // The full distance would tell how far along the road each hidden end lies.
-  const visibleShare = getLineLengthM(line) / getLineLengthM(fullLine);
-  return { line, places, distanceM: track.distanceM * visibleShare };
+  // The full distance would disclose how far along the road each hidden end lies.
+  const visibleRatio = getLineLengthM(line) / getLineLengthM(fullLine);
+  return { line, places, distanceM: track.distanceM * visibleRatio };
 }
 
 /** Throws the reason, if any, why `track` cannot be published. */

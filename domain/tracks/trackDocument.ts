@@ -12,7 +12,7 @@ const syncFieldsSchema = z.object({
   revision: z.number(),
   /** The change ids of the latest revisions, oldest first. A phone finds its unacknowledged upload here. */
   changeIds: z.array(z.string()),
-  /** Every file ever attached, so that deleting the track also deletes those that a phone failed to. */
+  /** Every file ever attached, so that deleting the track also deletes orphaned files. */
   mediaUrls: z.array(z.string()),
   updatedAt: dateSchema,
 });

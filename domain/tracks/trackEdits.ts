@@ -25,7 +25,7 @@ export function assertPlaceCapacity(placeCount: number): void {
   if (placeCount > MAX_PLACE_COUNT) throw new AppError('tracks/TOO_MANY_PLACES', { max: MAX_PLACE_COUNT });
 }
 
-/** Replaces the places. They are the line of a track without points, which therefore keeps at least two. */
+/** Replaces the places. They are the line of a track without points, which therefore needs at least two. */
 export function setPlaces(content: TrackContent, places: TrackPlace[]): TrackContent {
   assertPlaceCapacity(places.length);
   if (hasRecordedLine(content)) return { ...content, places };

@@ -13,7 +13,7 @@ const MAX_LINE_VERTEX_COUNT = 3000;
 export interface TrackPoint extends Coordinate {
   /** Null for an imported point without a time. */
   timestampMs: number | null;
-  /** Only an imported point can have one. It is kept for export. */
+  /** Only an imported point can have one. It is stored only for export. */
   elevationM?: number;
 }
 

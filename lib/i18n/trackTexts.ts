@@ -7,7 +7,7 @@ import { i18n } from '@/locales';
 
 import { formatDistance } from './measurements';
 
-/** Says what an import leaves out; empty if it leaves out nothing. */
+/** Describes what an import omits; empty if it omits nothing. */
 export function getImportWarning({ omittedPlaceCount, invalidPointCount }: GpxImport): string {
   const sentences = [
     omittedPlaceCount > 0 &&

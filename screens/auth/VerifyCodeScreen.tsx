@@ -54,7 +54,8 @@ export function VerifyCodeScreen({ route }: AuthScreenProps<'VerifyCode'>): Reac
               hasErrorCode(signIn.error, 'common/UNREACHABLE') ? t('common:actions.retry') : t('code.submit')
             }
             isBusy={isBusy}
-            isDisabled={code.length < CODE_LENGTH}
+            // Submitting an incorrect code again would count as another attempt.
+            isDisabled={code.length < CODE_LENGTH || hasErrorCode(signIn.error, 'auth/CODE_INCORRECT')}
             onPress={() => signIn.mutate(code)}
           />
           <ResendCodeButton address={address} onResent={() => handleCodeChange('')} />

@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AppSettings } from '@/components/profile/AppSettings';
 import { NavigationSettings } from '@/components/profile/NavigationSettings';
@@ -20,11 +22,13 @@ export function MeScreen({ navigation }: TabScreenProps<'Me'>): ReactElement {
   const { scrollOffset, scrollProps } = useScreenScroll();
   const paddingBottom = useTabBarClearance();
   const { requestSignOut, isSigningOut } = useSignOut();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useScrollToTop(scrollRef);
 
   return (
     <Screen>
       <TabHeader title={t('common:tabs.Me')} scrollOffset={scrollOffset} />
-      <ScrollContent {...scrollProps} contentContainerStyle={{ paddingBottom }}>
+      <ScrollContent ref={scrollRef} {...scrollProps} contentContainerStyle={{ paddingBottom }}>
         <OfflineNotice message={t('offline')} />
         <ProfileCard />
         <ProfileLinks />

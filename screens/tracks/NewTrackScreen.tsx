@@ -12,6 +12,8 @@ import { NewPlaceList } from '@/components/tracks/NewPlaceList';
 import { TrackLayers } from '@/components/tracks/TrackLayers';
 import { BackButton } from '@/components/ui/BackButton';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -26,7 +28,7 @@ import { useConfirmDiscard } from '@/lib/hooks/useConfirmDiscard';
 import { formatTrackSize } from '@/lib/i18n/trackTexts';
 import type { MainScreenProps } from '@/navigation/types';
 
-/** Keeps the surroundings of a single place in view, for choosing the next one. */
+/** Limits the zoom on a single place, so that the next one can be chosen nearby. */
 const MAX_FIT_ZOOM = 14;
 
 export function NewTrackScreen({ navigation }: MainScreenProps<'NewTrack'>): ReactElement {
@@ -45,6 +47,7 @@ export function NewTrackScreen({ navigation }: MainScreenProps<'NewTrack'>): Rea
     title: t('create.discardTitle'),
     message: t('create.discardMessage'),
     confirmLabel: t('discard'),
+    cancelLabel: t('keepEditing'),
   });
   useEffect(() => {
     if (trackId !== undefined) navigation.replace('TrackEditor', { trackId });
@@ -72,36 +75,36 @@ export function NewTrackScreen({ navigation }: MainScreenProps<'NewTrack'>): Rea
       <HeaderBar>
         <BackButton />
       </HeaderBar>
-      <MapPanel onHeightChange={setPanelHeight} style={styles.panel}>
-        <View>
-          <Text role="heading" variant="sheetTitle">
-            {t('create.title')}
-          </Text>
-          <Text variant="secondary" color="onSurfaceVariant" isTabular>
-            {places.length < MIN_PLACE_COUNT
-              ? t('create.hint', { min: MIN_PLACE_COUNT })
-              : formatTrackSize(getLineLengthM(places), places.length, units)}
-          </Text>
-        </View>
-        {places.length > 0 && <NewPlaceList places={places} onRemove={deletePlace} />}
-        <View style={styles.buttons}>
-          <AddPlaceButton
-            places={places}
-            mapChildren={layers}
-            onAdd={(place) => {
-              setIsCameraFree(false);
-              addPlace(place);
-            }}
-            style={styles.button}
-          />
-          <Button
-            label={t('common:actions.continue')}
-            isDisabled={places.length < MIN_PLACE_COUNT}
-            onPress={() => setIsNaming(true)}
-            style={styles.button}
-          />
-        </View>
-      </MapPanel>
+      <CompactTextScope>
+        <MapPanel onHeightChange={setPanelHeight} style={styles.panel}>
+          <View>
+            <Text role="heading" variant="sheetTitle">
+              {t('create.title')}
+            </Text>
+            <Text variant="secondary" color="onSurfaceVariant" isTabular>
+              {places.length < MIN_PLACE_COUNT
+                ? t('create.hint', { min: MIN_PLACE_COUNT })
+                : formatTrackSize(getLineLengthM(places), places.length, units)}
+            </Text>
+          </View>
+          {places.length > 0 && <NewPlaceList places={places} onRemove={deletePlace} />}
+          <ButtonRow>
+            <AddPlaceButton
+              places={places}
+              mapChildren={layers}
+              onAdd={(place) => {
+                setIsCameraFree(false);
+                addPlace(place);
+              }}
+            />
+            <Button
+              label={t('common:actions.continue')}
+              isDisabled={places.length < MIN_PLACE_COUNT}
+              onPress={() => setIsNaming(true)}
+            />
+          </ButtonRow>
+        </MapPanel>
+      </CompactTextScope>
       <NameTrackSheet
         isOpen={isNaming}
         isSaving={creation.isPending}
@@ -115,6 +118,4 @@ export function NewTrackScreen({ navigation }: MainScreenProps<'NewTrack'>): Rea
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.md },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
 });

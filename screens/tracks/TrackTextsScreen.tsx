@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { NameField } from '@/components/tracks/NameField';
@@ -60,6 +61,7 @@ export function TrackTextsScreen({ navigation, route }: MainScreenProps<'TrackTe
     title: t('editor.discardTitle'),
     message: t('editor.discardMessage'),
     confirmLabel: t('discard'),
+    cancelLabel: t('keepEditing'),
   });
   useEffect(() => {
     if (save.isSuccess) navigation.goBack();
@@ -77,6 +79,7 @@ export function TrackTextsScreen({ navigation, route }: MainScreenProps<'TrackTe
           onChangeText={field.onChange}
           hint={t('fields.length', lengths)}
           error={fieldState.invalid ? t('fields.tooLong', lengths) : null}
+          style={styles.textInput}
         />
       </ScrollContent>
       <ActionBar>
@@ -90,3 +93,8 @@ export function TrackTextsScreen({ navigation, route }: MainScreenProps<'TrackTe
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Longer text scrolls inside the input, so that the length and the error below it stay visible.
+  textInput: { maxHeight: 240 },
+});

@@ -33,21 +33,14 @@ export function TracksScreen({ navigation }: TabScreenProps<'Tracks'>): ReactEle
   const gpxImport = useImportGpx();
   const hasSyncFailed = isOnline && error !== null;
 
-  const createAction = {
-    icon: 'plus',
-    onPress: () => navigation.navigate('NewTrack'),
-  } as const;
-  const importAction = {
-    icon: 'tray-arrow-down',
-    isDisabled: gpxImport.isPending,
-    onPress: () => gpxImport.mutate(),
-  } as const;
+  const createAction = { icon: 'plus', onPress: () => navigation.navigate('NewTrack') } as const;
+  const importAction = { isDisabled: gpxImport.isPending, onPress: () => gpxImport.mutate() };
 
   function renderContent(): ReactElement {
     if (tracks.length > 0) return <TrackList tracks={tracks} {...scrollProps} />;
     if (!isLoaded || (isOnline && !isUpToDate && !hasSyncFailed)) return <TrackListSkeleton />;
     return (
-      <ScrollContent contentContainerStyle={[styles.stateContent, { paddingBottom }]}>
+      <ScrollContent contentContainerStyle={{ paddingBottom }}>
         {hasSyncFailed ? (
           <ErrorState error={error} onRetry={retrySync} />
         ) : (
@@ -67,7 +60,13 @@ export function TracksScreen({ navigation }: TabScreenProps<'Tracks'>): ReactEle
         scrollOffset={scrollOffset}
         trailing={
           <FloatingSurface style={styles.actions}>
-            <IconButton {...importAction} label={t('import.action')} variant="plain" iconColor="onSurface" />
+            <IconButton
+              {...importAction}
+              icon="tray-arrow-down"
+              label={t('import.action')}
+              variant="plain"
+              iconColor="onSurface"
+            />
             <IconButton {...createAction} label={t('list.addTrack')} variant="plain" iconColor="onSurface" />
           </FloatingSurface>
         }
@@ -97,5 +96,4 @@ export function TracksScreen({ navigation }: TabScreenProps<'Tracks'>): ReactEle
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', paddingHorizontal: 2 },
   notice: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
-  stateContent: { flexGrow: 1 },
 });

@@ -6,7 +6,7 @@ import { replayImport } from '@/dev/tracks/replayTrack';
 const CORPUS_DIRECTORY = process.env.CORPUS_DIRECTORY;
 const testWithCorpus = CORPUS_DIRECTORY ? test : test.skip;
 
-testWithCorpus('every GPX recording imports whole, within 1% of its known length', async () => {
+testWithCorpus('every GPX recording imports all of its points, within 1% of its known length', async () => {
   const directory = join(CORPUS_DIRECTORY, 'gpx');
   const recordings = Object.entries(
     JSON.parse(readFileSync(join(directory, 'expected.json'), 'utf8')),

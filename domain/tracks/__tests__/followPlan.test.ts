@@ -16,8 +16,8 @@ async function planLine(plan) {
   return decodePolyline(routes[0].polyline);
 }
 
-/** Returns the share of `coordinates` that lie within 50 m of `line`. */
-function getCoveredShare(coordinates, line) {
+/** Returns the fraction of `coordinates` that lie within 50 m of `line`. */
+function getCoveredRatio(coordinates, line) {
   const ruler = new CheapRuler(line[0].lat, 'meters');
   const vertices = line.map(({ lat, lon }) => [lon, lat]);
   const isCovered = ({ lat, lon }) =>
@@ -40,7 +40,7 @@ test('following a track of 50 roadside places passes within 50 m of each', async
 
   const line = await planLine(createFollowPlan({ ...content, hasRecordedLine: false }));
 
-  expect(getCoveredShare(places, line)).toBe(1);
+  expect(getCoveredRatio(places, line)).toBe(1);
 });
 
 test('following a recorded loop stays within 50 m of at least 95% of it', async () => {
@@ -49,5 +49,5 @@ test('following a recorded loop stays within 50 m of at least 95% of it', async 
 
   const line = await planLine(createFollowPlan({ ...content, hasRecordedLine: true }));
 
-  expect(getCoveredShare(sampleLine(loop, 20), line)).toBeGreaterThanOrEqual(0.95);
+  expect(getCoveredRatio(sampleLine(loop, 20), line)).toBeGreaterThanOrEqual(0.95);
 });

@@ -59,7 +59,7 @@ describe.each([
   });
 });
 
-test('wandering around the start does not use up the hidden distance', () => {
+test('drift around the start does not count towards the hidden distance', () => {
   const laps = Array.from({ length: 20 }, (_, index) => [0, index % 2 === 0 ? 30 : 0]);
 
   expect(getClosestApproachM(createTrack(...laps, [2000]))).toBeGreaterThanOrEqual(200);
@@ -75,20 +75,20 @@ test('hidden end places are replaced with neutral ones', () => {
   expect(places.map(({ name }) => name)).toEqual(['Start', 'Café', 'Finish']);
 });
 
-test('the public distance leaves out the hidden ends', () => {
+test('the public distance excludes the hidden ends', () => {
   const { line, distanceM } = getPublicView(createTrack([2000]));
 
   expect(distanceM).toBeCloseTo(getDistanceM(line[0], line.at(-1)), 0);
 });
 
-test('a manual track hides its ends if the owner asks for it', () => {
+test('a manual track hides its ends if hidesEnds is set', () => {
   expect(getClosestApproachM(createManualDraft({ hidesEnds: true }).content)).toBeGreaterThanOrEqual(40);
 });
 
 test.each([
   ['a manual track', createManualDraft()],
   ['a recorded track whose owner turned hiding off', createRecordedDraft({ hidesEnds: false })],
-])('%s is shown whole', (_description, { content }) => {
+])('%s is public in full', (_description, { content }) => {
   expect(getPublicView(content)).toMatchObject({ places: content.places, distanceM: content.distanceM });
 });
 

@@ -4,7 +4,7 @@ import { movePlace, setPlaces } from '../trackEdits';
 
 const MANUAL_TRACK = createManualDraft().content;
 
-test('the distance of a manual track follows the order of its places', () => {
+test('the distance of a manual track depends on the order of its places', () => {
   const places = movePlace(MANUAL_TRACK.places, 'place-2', 0);
 
   expect(setPlaces(MANUAL_TRACK, places).distanceM).toBeCloseTo(300);
@@ -14,7 +14,7 @@ test('the distance of a recorded track does not depend on its places', () => {
   expect(setPlaces(createRecordedDraft().content, []).distanceM).toBeCloseTo(2000);
 });
 
-test.each([2, 50])('a manual track holds %d places', (placeCount) => {
+test.each([2, 50])('a manual track accepts %d places', (placeCount) => {
   expect(setPlaces(MANUAL_TRACK, createPlaces(placeCount)).places).toHaveLength(placeCount);
 });
 

@@ -26,7 +26,7 @@ async function selectUnusedUrls(firestore: Firestore, ownerId: string, urls: str
   return urls.filter((url) => !usedUrls.has(url));
 }
 
-/** Replaces a track with a tombstone, then deletes its work, places, points and media. A retry finishes the job. */
+/** Replaces a track with a tombstone, then deletes its work, places, points and media. Idempotent. */
 export async function deleteTrack(
   context: ServerContext,
   { userId: ownerId }: Caller,

@@ -1,6 +1,6 @@
 import type { ServerContext } from '@/functions/src/serverContext';
 
-/** Deletes the user's works, tracks and tombstones. Their files go with the user's other media. */
+/** Deletes the user's works, tracks and tombstones. `deleteUserMediaData` deletes their files. */
 export async function deleteUserTracksData({ firestore }: ServerContext, userId: string): Promise<void> {
   for (const collectionName of ['works', 'tracks']) {
     const { docs } = await firestore.collection(collectionName).where('ownerId', '==', userId).select().get();

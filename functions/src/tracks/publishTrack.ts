@@ -18,7 +18,7 @@ import type { ServerContext } from '@/functions/src/serverContext';
 
 import { readOwnLiveTrack } from './trackDocuments';
 
-/** The fields of a work that an update leaves as they are. */
+/** The fields of a work that an update does not change. */
 type WorkState = Pick<Work, 'status' | 'likeCount' | 'commentCount' | 'publishedAt'>;
 
 function createWorkContent(track: LiveTrackDocument, view: PublicView): Omit<Work, 'id' | keyof WorkState> {

@@ -8,8 +8,8 @@ import type { Track } from '@/domain/tracks/track';
 
 import { workKeys } from './useWork';
 
-/** Returns a function that asks for confirmation, deletes `track` and then calls `onDeleted`. */
-export function useDeleteTrack(track: Track, onDeleted: () => void): () => void {
+/** Returns a function that asks for confirmation, calls `onConfirmed` and then deletes `track`. */
+export function useDeleteTrack(track: Track, onConfirmed: () => void): () => void {
   const { t } = useTranslation(['tracks', 'common']);
   const { tracks } = useSessionServices();
   const queryClient = useQueryClient();
@@ -24,8 +24,8 @@ export function useDeleteTrack(track: Track, onDeleted: () => void): () => void 
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    onConfirmed();
     await tracks.deleteTrack(track.id);
-    onDeleted();
 
     // The work leaves the feed once the deletion has reached the server, which may be much later.
     const unsubscribe = tracks.store.subscribe(({ tracksById }) => {

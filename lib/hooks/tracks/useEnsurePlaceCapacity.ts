@@ -1,7 +1,7 @@
 import { useToast } from '@/contexts/ToastContext';
 import { assertPlaceCapacity } from '@/domain/tracks/trackEdits';
 
-/** Returns a function that says whether one more place fits, and shows the limit if it does not. */
+/** Returns a function that checks whether a place can be added, and shows the limit error if not. */
 export function useEnsurePlaceCapacity(placeCount: number): () => boolean {
   const { showError } = useToast();
   return () => {

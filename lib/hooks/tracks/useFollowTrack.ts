@@ -9,7 +9,7 @@ export function useFollowTrack(): (track: FollowedTrack) => void {
 
   return (track) => {
     try {
-      navigation.navigate('RoutePreview', { ...createFollowPlan(track), keepsAllViaPoints: true });
+      navigation.navigate('RoutePreview', { ...createFollowPlan(track), includesAllViaPoints: true });
     } catch (error) {
       showError(error);
     }

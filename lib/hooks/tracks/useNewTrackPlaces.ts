@@ -13,7 +13,7 @@ import { useEnsurePlaceCapacity } from './useEnsurePlaceCapacity';
 interface NewTrackPlaces {
   places: TrackPlace[];
   addPlace: (place: NamedCoordinate) => void;
-  /** Adds a place at once, and renames it when the server has named it. */
+  /** Adds a place immediately, and renames it when reverse geocoding completes. */
   addCoordinate: (coordinate: Coordinate) => void;
   deletePlace: (place: TrackPlace, index: number) => void;
 }

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useAppServices, useSessionServices } from '@/contexts/RuntimeContext';
-import { getElementAt } from '@/domain/array';
 import { getRecordingPlaces, type Recording } from '@/domain/recording/recording';
 import { createEndPlaces } from '@/domain/tracks/endPlaces';
 import { reverseGeocode } from '@/lib/api/routing';
@@ -12,14 +11,14 @@ export function useIsRecording(): boolean {
   return useStore(useSessionServices().recorder.store, (state) => state.isRecording);
 }
 
-/** Returns the first recording that was unsaved when the caller mounted. */
-export function useUnsavedRecording(): Recording {
+/** Returns the first recording that was unsaved when the caller mounted, or null if there was none. */
+export function useUnsavedRecording(): Recording | null {
   const { recorder } = useSessionServices();
-  const [recording] = useState(() => getElementAt(recorder.store.getState().unsavedRecordings, 0));
+  const [recording] = useState(() => recorder.store.getState().unsavedRecordings[0] ?? null);
   return recording;
 }
 
-/** Saves `recording` under a title. Its ends get their names if the server has answered by then. */
+/** Saves `recording` under a title. Its end places are named if reverse geocoding has completed by then. */
 export function useSaveRecording(recording: Recording): UseMutationResult<void, Error, string> {
   const { backend } = useAppServices();
   const { recorder } = useSessionServices();

@@ -17,7 +17,7 @@ export function useHasFailedUpload(attachments: readonly Attachment[]): boolean 
   );
 }
 
-export function useTrackSyncStatus(track: Track): 'synced' | 'waiting' | 'uploadFailed' {
+export function useTrackSyncStatus(track: Track): 'synced' | 'pending' | 'uploadFailed' {
   if (useHasFailedUpload(listAttachments(track))) return 'uploadFailed';
-  return needsSync(track) ? 'waiting' : 'synced';
+  return needsSync(track) ? 'pending' : 'synced';
 }

@@ -16,7 +16,7 @@ import {
   updatePlace,
 } from '@/domain/tracks/trackEdits';
 
-/** Each edit is saved at once, and shows its own failure. */
+/** Each edit is saved immediately, and shows a toast if it fails. */
 interface TrackEditor {
   setOptions: (options: Partial<Pick<TrackContent, 'mode' | 'hidesEnds'>>) => void;
   addPlace: (place: NamedCoordinate) => void;

@@ -58,7 +58,7 @@ export function useTrackPublication(): TrackPublication {
     const isConfirmed = await requestConfirmation({
       title: t('publication.unpublishTitle'),
       message: t('publication.unpublishMessage'),
-      confirmLabel: t('publication.unpublish'),
+      confirmLabel: t('publication.unpublishConfirm'),
       isDestructive: true,
     });
     if (isConfirmed) await runChange(() => unpublishWork(backend, services, track.id));

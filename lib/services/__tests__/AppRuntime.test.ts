@@ -4,7 +4,7 @@ import { waitUntil } from '@/dev/simulated/waitUntil';
 import { restartPhone, startPhone } from '@/tests/support/phones';
 import { createUser } from '@/tests/support/users';
 
-test('an offline restart keeps the profile', async () => {
+test('an offline restart restores the profile', async () => {
   const phone = await startPhone(await createUser('Theo'));
   await waitUntil(() => phone.session.ownProfile.store.getState().profile !== null);
 
@@ -13,7 +13,7 @@ test('an offline restart keeps the profile', async () => {
   expect(restartedPhone.session.ownProfile.store.getState().profile).toMatchObject({ nickname: 'Theo' });
 });
 
-test("an offline restart keeps other users' names", async () => {
+test("an offline restart restores other users' names", async () => {
   const mara = await createUser('Mara');
   const phone = await startPhone(await createUser('Theo'));
   await phone.session.profiles.getProfile(mara.id);

@@ -12,7 +12,7 @@ const UNSENT_TEXT = 'Queued by Theo';
 
 let theo, mara, noor, phone, groupId, trackId;
 
-// Theo signs out offline with unsent work, so the server learns nothing of it. Then Noor signs in.
+// Theo signs out offline with unsent work, so the server receives neither. Then Noor signs in.
 beforeEach(async () => {
   ({ theo, mara, theoPhone: phone } = await startFriendPhones());
   noor = await createUser('Noor');
@@ -31,7 +31,7 @@ beforeEach(async () => {
   await waitUntil(async () => (await fetchTokenOwnerId(phone.pushService.token)) === noor.id);
 });
 
-test('no state of the second user holds the friend, message or track of the first', () => {
+test('no state of the second user contains the friend, message or track of the first', () => {
   const states = Object.values(phone.session).map((service) => service.store?.getState());
 
   expect(JSON.stringify(states)).not.toMatch(new RegExp([mara.id, UNSENT_TEXT, trackId].join('|')));

@@ -14,7 +14,7 @@ function openHeaderFile({ storage }: LogContext, recordingId: string): JsonFile<
   return storage.openFile(recordingFormat, `${DIRECTORY_NAME}/${recordingId}/recording.json`);
 }
 
-/** The newline comes first, so that a line cut short by a kill or a full disk cannot corrupt the next one. */
+/** The newline comes first, so that a line truncated by a kill or a full disk cannot corrupt the next one. */
 function formatLine({ timestampMs, lat, lon, startsSegment }: RecordedPoint): string {
   const coordinates = [lat, lon].map((degrees) => degrees.toFixed(COORDINATE_DIGIT_COUNT));
   return `\n[${[timestampMs, ...coordinates, startsSegment].join(',')}]`;

@@ -9,7 +9,7 @@ import type { PersistedState } from '@/lib/storage/PersistedState';
 
 import type { TrackStore } from './TrackStore';
 
-/** Longer than a toast offers Undo for. */
+/** Exceeds the duration of the toast with the Undo action. */
 const UNDO_TIMEOUT_MS = 15 * SECOND_MS;
 
 /** The attachments that the user removed from tracks, until their files can be deleted. */

@@ -6,7 +6,7 @@ import type { JsonFile } from '@/lib/storage/JsonFile';
 
 const DIRECTORY_NAME = 'tracks';
 
-/** The layout of stored tracks: a directory each, with the points apart so that a list never reads them. */
+/** The layout of stored tracks: one directory each, with separate point files that a list never reads. */
 export class TrackFiles {
   constructor(private readonly context: Pick<SessionContext, 'storage' | 'fileStore'>) {}
 

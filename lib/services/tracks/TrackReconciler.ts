@@ -23,8 +23,8 @@ function getCopyTitle(title: string): string {
 }
 
 /**
- * Brings one track on this phone and on the server into agreement. Every step can be repeated, so a kill or a
- * lost acknowledgement loses and doubles nothing. Calls must not overlap; the user may edit at any time.
+ * Reconciles the local and the server version of one track. Every step is idempotent, so a kill or a lost
+ * acknowledgement loses and duplicates nothing. Calls must not overlap; the user may edit at any time.
  */
 export class TrackReconciler {
   constructor(
@@ -43,7 +43,7 @@ export class TrackReconciler {
     } else if (document !== null && document.deletedAt !== null) {
       await this.applyTombstone(track, document);
     } else {
-      await this.exchangeContent(track, document);
+      await this.reconcileContent(track, document);
       await this.uploadPointChunks(trackId);
     }
   }
@@ -58,7 +58,7 @@ export class TrackReconciler {
     return chunks.length === chunkCount ? chunks : null;
   }
 
-  private async exchangeContent(track: Track, document: LiveTrackDocument | null): Promise<void> {
+  private async reconcileContent(track: Track, document: LiveTrackDocument | null): Promise<void> {
     const changeId = getUnsentChangeId(track, document);
     if (document && getUnseenChangeId(track, document) !== null) {
       if (changeId !== null) await this.saveCopy(track.id, track, changeId);
@@ -82,14 +82,11 @@ export class TrackReconciler {
     const track = await this.tracks.readTrack(trackId);
     if (!track || track.revision === 0) return;
 
-    for (
-      let pendingChunkCount = track.pendingChunkCount - 1;
-      pendingChunkCount >= 0;
-      pendingChunkCount -= 1
-    ) {
-      const index = track.pointChunkCount - pendingChunkCount - 1;
+    const { pointChunkCount } = track;
+    for (let index = pointChunkCount - track.pendingChunkCount; index < pointChunkCount; index += 1) {
       const chunk = await this.tracks.readPointChunk(trackId, index);
       if (chunk) await this.server.uploadPointChunk(trackId, index, chunk);
+      const pendingChunkCount = pointChunkCount - index - 1;
       await this.tracks.updateTrack(trackId, (latest) => latest && { ...latest, pendingChunkCount });
     }
   }
@@ -97,7 +94,7 @@ export class TrackReconciler {
   private async uploadDeletion(track: Track, document: TrackDocument | null): Promise<void> {
     const changeId = document && getUnseenChangeId(track, document);
     if (changeId !== null && document?.deletedAt === null) {
-      await this.saveCopy(track.id, await this.fetchWholeTrack(document), changeId);
+      await this.saveCopy(track.id, await this.fetchTrackWithPlaces(document), changeId);
       // The server deletes the files that none of its other tracks uses.
       await this.reconcileTrack(changeId);
     }
@@ -118,13 +115,13 @@ export class TrackReconciler {
   }
 
   private async downloadTrack(track: Track | null, document: LiveTrackDocument): Promise<void> {
-    const remoteTrack = await this.fetchWholeTrack(document);
+    const remoteTrack = await this.fetchTrackWithPlaces(document);
     const pendingChunkCount = track?.pendingChunkCount ?? 0;
     await this.replaceIfUnchanged(document.id, track, { ...remoteTrack, pendingChunkCount });
   }
 
   /** If the places already belong to a later revision, that revision's arrival causes another download. */
-  private async fetchWholeTrack(document: LiveTrackDocument): Promise<Track> {
+  private async fetchTrackWithPlaces(document: LiveTrackDocument): Promise<Track> {
     const places = await this.server.fetchPlaces(document.id);
     return trackSchema.parse({
       ...document,
@@ -140,7 +137,7 @@ export class TrackReconciler {
     return this.tracks.updateTrack(trackId, (latest) => (latest === expected ? next : latest));
   }
 
-  /** Keeps a conflicting edit as a new track. Its id is `changeId`, so one edit yields at most one copy. */
+  /** Stores a conflicting edit as a new track. Its id is `changeId`, so one edit yields at most one copy. */
   private async saveCopy(sourceId: string, source: TrackContent, changeId: string): Promise<void> {
     const pointChunks =
       (await this.loadPointChunks(sourceId, source.pointChunkCount)) ??

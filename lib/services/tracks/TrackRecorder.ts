@@ -47,7 +47,7 @@ interface ActiveRecording {
   removeConsumer: Unsubscribe;
 }
 
-/** Records each trip that asks for it, and holds the result until the user saves or discards it. */
+/** Records each trip with `isRecording`, and retains the result until the user saves or discards it. */
 export class TrackRecorder implements SessionService {
   private readonly state = createStore<RecorderState>(() => ({
     isRecording: false,
@@ -68,13 +68,13 @@ export class TrackRecorder implements SessionService {
   start(): void {
     this.queue.runTask(() => this.recoverRecordings()).catch(this.context.errorReporter.reportError);
     this.subscriptions = [
-      this.dependencies.guidance.store.subscribe(() => this.followTrip()),
+      this.dependencies.guidance.store.subscribe(() => this.handleTripChange()),
       this.context.deviceStatus.subscribe(() => this.updateSuspension()),
     ];
-    this.followTrip();
+    this.handleTripChange();
   }
 
-  /** An active recording stays in its files, and is offered at the next start. */
+  /** An active recording stays in its files, and is recovered at the next start. */
   stop(): Promise<void> {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     this.active?.removeConsumer();
@@ -97,17 +97,17 @@ export class TrackRecorder implements SessionService {
   discardRecording(recording: Recording): Promise<void> {
     return this.queue.runTask(async () => {
       await new RecordingLog(this.context, recording).deleteFiles();
-      this.withdrawRecording(recording.id);
+      this.removeUnsavedRecording(recording.id);
     });
   }
 
-  private withdrawRecording(recordingId: string): void {
+  private removeUnsavedRecording(recordingId: string): void {
     this.state.setState(({ unsavedRecordings }) => ({
       unsavedRecordings: unsavedRecordings.filter(({ id }) => id !== recordingId),
     }));
   }
 
-  private followTrip(): void {
+  private handleTripChange(): void {
     const { trip } = this.dependencies.guidance.store.getState();
     const recordedTrip = trip?.isRecording ? trip : null;
     if (recordedTrip?.id === this.active?.log.header.id) return;
@@ -115,7 +115,9 @@ export class TrackRecorder implements SessionService {
     if (this.active) {
       const { log, removeConsumer } = this.active;
       removeConsumer();
-      this.queue.runTask(() => this.offerRecording(log, false)).catch(this.context.errorReporter.reportError);
+      this.queue
+        .runTask(() => this.finalizeRecording(log, false))
+        .catch(this.context.errorReporter.reportError);
     }
     this.active = recordedTrip && this.startRecording(recordedTrip);
     this.state.setState({ isRecording: this.active !== null, isStorageFailing: false });
@@ -123,8 +125,8 @@ export class TrackRecorder implements SessionService {
   }
 
   private startRecording({ id, plan: { mode, destination } }: RecordedTrip): ActiveRecording {
-    // A trip that is resumed after a kill takes its recovered recording back.
-    void this.queue.runTask(async () => this.withdrawRecording(id));
+    // A trip that is resumed after a kill continues its recovered recording.
+    void this.queue.runTask(async () => this.removeUnsavedRecording(id));
     return {
       log: new RecordingLog(this.context, { id, mode, destination }),
       filter: createPointFilter(mode),
@@ -165,11 +167,11 @@ export class TrackRecorder implements SessionService {
   private async recoverRecordings(): Promise<void> {
     for (const log of await RecordingLog.listLogs(this.context)) {
       const isSaved = (await this.dependencies.tracks.readTrack(log.header.id)) !== null;
-      await (isSaved ? log.deleteFiles() : this.offerRecording(log, true));
+      await (isSaved ? log.deleteFiles() : this.finalizeRecording(log, true));
     }
   }
 
-  private async offerRecording(log: RecordingLog, isRecovered: boolean): Promise<void> {
+  private async finalizeRecording(log: RecordingLog, isRecovered: boolean): Promise<void> {
     const segments = await log.readSegments();
     const [firstPoint, secondPoint] = segments.flat();
     if (!firstPoint || !secondPoint) return log.deleteFiles();

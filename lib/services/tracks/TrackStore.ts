@@ -18,7 +18,7 @@ interface TrackStoreState {
   tracksById: Readonly<Record<string, Track>>;
 }
 
-/** An invalid value would be written, and then set aside as corrupt at the next launch. */
+/** An invalid value would be written, and then quarantined as corrupt at the next launch. */
 function validateContent(content: TrackContent): TrackContent {
   const result = trackContentSchema.safeParse(content);
   if (!result.success) throw new AppError('common/INVALID_REQUEST');

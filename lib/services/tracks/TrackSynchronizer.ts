@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { AppError, hasErrorCode } from '@/domain/errors';
+import { AppError } from '@/domain/errors';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import { needsSync, type Track } from '@/domain/tracks/track';
 import type { TrackDocument } from '@/domain/tracks/trackDocument';
@@ -15,7 +15,7 @@ import type { ReadableStore, Unsubscribe } from '@/lib/utils/store';
 import { TrackReconciler } from './TrackReconciler';
 import type { TrackStore } from './TrackStore';
 
-/** Joins quick successive edits into one revision. It doubles after each failure of a pass or the listener. */
+/** Debounces successive edits into one revision. It doubles after each failure of a pass or the listener. */
 const PASS_DELAY_MS = 0.5 * SECOND_MS;
 const MAX_PASS_DELAY_MS = 2 * MINUTE_MS;
 
@@ -117,7 +117,7 @@ export class TrackSynchronizer implements SessionService {
     }, delayMs);
   }
 
-  /** Reconciles every track that needs it; one that fails does not hold up the others. */
+  /** Reconciles every track that needs it; a failure does not block the other tracks. */
   private async runPass(): Promise<void> {
     if (!this.canSync()) return;
     this.subscribeToServer();
@@ -149,12 +149,9 @@ export class TrackSynchronizer implements SessionService {
 
   private handleFailure(error: unknown): void {
     if (!this.canSync()) return;
-    // One refusal is routine: another phone wrote between this phone's read and its write.
-    const isRepeated = this.failureCount === 1;
-    if (isRepeated && !hasErrorCode(error, 'common/UNREACHABLE')) {
-      this.context.errorReporter.reportError(error);
-    }
     this.failureCount += 1;
+    // A single failure is expected when another phone writes between this phone's read and its write.
+    if (this.failureCount === 2) this.context.errorReporter.reportError(error);
     this.state.setState({ error });
     this.schedulePass();
   }

@@ -20,19 +20,19 @@ export class TrackUploads implements SessionService {
     private readonly context: Pick<SessionContext, 'storage' | 'errorReporter'>,
     private readonly dependencies: { tracks: TrackStore; uploads: UploadQueue },
   ) {
-    this.removedMedia = new RemovedMedia(context, dependencies, () => this.requestUpdate());
+    this.removedMedia = new RemovedMedia(context, dependencies, () => this.scheduleUpdate());
   }
 
   async start(): Promise<void> {
     await this.removedMedia.loadEntries();
     const { tracks, uploads } = this.dependencies;
     this.subscriptions = [
-      tracks.store.subscribe(() => this.requestUpdate()),
+      tracks.store.subscribe(() => this.scheduleUpdate()),
       uploads.store.subscribe((states) => {
-        if (Object.values(states).some((state) => state?.status === 'uploaded')) this.requestUpdate();
+        if (Object.values(states).some((state) => state?.status === 'uploaded')) this.scheduleUpdate();
       }),
     ];
-    this.requestUpdate();
+    this.scheduleUpdate();
   }
 
   stop(): Promise<void> {
@@ -45,8 +45,10 @@ export class TrackUploads implements SessionService {
     const { tracks } = this.dependencies;
     return this.queue.runTask(async () => {
       const track = await tracks.readLiveTrack(trackId);
-      const keptAttachments = listAttachments(edit(track));
-      const removedAttachments = listAttachments(track).filter((media) => !keptAttachments.includes(media));
+      const remainingAttachments = listAttachments(edit(track));
+      const removedAttachments = listAttachments(track).filter(
+        (media) => !remainingAttachments.includes(media),
+      );
       await this.removedMedia.addEntries(trackId, removedAttachments);
       await tracks.editTrack(trackId, edit);
       return track;
@@ -70,7 +72,7 @@ export class TrackUploads implements SessionService {
     throw new AppError(isOffline ? 'common/UNREACHABLE' : 'tracks/UPLOADS_FAILED');
   }
 
-  private requestUpdate(): void {
+  private scheduleUpdate(): void {
     this.updateUploads().catch(this.context.errorReporter.reportError);
   }
 

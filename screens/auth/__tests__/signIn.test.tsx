@@ -43,15 +43,28 @@ test('a returning user who pastes the code with a space reaches Map', async () =
   expect(await app.findByRole('tab', { name: 'Map', selected: true })).toBeOnTheScreen();
 });
 
-test('an incorrect code shows the error without clearing the form', async () => {
-  const { app } = await openApp();
-  const code = await receiveCode(app, createEmail());
-  const incorrectCode = `${(Number(code[0]) + 1) % 10}${code.slice(1)}`;
+describe('an incorrect code', () => {
+  let app, incorrectCode;
 
-  await app.enterText('Six-digit code', incorrectCode);
+  beforeEach(async () => {
+    ({ app } = await openApp());
+    const code = await receiveCode(app, createEmail());
+    incorrectCode = `${(Number(code[0]) + 1) % 10}${code.slice(1)}`;
+    await app.enterText('Six-digit code', incorrectCode);
+    await app.findByRole('alert');
+  });
 
-  expect(await app.findByRole('alert')).toHaveTextContent('That code isn’t right. You have 4 tries left.');
-  expect(app.getByLabelText('Six-digit code')).toHaveDisplayValue(incorrectCode);
+  test('shows the remaining attempts', () => {
+    expect(app.getByRole('alert')).toHaveTextContent('That code isn’t right. You have 4 tries left.');
+  });
+
+  test('remains in the field', () => {
+    expect(app.getByLabelText('Six-digit code')).toHaveDisplayValue(incorrectCode);
+  });
+
+  test('cannot be submitted again', () => {
+    expect(app.getByRole('button', { name: 'Sign in' })).toBeDisabled();
+  });
 });
 
 test('a new code is offered only after a countdown', async () => {

@@ -112,7 +112,7 @@ describe('publishTrack', () => {
     await expect(publishTrack(context, OWNER, request)).rejects.toThrow('common/INVALID_REQUEST');
   });
 
-  test('an update keeps the counters and the date', async () => {
+  test('an update preserves the counters and the date', async () => {
     const request = await createPublishedTrack();
     await context.firestore.doc(`works/${request.trackId}`).update({ likeCount: 3, commentCount: 2 });
     const expectedWork = await readWork(request);
@@ -148,7 +148,7 @@ describe('publishTrack', () => {
   });
 });
 
-test('unpublishTrack deletes the work and keeps a draft', async () => {
+test('unpublishTrack reverts a published track to a draft without a work', async () => {
   const request = await createPublishedTrack();
 
   await unpublishTrack(context, OWNER, request);
@@ -192,7 +192,7 @@ describe('deleteTrack', () => {
     expect(context.objectStorage.deleteObject.mock.calls).toEqual([['owner/photo.jpg']]);
   });
 
-  test('keeps media that a copy of the track uses', async () => {
+  test('retains media that a copy of the track uses', async () => {
     const draft = createManualDraft({ media: [PHOTO] });
     await createRequest(draft);
 

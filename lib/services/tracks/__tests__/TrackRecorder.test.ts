@@ -58,7 +58,7 @@ test('a trip without two points offers nothing', async () => {
   expect(await finishWalk(startWalk().services, WALK.slice(0, 3))).toBeUndefined();
 });
 
-test('a recording that spans several files keeps every point', async () => {
+test('a recording that spans several files retains every point', async () => {
   const fixes = sampleLine([TRACK_ORIGIN, getCoordinateAt(150_000)], 12, TRACK_START_MS).slice(0, 12_000);
 
   const recording = await finishWalk(startWalk().services, fixes);
@@ -103,7 +103,7 @@ test('a recording is not offered again if the kill came after its track was stor
   expect(await getRecording(relaunchApp(fileStore))).toBeUndefined();
 });
 
-test('a save that fails on a full disk keeps the recording', async () => {
+test('a save that fails on a full disk retains the recording', async () => {
   const { fileStore, services } = startWalk();
   const recording = await finishWalk(services);
   fileStore.isDiskFull = true;
@@ -142,7 +142,7 @@ test('without background permission, the time in the background adds no distance
   expect(recording.distanceM).toBeCloseTo(195, 0);
 });
 
-test('version 1 of a recording opens whole', async () => {
+test('version 1 of a recording loads without data loss', async () => {
   const readSample = (name) => readFileSync(`tests/fixtures/storage/v1/${name}`, 'utf8');
   const files = new Map([
     ['users/owner/recordings/recording-1/recording.json', readSample('recording.json')],

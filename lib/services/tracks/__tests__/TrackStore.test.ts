@@ -40,18 +40,26 @@ test('tracks from a home on the corner of four cells share one hidden zone', asy
   expect(tracks.listTracks().map(({ hiddenZones }) => hiddenZones[0])).toEqual(Array(6).fill(zone));
 });
 
-test('a damaged track is reported, and the others open', async () => {
-  const { fileStore } = await createStoreWithTracks();
-  await fileStore.writeText('users/owner/tracks/first/track.json', '{"version":1,');
+describe('a corrupt track file', () => {
+  let services;
 
-  const services = new LocalTrackServices(fileStore);
-  await services.waitUntilIdle();
+  beforeEach(async () => {
+    const { fileStore } = await createStoreWithTracks();
+    await fileStore.writeText('users/owner/tracks/first/track.json', '{"version":1,');
+    services = new LocalTrackServices(fileStore);
+    await services.waitUntilIdle();
+  });
 
-  expect(services.tracks.listTracks()).toMatchObject([{ id: 'second' }]);
-  expect(services.reportedErrors).toHaveLength(1);
+  test('is reported', () => {
+    expect(services.reportedErrors).toHaveLength(1);
+  });
+
+  test('does not prevent the other tracks from loading', () => {
+    expect(services.tracks.listTracks()).toMatchObject([{ id: 'second' }]);
+  });
 });
 
-test('an edit that does not fit on the disk is refused and not shown', async () => {
+test('an edit that does not fit on the disk is rolled back', async () => {
   const { fileStore, tracks } = await createStoreWithTracks();
   fileStore.isDiskFull = true;
 

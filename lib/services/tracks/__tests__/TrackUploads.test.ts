@@ -27,7 +27,7 @@ async function launchApp(fileStore) {
   const uploads = {
     store,
     getMediaRef: () => null,
-    enqueueUpload: ({ id }) => store.setState({ [id]: { status: 'waiting' } }),
+    enqueueUpload: ({ id }) => store.setState({ [id]: { status: 'queued' } }),
     discardAttachment: jest.fn(() => store.setState({}, true)),
   };
   const trackUploads = new TrackUploads(context, { tracks, uploads });
@@ -78,7 +78,7 @@ describe('the uploaded file of a removed place', () => {
     expect(relaunchedApp.discardAttachment.mock.calls).toEqual([[UPLOADED_PHOTO]]);
   });
 
-  test('is kept while Undo is offered', async () => {
+  test('is retained while Undo is offered', async () => {
     const app = await launchAppWithPhoto();
     await removeFirstPlace(app);
     await acknowledgeEdits(app);
@@ -88,7 +88,7 @@ describe('the uploaded file of a removed place', () => {
     expect(app.discardAttachment).not.toHaveBeenCalled();
   });
 
-  test('is kept after Undo', async () => {
+  test('is retained after Undo', async () => {
     const app = await launchAppWithPhoto();
     const previousTrack = await removeFirstPlace(app);
     await app.tracks.editTrack('track', () => previousTrack);
@@ -99,7 +99,7 @@ describe('the uploaded file of a removed place', () => {
     expect(app.discardAttachment).not.toHaveBeenCalled();
   });
 
-  test('is kept until the edit has synced', async () => {
+  test('is retained until the edit has synced', async () => {
     const app = await launchAppWithPhoto();
     await removeFirstPlace(app);
 
@@ -109,7 +109,7 @@ describe('the uploaded file of a removed place', () => {
   });
 
   test.each([
-    ['kept while the work shows it', 1, 0],
+    ['retained while the work shows it', 1, 0],
     ['deleted once the work is updated', 2, 1],
   ])('is %s', async (_description, publishedRevision, expectedCallCount) => {
     const app = await launchAppWithPhoto();

@@ -18,7 +18,7 @@ const launchArbitrary = fc.record({
   killIndex: fc.nat(40),
 });
 
-/** Resumes the trip until the process dies. Returns the times of the points that the recorder reported as written. */
+/** Resumes the trip until the process is killed. Returns the times of the points that the recorder reported as written. */
 async function runLaunch(files, fixes, { diskStates, killIndex }) {
   const fileStore = new FaultyFileStore(files);
   fileStore.scheduleKill(killIndex);
@@ -35,7 +35,7 @@ async function runLaunch(files, fixes, { diskStates, killIndex }) {
   return filterFixes(fixes.slice(0, writtenFixCount), 'drive').map(({ timestampMs }) => timestampMs);
 }
 
-test('kills and a full disk lose, double or reorder no written point', () =>
+test('kills and a full disk lose, duplicate or reorder no written point', () =>
   fc.assert(
     fc.asyncProperty(fc.array(launchArbitrary, { minLength: 1, maxLength: 4 }), async (launches) => {
       const files = new Map();

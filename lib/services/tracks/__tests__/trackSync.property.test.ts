@@ -137,7 +137,7 @@ function assertProperty(phoneCount, check) {
   return fc.assert(property, PROPERTY_OPTIONS);
 }
 
-test('every accepted edit survives, once per track and in order, unless the user deleted it', () =>
+test('every accepted edit is stored, once per track and in order, unless the user deleted it', () =>
   assertProperty(2, ({ documents, acceptedEdits, deletedEdits }) => {
     const editLists = documents.map(getEditNumbers);
     const storedEdits = editLists.flat();

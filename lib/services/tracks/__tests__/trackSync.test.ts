@@ -1,13 +1,11 @@
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { AppError } from '@/domain/errors';
-import { removeAttachment } from '@/domain/tracks/attachments';
 import { setPlaces } from '@/domain/tracks/trackEdits';
 import { decodePointChunks } from '@/domain/tracks/trackPoints';
-import { hideWork } from '@/functions/src/tracks/hideWork';
 import { TrackServer } from '@/lib/api/tracks';
-import { fetchWork } from '@/lib/api/works';
-import { createMediaRef, importSampleMedia } from '@/tests/support/media';
+import { createMediaRef } from '@/tests/support/media';
 import { restartPhone, startPhone } from '@/tests/support/phones';
+import { editTrack, startPhonesWithTrack } from '@/tests/support/trackPhones';
 import {
   createManualDraft,
   createPhoneTrack,
@@ -18,32 +16,12 @@ import {
 } from '@/tests/support/tracks';
 import { adminContext, createUser } from '@/tests/support/users';
 
-import { publishWork } from '../publication';
-
-async function startPhonesWithTrack(phoneCount) {
-  const user = await createUser('Theo');
-  const trackId = await createServerTrack(adminContext, user.id);
-  const phones = await Promise.all(Array.from({ length: phoneCount }, () => startPhone(user)));
-  await Promise.all(
-    phones.map((phone) => waitUntil(() => phone.session.trackSync.store.getState().isUpToDate)),
-  );
-  return { user, trackId, phone: phones[0], otherPhone: phones[1] };
-}
-
-function editTrack(phone, trackId, changes) {
-  return phone.session.tracks.editTrack(trackId, (content) => ({ ...content, ...changes }));
-}
-
 function waitForTitles(phone, expectedTitles) {
   const getTitles = () => phone.session.tracks.listTracks().map(({ title }) => title);
   return waitUntil(() => expect(getTitles().sort()).toEqual(expectedTitles));
 }
 
-function publishTrack(phone, trackId) {
-  return publishWork(phone.services.backend, phone.session, trackId);
-}
-
-test('signing in on another phone brings a track with its places and points', async () => {
+test('signing in on another phone downloads a track with its places and points', async () => {
   const user = await createUser('Theo');
   const phone = await startPhone(user);
   const draft = createRecordedDraft();
@@ -87,7 +65,7 @@ test('reordered and removed places reach the other phone', async () => {
   );
 });
 
-test('an offline edit survives a restart and syncs on reconnection', async () => {
+test('an offline edit syncs on reconnection after a restart', async () => {
   const { phone, trackId } = await startPhonesWithTrack(1);
   await phone.setOnline(false);
   await editTrack(phone, trackId, { title: 'Edited offline' });
@@ -101,7 +79,7 @@ test('an offline edit survives a restart and syncs on reconnection', async () =>
   });
 });
 
-test('a conflicting edit is kept as a copy on both phones', async () => {
+test('a conflicting edit is stored as a copy on both phones', async () => {
   const { phone, otherPhone, trackId } = await startPhonesWithTrack(2);
   await otherPhone.setOnline(false);
   await editTrack(otherPhone, trackId, { title: 'Second' });
@@ -114,7 +92,7 @@ test('a conflicting edit is kept as a copy on both phones', async () => {
   await waitForTitles(phone, ['First', 'Second (copy)']);
 });
 
-test('a deleted track leaves a phone that was offline at the time', async () => {
+test('a deleted track is removed from a phone that was offline at the time', async () => {
   const { phone, otherPhone, trackId } = await startPhonesWithTrack(2);
   await otherPhone.setOnline(false);
   await phone.session.tracks.deleteTrack(trackId);
@@ -125,7 +103,7 @@ test('a deleted track leaves a phone that was offline at the time', async () => 
   await waitForTitles(otherPhone, []);
 });
 
-test('a damaged track file is restored from the server', async () => {
+test('a corrupt track file is restored from the server', async () => {
   const { user, phone, trackId } = await startPhonesWithTrack(1);
   await waitForSyncedTrack(phone, await createServerTrack(adminContext, user.id));
   await phone.services.fileStore.writeText(`users/${user.id}/tracks/${trackId}/track.json`, '{');
@@ -146,72 +124,4 @@ test('a listener that fails is attached again', async () => {
   observer.onError(new AppError('common/UNREACHABLE'));
 
   await waitUntil(() => expect(phone.session.trackSync.store.getState().error).toBeNull());
-});
-
-describe('publishing', () => {
-  async function attachPhoto(phone, trackId) {
-    const photo = await importSampleMedia(phone, 'image');
-    await editTrack(phone, trackId, { media: [photo] });
-    return photo;
-  }
-
-  test('waits for an upload', async () => {
-    const { phone, trackId } = await startPhonesWithTrack(1);
-    phone.uploadFaults.setState({ delayMs: 200 });
-    const photo = await attachPhoto(phone, trackId);
-
-    await publishTrack(phone, trackId);
-
-    expect((await fetchWork(phone.services.backend, trackId)).coverUrl).toContain(photo.id);
-  });
-
-  test('stops at a failed upload', async () => {
-    const { phone, trackId } = await startPhonesWithTrack(1);
-    phone.uploadFaults.setState({ shouldFail: true });
-    await attachPhoto(phone, trackId);
-
-    await expect(publishTrack(phone, trackId)).rejects.toThrow('tracks/UPLOADS_FAILED');
-
-    expect(await fetchWork(phone.services.backend, trackId)).toBeNull();
-  });
-
-  test('is refused at once while offline', async () => {
-    const { phone, trackId } = await startPhonesWithTrack(1);
-    await phone.setOnline(false);
-
-    await expect(publishTrack(phone, trackId)).rejects.toThrow('common/UNREACHABLE');
-  });
-
-  test('a moderator’s decision reaches the owner’s phone', async () => {
-    const { phone, trackId } = await startPhonesWithTrack(1);
-    await publishTrack(phone, trackId);
-
-    await hideWork(adminContext, trackId);
-
-    await waitUntil(async () =>
-      expect((await phone.session.tracks.readTrack(trackId)).status).toBe('hidden'),
-    );
-  });
-
-  test('the file of a removed photo leaves the media store once the work is updated', async () => {
-    const { phone, trackId } = await startPhonesWithTrack(1);
-    const photo = await attachPhoto(phone, trackId);
-    await publishTrack(phone, trackId);
-    await phone.session.trackUploads.removeContent(trackId, (content) => removeAttachment(content, photo.id));
-    const restartedPhone = await restartPhone(phone);
-    const removeFile = jest.spyOn(restartedPhone.services.mediaStore, 'remove');
-
-    await publishTrack(restartedPhone, trackId);
-
-    await waitUntil(() => expect(removeFile).toHaveBeenCalledWith(expect.stringContaining(photo.id)));
-  });
-
-  test('an uploaded attachment leaves the upload queue', async () => {
-    const { phone, trackId } = await startPhonesWithTrack(1);
-    await attachPhoto(phone, trackId);
-
-    await waitForSyncedTrack(phone, trackId);
-
-    await waitUntil(() => expect(phone.session.uploads.store.getState()).toEqual({}));
-  });
 });

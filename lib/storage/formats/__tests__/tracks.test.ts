@@ -9,6 +9,6 @@ import {
 } from '../tracks';
 
 test.each([trackFormat, pointChunkFormat, trackSyncCursorFormat, removedTrackMediaFormat, recordingFormat])(
-  'version 1 of $name opens whole',
+  'version 1 of $name loads without data loss',
   (format) => expectSampleToOpen(format),
 );
