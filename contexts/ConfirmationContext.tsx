@@ -2,6 +2,7 @@ import { createContext, type ReactElement, type ReactNode, useCallback, useState
 import { Keyboard } from 'react-native';
 
 import { ConfirmationDialog, type ConfirmationOptions } from '@/components/ui/ConfirmationDialog';
+import { ModalBackground } from '@/components/ui/ModalBackground';
 
 import { useRequiredContext } from './useRequiredContext';
 
@@ -30,7 +31,7 @@ export function ConfirmationProvider({ children }: { children: ReactNode }): Rea
 
   return (
     <ConfirmationContext value={requestConfirmation}>
-      {children}
+      <ModalBackground isCovered={current !== undefined}>{children}</ModalBackground>
       {current && <ConfirmationDialog {...current.options} onAnswer={handleAnswer} />}
     </ConfirmationContext>
   );

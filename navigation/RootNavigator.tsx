@@ -1,9 +1,8 @@
-import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { ConfirmationProvider } from '@/contexts/ConfirmationContext';
+import { OverlayProvider } from '@/contexts/OverlayContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { ToastProvider } from '@/contexts/ToastContext';
 
@@ -26,16 +25,9 @@ export function RootNavigator({ isSignedIn }: { isSignedIn: boolean }): ReactEle
     <NavigationContainer theme={navigationTheme}>
       <ToastProvider>
         <ConfirmationProvider>
-          {/* Limits a sheet's `aria-modal` to the screens, so that dialogs and toasts stay accessible. */}
-          <View collapsable={false} style={styles.content}>
-            <PortalProvider>{isSignedIn ? <SignedInNavigator /> : <AuthNavigator />}</PortalProvider>
-          </View>
+          <OverlayProvider>{isSignedIn ? <SignedInNavigator /> : <AuthNavigator />}</OverlayProvider>
         </ConfirmationProvider>
       </ToastProvider>
     </NavigationContainer>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-});

@@ -4,18 +4,20 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { spacing } from '@/constants/theme';
 
 interface ButtonRowProps {
+  /** False for a pair of one long and one short label, which would otherwise stack sooner. */
+  hasEqualWidths?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Buttons that share the width, and stack when their labels do not fit side by side. */
-export function ButtonRow({ style, children }: ButtonRowProps): ReactElement {
+export function ButtonRow({ hasEqualWidths = true, style, children }: ButtonRowProps): ReactElement {
   const buttons = Children.toArray(children).filter(isValidElement);
   return (
     <View style={[styles.row, style]}>
       {buttons.map((button) => (
         <View key={button.key} style={styles.cell}>
-          <View style={buttons.length === 2 && styles.pairedButton}>{button}</View>
+          <View style={hasEqualWidths && buttons.length === 2 && styles.pairedButton}>{button}</View>
         </View>
       ))}
     </View>

@@ -1,13 +1,15 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, use } from 'react';
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
   StyleSheet,
 } from 'react-native';
 
-import { MAX_FONT_SCALE, type TextVariant, typography } from '@/constants/theme';
+import { type TextVariant, typography } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+
+import { MaxFontScaleContext } from './CompactTextScope';
 
 export interface TextInputProps extends NativeTextInputProps {
   /** The accessibility label. */
@@ -26,7 +28,7 @@ export function TextInput({ label, variant = 'body', style, ref, ...props }: Tex
 
   const inputProps: NativeTextInputProps = {
     'aria-label': label,
-    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    maxFontSizeMultiplier: use(MaxFontScaleContext),
     placeholderTextColor: colors.onSurfaceVariant,
     selectionColor: colors.primaryForeground,
     keyboardAppearance: isDark ? 'dark' : 'light',
