@@ -2,17 +2,27 @@ const { TestEnvironment } = require('jest-environment-node');
 
 const StreamingXmlHttpRequest = require('./StreamingXmlHttpRequest');
 
-/** Closing a Firestore stream starts a timer of this length, which the SDK never clears. */
-const STREAM_WATCHDOG_DELAY_MS = 45_000;
-
-/** Node's test environment, with what the React Native build of Firestore needs. */
+/**
+ * Node's test environment, with the XMLHttpRequest that Firestore needs. As under jsdom, a file's timers end
+ * with it: Firestore and Sentry leave some running. resourceRelease.test.tsx checks the app's own.
+ */
 module.exports = class NodeEnvironment extends TestEnvironment {
+  #timers = [];
+
   constructor(config, context) {
     super(config, context);
     this.global.XMLHttpRequest = StreamingXmlHttpRequest;
-    this.global.setTimeout = (callback, delayMs, ...args) => {
-      const timer = setTimeout(callback, delayMs, ...args);
-      return delayMs === STREAM_WATCHDOG_DELAY_MS ? timer.unref() : timer;
-    };
+    this.global.setTimeout = (...args) => this.#trackTimer(setTimeout(...args));
+    this.global.setInterval = (...args) => this.#trackTimer(setInterval(...args));
+  }
+
+  async teardown() {
+    this.#timers.forEach((timer) => clearTimeout(timer));
+    await super.teardown();
+  }
+
+  #trackTimer(timer) {
+    this.#timers.push(timer);
+    return timer;
   }
 };
