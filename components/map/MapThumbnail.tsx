@@ -16,6 +16,8 @@ const LARGE_THUMBNAIL_WIDTH = 160;
 type MapThumbnailProps = {
   width: number;
   height: number;
+  /** The height that a header covers. */
+  topInset?: number;
   /** The colour of `line`. The default is the primary colour, for a track. */
   color?: string;
   style?: StyleProp<ViewStyle>;
@@ -27,13 +29,14 @@ export function MapThumbnail({
   coordinate,
   width,
   height,
+  topInset = 0,
   color,
   style,
 }: MapThumbnailProps): ReactElement {
   const { colors } = useTheme();
   const layout = useMemo(
-    () => getThumbnailLayout(line ?? [coordinate], { width, height }),
-    [line, coordinate, width, height],
+    () => getThumbnailLayout(line ?? [coordinate], { width, height }, topInset),
+    [line, coordinate, width, height, topInset],
   );
   const snapshotUri = useMapSnapshot(layout?.viewport ?? null, { width, height });
 

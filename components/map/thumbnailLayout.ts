@@ -2,7 +2,7 @@ import simplify from 'simplify-js';
 
 import { fitBounds, getBounds, type Size, unwrapLongitudes, type Viewport } from '@/domain/geo/bounds';
 import type { Coordinate } from '@/domain/geo/coordinate';
-import { getWorldSize, projectCoordinate } from '@/domain/geo/mercator';
+import { getWorldSize, projectCoordinate, unprojectPoint } from '@/domain/geo/mercator';
 
 const MAX_ZOOM = 15;
 /** The margin around the line, as a share of the shorter side. */
@@ -15,23 +15,29 @@ interface ThumbnailLayout {
   points: { x: number; y: number }[];
 }
 
-/** Fits `line` into `size`. Returns null if either is empty. */
+/** Fits `line` into the part of `size` below `topInset`. Returns null if either is empty. */
 export function getThumbnailLayout(
   line: readonly Coordinate[],
   { width, height }: Size,
+  topInset: number = 0,
 ): ThumbnailLayout | null {
   const bounds = getBounds(line);
-  if (!bounds || width <= 0 || height <= 0) return null;
+  const fitHeight = height - topInset;
+  if (!bounds || width <= 0 || fitHeight <= 0) return null;
 
-  const margins = 2 * MARGIN_RATIO * Math.min(width, height);
-  const viewport = fitBounds(bounds, { width: width - margins, height: height - margins }, MAX_ZOOM);
-  const worldSize = getWorldSize(viewport.zoom);
-  const center = projectCoordinate({ lat: viewport.center.lat, lon: (bounds.west + bounds.east) / 2 });
+  const margins = 2 * MARGIN_RATIO * Math.min(width, fitHeight);
+  const fit = fitBounds(bounds, { width: width - margins, height: fitHeight - margins }, MAX_ZOOM);
+  const worldSize = getWorldSize(fit.zoom);
+  const lineCenter = projectCoordinate({ lat: fit.center.lat, lon: (bounds.west + bounds.east) / 2 });
+  const center = { x: lineCenter.x, y: lineCenter.y - topInset / 2 / worldSize };
   const points = unwrapLongitudes(line)
     .map(projectCoordinate)
     .map(({ x, y }) => ({
       x: width / 2 + (x - center.x) * worldSize,
       y: height / 2 + (y - center.y) * worldSize,
     }));
-  return { viewport, points: simplify(points, SIMPLIFICATION_TOLERANCE) };
+  return {
+    viewport: { center: unprojectPoint(center), zoom: fit.zoom },
+    points: simplify(points, SIMPLIFICATION_TOLERANCE),
+  };
 }

@@ -12,6 +12,10 @@ it('centres a single coordinate', () => {
   ]);
 });
 
+it('centres a coordinate in the area below the top inset', () => {
+  expect(getThumbnailLayout([{ lat: 43.7, lon: 7.4 }], SIZE, 40).points[0].y).toBeCloseTo(70);
+});
+
 it('draws a line across the antimeridian from margin to margin', () => {
   const { points } = getThumbnailLayout(
     [
