@@ -1,3 +1,4 @@
+import { useRefusedCommentWarnings } from '@/lib/hooks/community/useRefusedComments';
 import { useGuidanceEffects } from '@/lib/hooks/guidance/useGuidanceEffects';
 import { useOpenPendingLink } from '@/lib/hooks/links/useOpenPendingLink';
 import { usePushNotifications } from '@/lib/hooks/push/usePushNotifications';
@@ -11,6 +12,7 @@ export function SessionEffects(): null {
   useOpenPendingLink();
   useOpenTrackSave();
   useRecordingWarnings();
+  useRefusedCommentWarnings();
   useGuideRequestHandling();
   usePushNotifications();
   return null;

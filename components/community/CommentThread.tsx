@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type ScrollViewProps, StyleSheet, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCell } from '@/components/ui/ListCell';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { Notice } from '@/components/ui/Notice';
@@ -16,6 +17,7 @@ import { useIsOnline } from '@/lib/hooks/useIsOnline';
 
 import { CommentField } from './CommentField';
 import { CommentRow } from './CommentRow';
+import { RefusedCommentList } from './RefusedCommentList';
 import { RetryNotice } from './RetryNotice';
 
 const NEWEST_COMMENT_POSITION = { index: 0, viewPosition: 0.5, animated: true };
@@ -62,12 +64,11 @@ export function CommentThread({
       return isOnline ? <ListSkeleton rowCount={2} /> : <OfflineNotice message={t('comments.offline')} />;
     }
     if (hasComments) return null;
-    return (
-      <Notice
-        icon="comment-outline"
-        iconColor="onSurfaceVariant"
-        message={t(canComment ? 'comments.empty' : 'comments.closed')}
-      />
+    const message = t(canComment ? 'comments.invitation' : 'comments.closed');
+    return header ? (
+      <Notice icon="comment-outline" iconColor="onSurfaceVariant" message={message} />
+    ) : (
+      <EmptyState icon="comment-outline" title={t('comments.empty')} message={message} />
     );
   }
 
@@ -83,7 +84,12 @@ export function CommentThread({
             <CommentRow itemPath={itemPath} comment={comment} isPending={pendingIds.includes(comment.id)} />
           </ListCell>
         )}
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          <>
+            {header}
+            <RefusedCommentList itemPath={itemPath} />
+          </>
+        }
         ListFooterComponent={renderStatus()}
         ListFooterComponentStyle={hasComments && styles.status}
         onEndReached={loadEarlierComments}

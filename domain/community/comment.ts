@@ -18,16 +18,16 @@ export const commentSchema = z.object({
 });
 export type Comment = z.infer<typeof commentSchema>;
 
-/** A comment of the signed-in user that the server has not acknowledged. */
-export const pendingCommentSchema = commentSchema
+/** A comment of the signed-in user that the server has not accepted. */
+export const unsentCommentSchema = commentSchema
   .pick({ id: true, body: true, createdAt: true })
-  .extend({ itemPath: z.string() });
-export type PendingComment = z.infer<typeof pendingCommentSchema>;
+  .extend({ itemPath: z.string(), isRefused: z.boolean().default(false) });
+export type UnsentComment = z.infer<typeof unsentCommentSchema>;
 
 /** Prepends to `comments` (newest first) those of `pendingComments` (oldest first) that it lacks. */
 export function addPendingComments(
   comments: readonly Comment[],
-  pendingComments: readonly PendingComment[],
+  pendingComments: readonly UnsentComment[],
   authorId: string,
 ): Comment[] {
   const missingComments = pendingComments

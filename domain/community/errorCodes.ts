@@ -1,6 +1,5 @@
 export const COMMUNITY_ERROR_CODES = [
   'community/POST_HIDDEN',
-  'community/COMMENTS_CLOSED',
   'community/UPLOADS_FAILED',
   'community/ALREADY_REPORTED',
 ] as const;

@@ -12,7 +12,7 @@ import {
 } from 'firebase/firestore';
 
 import { type Comment, commentSchema } from '@/domain/community/comment';
-import { AppError, hasErrorCode } from '@/domain/errors';
+import { hasErrorCode } from '@/domain/errors';
 import type { Unsubscribe } from '@/lib/utils/store';
 
 import type { Backend } from './backend';
@@ -35,7 +35,7 @@ export function subscribeToComments(
   return subscribeToQuery(commentsQuery, commentSchema, observer);
 }
 
-/** Safe to repeat. It stays pending for as long as the server is unreachable, while the SDK retries. */
+/** Idempotent, and pending while the phone is offline. Rejects with `common/FORBIDDEN` unless the item is visible. */
 export async function createComment(
   backend: Backend,
   itemPath: string,
@@ -49,8 +49,7 @@ export async function createComment(
   } catch (error) {
     if (!hasErrorCode(error, 'common/FORBIDDEN')) throw error;
     // After a lost acknowledgement the repeated write is an update, which the rules refuse.
-    const storedComment = await fetchDocument(reference, commentSchema).catch(() => null);
-    if (storedComment === null) throw new AppError('community/COMMENTS_CLOSED');
+    if ((await fetchDocument(reference, commentSchema)) === null) throw error;
   }
 }
 

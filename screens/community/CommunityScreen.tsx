@@ -6,6 +6,7 @@ import { ContentActionsProvider } from '@/components/community/ContentActionsPro
 import { EmptyFeed } from '@/components/community/EmptyFeed';
 import { FeedList } from '@/components/community/FeedList';
 import { FeedTabs } from '@/components/community/FeedTabs';
+import { RefusedCommentList } from '@/components/community/RefusedCommentList';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
@@ -21,7 +22,7 @@ export function CommunityScreen({ route, navigation }: TabScreenProps<'Community
   const { scrollProps } = useScreenScroll();
   const bottomPadding = useTabBarClearance();
   const selectedTab = route.params?.tab ?? FEED_TABS[0];
-  // A tab's list stays mounted once it has been shown, which keeps its scroll position.
+  // A tab's list stays mounted once it has been shown, which preserves its scroll position.
   const [mountedTabs, setMountedTabs] = useState([selectedTab]);
   if (!mountedTabs.includes(selectedTab)) setMountedTabs([...mountedTabs, selectedTab]);
 
@@ -52,6 +53,7 @@ export function CommunityScreen({ route, navigation }: TabScreenProps<'Community
                 <FeedList
                   {...scrollProps}
                   filter={getTabFilter(tab)}
+                  header={<RefusedCommentList />}
                   emptyState={<EmptyFeed filter={getTabFilter(tab)} />}
                   bottomPadding={bottomPadding}
                 />

@@ -14,11 +14,10 @@ import { useSubscription } from '@/lib/hooks/useSubscription';
 const COMMENT_PAGE_SIZE = 50;
 
 interface CommentsResult {
-  /** Newest first, with the user's unsent comments and without those of blocked users. */
+  /** Newest first, with the user's pending comments and without those of blocked users. */
   comments: Comment[];
   /** The comments that the server has not acknowledged. */
   pendingIds: string[];
-  /** The server has answered. */
   hasLoaded: boolean;
   error: AppError | null;
   sendComment: (body: string) => Promise<void>;
@@ -38,13 +37,16 @@ export function useComments(itemPath: string): CommentsResult {
       [backend, itemPath, userId, maxCount],
     ),
   );
-  // A larger `maxCount` is a new subscription, and the list keeps its rows until that has answered.
+  // A larger `maxCount` is a new subscription, so the previous result is shown until its first snapshot.
   const loadedComments = useLastPresentValue(data ?? null);
   const pendingComments = useStore(
     services.commentOutbox.store,
-    useShallow((comments) => comments.filter((comment) => comment.itemPath === itemPath)),
+    useShallow((comments) =>
+      comments.filter((comment) => comment.itemPath === itemPath && !comment.isRefused),
+    ),
   );
 
+  // A complete list is more recent than the counter, which a trigger updates.
   useEffect(() => {
     if (data === undefined || data.length === maxCount) return;
     services.reactions.setCommentCount(itemPath, data.filter(({ status }) => status === 'visible').length);
@@ -61,7 +63,7 @@ export function useComments(itemPath: string): CommentsResult {
     pendingIds: pendingComments.map(({ id }) => id),
     hasLoaded: loadedComments !== null,
     error,
-    sendComment: (body) => services.commentOutbox.sendComment(itemPath, body),
+    sendComment: (body) => services.commentOutbox.enqueueComment(itemPath, body),
     loadEarlierComments() {
       if (data?.length === maxCount) setMaxCount(maxCount + COMMENT_PAGE_SIZE);
     },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { type PendingComment, pendingCommentSchema } from '@/domain/community/comment';
+import { type UnsentComment, unsentCommentSchema } from '@/domain/community/comment';
 import { feedItemSchema } from '@/domain/community/feedItem';
 import { FEED_TABS } from '@/domain/community/feedTab';
 import { postDraftSchema } from '@/domain/community/post';
@@ -31,10 +31,10 @@ export const reactionsFormat: FileFormat<ReactionsByPath> = {
   schema: z.record(z.string(), reactionsSchema),
 };
 
-export const commentOutboxFormat: FileFormat<PendingComment[]> = {
+export const commentOutboxFormat: FileFormat<UnsentComment[]> = {
   name: 'commentOutbox',
   version: 1,
-  schema: z.array(pendingCommentSchema),
+  schema: z.array(unsentCommentSchema),
 };
 
 const storedDraftsSchema = z.object({

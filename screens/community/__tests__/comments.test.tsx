@@ -1,5 +1,3 @@
-import { setLogLevel } from 'firebase/firestore';
-
 import { readFields, storeComment, waitForFields } from '@/tests/support/community';
 import { createPost, renderItem, waitForRemoval } from '@/tests/support/communityScreens';
 import { createBlock } from '@/tests/support/friends';
@@ -44,21 +42,17 @@ test('a comment shows as sending until the connection returns', async () => {
   expect(app.getAllByText('Well worth it.')).toHaveLength(1);
 });
 
-test('a refused comment returns to the field', async () => {
-  // The SDK logs the denied write as a warning.
-  setLogLevel('error');
-  const post = await createPost(author);
-  const app = await renderItem(phone, post);
-  await app.findByText(/^No comments yet/);
-  await adminContext.firestore.doc(post.path).update({ status: 'hidden' });
+test('a comment that cannot be stored returns to the field', async () => {
+  const app = await renderItem(phone, await createPost(author));
+  jest.spyOn(phone.services.fileStore, 'writeText').mockRejectedValue(new Error('ENOSPC'));
 
   await sendComment(app, 'Well worth it.');
 
-  await app.findByText(/^Your comment wasn’t sent/);
+  await app.findByText(/^Couldn’t save to this phone/);
   expect(app.getByLabelText('Add a comment')).toHaveDisplayValue('Well worth it.');
 });
 
-test('going back with an unsent comment asks first', async () => {
+test('going back with an unsent comment requires confirmation', async () => {
   const app = await renderItem(phone, await createPost(author));
   await app.enterText('Add a comment', 'Well worth it.');
   await app.findByDisplayValue('Well worth it.');
@@ -81,7 +75,7 @@ test('an author deletes their comment', async () => {
   expect(await readFields(adminContext, commentPath)).toBeUndefined();
 });
 
-test('the comments of a blocked user are left out', async () => {
+test('the comments of a blocked user are excluded', async () => {
   const post = await createPost(reader);
   await storeComment(adminContext, post.path, { authorId: author.id, body: 'Too slow.' });
   const app = await renderItem(phone, post);

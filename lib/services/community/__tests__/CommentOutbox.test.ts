@@ -1,9 +1,15 @@
 import { setLogLevel } from 'firebase/firestore';
 
 import { waitUntil } from '@/dev/simulated/waitUntil';
+import { AppError } from '@/domain/errors';
+import { createComment } from '@/lib/api/comments';
 import { storePost } from '@/tests/support/community';
 import { restartPhone, startPhone } from '@/tests/support/phones';
 import { adminContext, createUser } from '@/tests/support/users';
+
+jest.mock('@/lib/api/comments', () => ({
+  createComment: jest.fn(jest.requireActual('@/lib/api/comments').createComment),
+}));
 
 let user;
 let phone;
@@ -17,8 +23,10 @@ async function readCommentBodies() {
   return comments.docs.map((comment) => comment.get('body'));
 }
 
-function waitForUnsentCount(expectedCount) {
-  return waitUntil(() => expect(phone.session.commentOutbox.countUnsentItems()).toBe(expectedCount));
+function waitForOutbox(expectedComments) {
+  return waitUntil(() =>
+    expect(phone.session.commentOutbox.store.getState()).toMatchObject(expectedComments),
+  );
 }
 
 // The SDK logs each denied write as a warning.
@@ -32,34 +40,42 @@ beforeEach(async () => {
 
 test('comments from before an offline restart arrive once each, in order', async () => {
   await phone.setOnline(false);
-  void phone.session.commentOutbox.sendComment(post.path, 'First');
-  void phone.session.commentOutbox.sendComment(post.path, 'Second');
-  await waitForUnsentCount(2);
+  await phone.session.commentOutbox.enqueueComment(post.path, 'First');
+  await phone.session.commentOutbox.enqueueComment(post.path, 'Second');
 
   phone = await restartPhone(phone);
 
-  await waitForUnsentCount(0);
+  await waitForOutbox([]);
   expect(await readCommentBodies()).toEqual(['First', 'Second']);
 });
 
 test('a comment whose acknowledgement was lost counts as delivered', async () => {
   await phone.setOnline(false);
-  const delivery = phone.session.commentOutbox.sendComment(post.path, 'First');
-  await waitForUnsentCount(1);
+  await phone.session.commentOutbox.enqueueComment(post.path, 'First');
   const [{ id, body, createdAt }] = phone.session.commentOutbox.store.getState();
   const storedComment = { authorId: user.id, body, status: 'visible', createdAt };
   await adminContext.firestore.doc(`${post.path}/comments/${id}`).set(storedComment);
 
   await phone.setOnline(true);
 
-  await expect(delivery).resolves.toBeUndefined();
+  await waitForOutbox([]);
 });
 
-test('a refused comment is rejected and leaves the outbox', async () => {
+test('a comment is written again if the server became unreachable during its delivery', async () => {
+  createComment.mockRejectedValueOnce(new AppError('common/UNREACHABLE'));
+
+  await phone.session.commentOutbox.enqueueComment(post.path, 'First');
+
+  await waitForOutbox([]);
+  expect(await readCommentBodies()).toEqual(['First']);
+});
+
+test('a refused comment survives a restart', async () => {
   await adminContext.firestore.doc(post.path).update({ status: 'hidden' });
+  await phone.session.commentOutbox.enqueueComment(post.path, 'First');
+  await waitForOutbox([{ isRefused: true }]);
 
-  const delivery = phone.session.commentOutbox.sendComment(post.path, 'First');
+  phone = await restartPhone(phone);
 
-  await expect(delivery).rejects.toThrow('community/COMMENTS_CLOSED');
-  expect(phone.session.commentOutbox.countUnsentItems()).toBe(0);
+  expect(phone.session.commentOutbox.store.getState()).toMatchObject([{ body: 'First', isRefused: true }]);
 });
