@@ -24,7 +24,7 @@ interface AddMediaSheetProps {
   onClose: () => void;
 }
 
-/** Offers the kinds of media for which there is still room. */
+/** Offers the kinds of media that `capacity` allows. */
 export function AddMediaSheet({
   isOpen,
   owner,

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
 import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { radius } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { MAX_IMAGE_COUNT } from '@/domain/media/limits';
@@ -31,9 +32,11 @@ export function AddMediaTile({ imageCount, isBusy, onPress }: AddMediaTileProps)
       ) : (
         <Icon name="plus" size={24} color="primaryForeground" />
       )}
-      <Text variant="caption" color="primaryForeground" isCentered maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-        {imageCount === 0 ? t('addShort') : t('imageCount', { count: imageCount, max: MAX_IMAGE_COUNT })}
-      </Text>
+      <CompactTextScope>
+        <Text variant="caption" color="primaryForeground" isCentered>
+          {imageCount === 0 ? t('addShort') : t('imageCount', { count: imageCount, max: MAX_IMAGE_COUNT })}
+        </Text>
+      </CompactTextScope>
     </PressTarget>
   );
 }

@@ -110,7 +110,8 @@ export function AttachmentEditor({
 const styles = StyleSheet.create({
   editor: { gap: 10 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { width: '25%', padding: spacing.xs },
+  // In a narrower cell, the touch target of the remove button would cover the centre of the photo.
+  cell: { width: '33.33%', padding: spacing.xs },
   clipRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   clip: { flex: 1, gap: spacing.xs },
 });

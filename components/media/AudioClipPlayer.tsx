@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
 import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -69,9 +70,11 @@ export function AudioClipPlayer({ media, variant = 'row' }: AudioClipPlayerProps
       ) : (
         <Waveform levels={decodeWaveform(media.waveform)} progress={positionS / durationS} color={bars} />
       )}
-      <Text variant="secondary" color={text} isTabular maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-        {formatMinutesAndSeconds(durationS - positionS)}
-      </Text>
+      <CompactTextScope>
+        <Text variant="secondary" color={text} isTabular>
+          {formatMinutesAndSeconds(durationS - positionS)}
+        </Text>
+      </CompactTextScope>
     </PressTarget>
   );
 }

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/constants/theme';
+import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { hasErrorCode } from '@/domain/errors';
 import { MAX_AUDIO_DURATION_S } from '@/domain/media/limits';
 import type { LocalMedia } from '@/domain/media/media';
@@ -24,6 +25,7 @@ interface AudioRecorderSheetProps {
 
 export function AudioRecorderSheet({ isOpen, onRecorded, onClose }: AudioRecorderSheetProps): ReactElement {
   const { t } = useTranslation(['media', 'common']);
+  const requestConfirmation = useConfirmation();
   const [startError, setStartError] = useState<unknown>(null);
   const recorder = useAudioRecorder((media) => {
     // A recording that reaches the duration limit ends while the sheet is open.
@@ -55,7 +57,17 @@ export function AudioRecorderSheet({ isOpen, onRecorded, onClose }: AudioRecorde
     closeSheet();
   }
 
-  // Dismissing the sheet saves, so that a stray tap outside it cannot lose a long recording.
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('recorder.confirmDiscard.title'),
+      message: t('recorder.confirmDiscard.message'),
+      confirmLabel: t('recorder.confirmDiscard.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) discardRecording();
+  }
+
+  // Dismissing the sheet saves, so that an accidental tap outside it cannot lose a long recording.
   return (
     <Sheet
       isOpen={isOpen}
@@ -89,7 +101,7 @@ export function AudioRecorderSheet({ isOpen, onRecorded, onClose }: AudioRecorde
         variant="plain"
         size="medium"
         label={recorder.isRecording ? t('recorder.discard') : t('common:actions.cancel')}
-        onPress={discardRecording}
+        onPress={recorder.isRecording ? () => void confirmDiscard() : discardRecording}
       />
     </Sheet>
   );

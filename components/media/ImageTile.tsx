@@ -11,7 +11,9 @@ import type { Attachment } from '@/domain/media/media';
 import { MediaImage } from './MediaImage';
 import { UploadOverlay } from './UploadOverlay';
 
-const REMOVE_BUTTON_SIZE = 22;
+const REMOVE_BUTTON_SIZE = 26;
+/** A touch target does not extend past its parent, so it extends inwards. */
+const INNER_HIT_SLOP = MIN_TOUCH_TARGET - REMOVE_BUTTON_SIZE - spacing.xs;
 
 interface ImageTileProps {
   image: Attachment;
@@ -35,11 +37,11 @@ export function ImageTile({ image, position, count, onPress, onRemove }: ImageTi
       </View>
       <PressTarget
         label={t('removePhoto', { position })}
-        hitSlop={(MIN_TOUCH_TARGET - REMOVE_BUTTON_SIZE) / 2}
+        hitSlop={{ top: spacing.xs, right: spacing.xs, bottom: INNER_HIT_SLOP, left: INNER_HIT_SLOP }}
         onPress={onRemove}
         style={[styles.removeButton, { backgroundColor: colors.mediaScrim }]}
       >
-        <Icon name="close" size={14} color="onMedia" />
+        <Icon name="close" size={16} color="onMedia" />
       </PressTarget>
     </View>
   );

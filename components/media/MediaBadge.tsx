@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
+import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
@@ -15,9 +16,11 @@ export function MediaBadge({ text, style }: MediaBadgeProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={[styles.badge, { backgroundColor: colors.mediaScrim }, style]}>
-      <Text variant="caption" color="onMedia" isTabular maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-        {text}
-      </Text>
+      <CompactTextScope>
+        <Text variant="caption" color="onMedia" isTabular>
+          {text}
+        </Text>
+      </CompactTextScope>
     </View>
   );
 }

@@ -12,7 +12,7 @@ export function MediaGallery({ media }: { media: readonly Attachment[] }): React
   // The keys reset the page and the playback when a list recycles the enclosing card.
   return (
     <>
-      {images[0] && <MediaCarousel key={images[0].id} images={images} />}
+      {images.length > 0 && <MediaCarousel key={images.map(({ id }) => id).join()} images={images} />}
       {clips.map((clip) => (
         <ClipView key={clip.id} media={clip} />
       ))}

@@ -1,17 +1,17 @@
-import { NavigationContext } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, use, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Overlay } from '@/components/ui/Overlay';
+import { StatusBar } from '@/components/ui/StatusBar';
 import { spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Attachment } from '@/domain/media/media';
 import { useAndroidBackHandler } from '@/lib/hooks/useAndroidBackHandler';
+import { useOverlayLifecycle } from '@/lib/hooks/useOverlayLifecycle';
 
 import { ImagePager } from './ImagePager';
 import { MediaBadge } from './MediaBadge';
@@ -28,14 +28,8 @@ interface MediaViewerProps {
 
 /** Full-screen photos, with paging, pinch or double tap to zoom, and drag to dismiss. */
 export function MediaViewer({ images, initialIndex, onClose }: MediaViewerProps): ReactElement | null {
-  const navigation = use(NavigationContext);
   const isOpen = initialIndex !== null;
-
-  // A guide request can start navigation at any time, and the viewer would cover it.
-  useEffect(
-    () => (isOpen ? navigation?.addListener('blur', onClose) : undefined),
-    [isOpen, navigation, onClose],
-  );
+  useOverlayLifecycle(isOpen, onClose);
 
   if (!isOpen) return null;
   return (
@@ -62,10 +56,9 @@ function ViewerContent({
   }));
 
   useAndroidBackHandler(onClose);
-  useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <View role="dialog" aria-modal style={StyleSheet.absoluteFill}>
+    <View role="dialog" aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       <StatusBar style="light" />
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.mediaBackground }, fadeStyle]}

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { BUTTON_COLORS } from '@/components/ui/Button';
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
 import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -15,7 +16,7 @@ const OVERLAY_COLORS = { fill: 'mediaScrim', content: 'onMedia' } as const;
 
 interface UploadOverlayProps {
   mediaId: string;
-  /** Takes a row of its own instead, below a clip whose controls must stay clear. */
+  /** Renders as a row instead, below a clip whose controls must not be covered. */
   isInline?: boolean;
 }
 
@@ -73,9 +74,11 @@ export function UploadOverlay({ mediaId, isInline = false }: UploadOverlayProps)
 
 function OverlayCaption({ text, color }: { text: string; color: ColorName }): ReactElement {
   return (
-    <Text variant="caption" color={color} isTabular maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-      {text}
-    </Text>
+    <CompactTextScope>
+      <Text variant="caption" color={color} isTabular>
+        {text}
+      </Text>
+    </CompactTextScope>
   );
 }
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/theme';
@@ -34,14 +35,19 @@ export function VideoClipPlayer({ media }: { media: Attachment }): ReactElement 
   if (uri === null || status === 'error') {
     return (
       <View style={frameStyle}>
-        <Text role="alert" variant="secondary" color="onMedia">
-          {t('video.failed')}
-        </Text>
-        <Button
-          size="small"
-          label={t('common:actions.retry')}
-          onPress={() => void player.replaceAsync(uri)}
-        />
+        <CompactTextScope>
+          {' '}
+          <Text role="alert" variant="secondary" color="onMedia" isCentered>
+            {t('video.failed')}
+          </Text>
+          {uri !== null && (
+            <Button
+              size="small"
+              label={t('common:actions.retry')}
+              onPress={() => void player.replaceAsync(uri)}
+            />
+          )}
+        </CompactTextScope>
       </View>
     );
   }

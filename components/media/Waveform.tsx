@@ -11,7 +11,7 @@ const MAX_BAR_HEIGHT = 22;
 interface WaveformProps {
   /** One level from 0 to 1 per bar. */
   levels: readonly number[];
-  /** The share of the bars, from the left, that is drawn at full strength. */
+  /** The fraction of the bars, from the left, that is drawn at full opacity. */
   progress: number;
   color: ColorName;
 }

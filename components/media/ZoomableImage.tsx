@@ -57,8 +57,8 @@ export function ZoomableImage({
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .onEnd(({ x, y }) => {
-      const growth = DOUBLE_TAP_SCALE - 1;
-      if (!isZoomed) offset.set({ x: (width / 2 - x) * growth, y: (height / 2 - y) * growth });
+      const scaleDelta = DOUBLE_TAP_SCALE - 1;
+      if (!isZoomed) offset.set({ x: (width / 2 - x) * scaleDelta, y: (height / 2 - y) * scaleDelta });
       scale.set(withTiming(isZoomed ? 1 : DOUBLE_TAP_SCALE));
       scheduleOnRN(onZoomChange, !isZoomed);
     });

@@ -1,5 +1,6 @@
 import { getSeedImage, getSeedVideo, SEED_IMAGE_NAMES } from '@/dev/seed/seedMedia';
 import { getElementAt } from '@/domain/array';
+import { AppError } from '@/domain/errors';
 import type {
   CapturedFile,
   ImagePickOptions,
@@ -11,6 +12,7 @@ import type {
 export class SimulatedMediaPicker implements MediaPicker {
   delegate: MediaPicker | null = null;
   usesDelegate = false;
+  isCameraDenied = false;
   private readonly queuedSelections: CapturedFile[][] = [];
   private pickedImageCount = 0;
 
@@ -20,14 +22,20 @@ export class SimulatedMediaPicker implements MediaPicker {
   }
 
   async pickImages(options: ImagePickOptions): Promise<CapturedFile[]> {
+    this.assertPermission(options.source);
     const selection = this.queuedSelections.shift()?.slice(0, options.maxCount);
     return selection ?? this.getActiveDelegate()?.pickImages(options) ?? [this.getNextSampleImage()];
   }
 
   async pickVideo(source: PickSource): Promise<CapturedFile[]> {
+    this.assertPermission(source);
     const { url, durationS } = getSeedVideo();
     const sample: CapturedFile = { uri: url, contentType: 'video/mp4', durationS };
     return this.queuedSelections.shift() ?? this.getActiveDelegate()?.pickVideo(source) ?? [sample];
+  }
+
+  private assertPermission(source: PickSource): void {
+    if (source === 'camera' && this.isCameraDenied) throw new AppError('media/CAMERA_DENIED');
   }
 
   private getActiveDelegate(): MediaPicker | null {

@@ -12,7 +12,7 @@ async function fetchBytes(uri: string): Promise<Uint8Array<ArrayBuffer>> {
   return new Uint8Array(await response.arrayBuffer());
 }
 
-/** Session storage is too small for media, so a phone's local files sit in a directory of the dev server. */
+/** Session storage is too small for media, so a phone's local files are in a directory of the dev server. */
 export const browserMediaFiles: MediaFiles = {
   async importFile({ uri, contentType }, path) {
     const body = await fetchBytes(uri);

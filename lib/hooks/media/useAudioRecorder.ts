@@ -15,7 +15,7 @@ export interface AudioRecorderControls extends RecorderState {
 
 /**
  * Calls `onRecorded` after `stopRecording` or at the duration limit. Unmounting cancels the recording.
- * An error appears as a toast, unless `onStartError` takes it.
+ * An error appears as a toast, unless `onStartError` handles it.
  */
 export function useAudioRecorder(
   onRecorded: (media: LocalMedia) => void,

@@ -6,7 +6,7 @@ import { useToast } from '@/contexts/ToastContext';
 import { AppError, hasErrorCode } from '@/domain/errors';
 import { getErrorMessage } from '@/lib/i18n/errorMessage';
 
-/** Shows why picking or recording failed, with a way to the settings if a permission is missing. */
+/** Shows why picking or recording failed, with an action that opens the settings if a permission is missing. */
 export function useShowMediaError(): (error: unknown) => void {
   const { t } = useTranslation();
   const { errorReporter } = useAppServices();
