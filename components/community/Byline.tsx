@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,28 +23,31 @@ interface BylineProps {
   isCompact?: boolean;
 }
 
-/** The author and age of something. It fills the free width of a row, and opens the author's page. */
+/** The author and age of an item or comment. It fills the free width of a row, and opens the author's page. */
 export function Byline({ userId, date, isEdited = false, isCompact = false }: BylineProps): ReactElement {
   const { t } = useTranslation('community');
   const navigation = useMainNavigation();
   const author = useUserProfile(userId);
   const age = formatAge(date, useNowMs(MINUTE_MS));
+  const ageText = isEdited ? t('edited', { age }) : age;
+  const isOnAuthorPage = useRoute().name === 'Author';
 
   return (
     <PressTarget
       role="link"
-      label={t('byline', { nickname: author.nickname, age })}
+      label={t('byline', { nickname: author.nickname, age: ageText })}
+      disabled={isOnAuthorPage}
       feedback="card"
       onPress={() => navigation.navigate('Author', { userId })}
       style={[styles.byline, isCompact && styles.compactByline]}
     >
       <Avatar user={author} size={isCompact ? COMPACT_AVATAR_SIZE : MIN_TOUCH_TARGET} />
       <View style={[styles.texts, isCompact && styles.compactTexts]}>
-        <Text variant={isCompact ? 'label' : 'rowTitle'} numberOfLines={1} style={styles.nickname}>
+        <Text variant={isCompact ? 'label' : 'rowTitle'} style={styles.nickname}>
           {author.nickname}
         </Text>
-        <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
-          {isEdited ? t('edited', { age }) : age}
+        <Text variant="secondary" color="onSurfaceVariant">
+          {ageText}
         </Text>
       </View>
     </PressTarget>
@@ -58,8 +62,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  compactByline: { gap: spacing.sm },
+  compactByline: { gap: spacing.sm, paddingVertical: spacing.sm },
   texts: { flex: 1 },
-  compactTexts: { flexDirection: 'row', gap: spacing.sm },
+  compactTexts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   nickname: { flexShrink: 1 },
 });

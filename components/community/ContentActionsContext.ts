@@ -3,7 +3,7 @@ import { createContext } from 'react';
 import { useRequiredContext } from '@/contexts/useRequiredContext';
 import type { FeedItem } from '@/domain/community/feedItem';
 
-/** A post, work or comment, as far as its menu is concerned. */
+/** The fields of a post, work or comment that determine its menu. */
 export interface MenuTarget {
   path: string;
   authorId: string;

@@ -1,12 +1,14 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScrollViewProps, StyleSheet } from 'react-native';
+import { RefreshControl, type ScrollViewProps, StyleSheet } from 'react-native';
 
 import { ErrorState } from '@/components/ui/ErrorState';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { spacing } from '@/constants/theme';
 import { useUserId } from '@/contexts/RuntimeContext';
+import { useTheme } from '@/contexts/ThemeContext';
 import { type FeedFilter, type FeedItem, getAuthorId } from '@/domain/community/feedItem';
 import { useFeed } from '@/lib/hooks/community/useFeed';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
@@ -30,6 +32,7 @@ export function FeedList({
   ...scrollProps
 }: FeedListProps): ReactElement {
   const { t } = useTranslation('community');
+  const { colors } = useTheme();
   const isOnline = useIsOnline();
   const { items, error, isNextPageError, hasNextPage, isRefreshing, loadNextPage, refreshFeed } =
     useFeed(filter);
@@ -38,7 +41,9 @@ export function FeedList({
   const listRef = useRef<FlashListRef<FeedItem>>(null);
   const ownFirstItemId = items?.[0] && getAuthorId(items[0]) === userId ? items[0].id : null;
 
-  // Shows the user what they have just published, wherever they had scrolled to.
+  useScrollToTop(listRef);
+
+  // Scrolls to an item that the user has just published.
   useEffect(() => {
     if (ownFirstItemId !== null) listRef.current?.scrollToOffset({ offset: 0 });
   }, [ownFirstItemId]);
@@ -77,8 +82,15 @@ export function FeedList({
       }
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={renderFooter()}
-      refreshing={isRefreshing}
-      onRefresh={refreshFeed}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refreshFeed}
+          tintColor={colors.onSurfaceVariant}
+          colors={[colors.primaryForeground]}
+          progressBackgroundColor={colors.surface}
+        />
+      }
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       // By default, FlashList inserts newer items above the viewport.

@@ -11,7 +11,7 @@ interface FeedTabsProps {
   onSelect: (tab: FeedTab) => void;
 }
 
-/** A scrolling row of tabs that keeps the selected one in the middle. */
+/** A scrolling row of tabs that centres the selected one. */
 export function FeedTabs({ selectedTab, onSelect }: FeedTabsProps): ReactElement {
   const { t } = useTranslation('community');
   const { width } = useWindowDimensions();

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FriendshipButton } from '@/components/friends/FriendshipButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -15,6 +16,7 @@ import { useBlockedUserIds } from '@/lib/hooks/friends/useBlockedUserIds';
 import { BlockedState } from './BlockedState';
 import { ContentActionsProvider } from './ContentActionsProvider';
 import { FeedSkeleton } from './FeedSkeleton';
+import { WorkSkeleton } from './WorkSkeleton';
 
 interface ItemScreenProps<Type extends FeedItem['type']> {
   type: Type;
@@ -22,7 +24,7 @@ interface ItemScreenProps<Type extends FeedItem['type']> {
   renderContent: (item: ItemOfType<Type>) => ReactElement;
 }
 
-/** A screen about one post or work. It shows why there is nothing to show, or else `renderContent`. */
+/** A screen about one post or work. It renders every state but the content, which is `renderContent`. */
 export function ItemScreen<Type extends FeedItem['type']>({
   type,
   id,
@@ -45,11 +47,16 @@ export function ItemScreen<Type extends FeedItem['type']>({
   }
 
   const itemType: FeedItem['type'] = type;
+  const skeleton = type === 'post' ? <FeedSkeleton cardCount={1} /> : <WorkSkeleton />;
   return (
     <Screen>
       <ScreenHeader />
       <ScrollContent>
-        {isBlocked && <BlockedState />}
+        {item && isBlocked && (
+          <BlockedState>
+            <FriendshipButton userId={getAuthorId(item)} size="medium" />
+          </BlockedState>
+        )}
         {item === null && (
           <EmptyState
             icon="eye-off-outline"
@@ -60,11 +67,7 @@ export function ItemScreen<Type extends FeedItem['type']>({
           </EmptyState>
         )}
         {item === undefined &&
-          (error ? (
-            <ErrorState error={error} onRetry={() => void refetch()} />
-          ) : (
-            <FeedSkeleton cardCount={1} />
-          ))}
+          (error ? <ErrorState error={error} onRetry={() => void refetch()} /> : skeleton)}
       </ScrollContent>
     </Screen>
   );

@@ -2,7 +2,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MIN_TOUCH_TARGET } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Work } from '@/domain/tracks/work';
 
@@ -16,10 +18,11 @@ interface ParallaxCoverProps {
   scrollOffset: SharedValue<number>;
 }
 
-/** A work's cover behind its scrolling story. It scrolls more slowly, and grows when the story is pulled down. */
+/** A work's cover behind its scrolling content. It scrolls more slowly, and scales up on overscroll. */
 export function ParallaxCover({ work, height, scrollOffset }: ParallaxCoverProps): ReactElement {
   const { surface } = useTheme().colors;
   const { width } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
   const scrollRatio = useReducedMotion() ? 1 : PARALLAX_RATIO;
   const motionStyle = useAnimatedStyle(() => ({
     transform: [
@@ -30,7 +33,7 @@ export function ParallaxCover({ work, height, scrollOffset }: ParallaxCoverProps
 
   return (
     <Animated.View style={[styles.cover, motionStyle]}>
-      <WorkCover work={work} width={width} height={height} />
+      <WorkCover work={work} width={width} height={height} topInset={top + MIN_TOUCH_TARGET} />
       {/* Keeps the status bar legible over any photo. */}
       <LinearGradient colors={[surface, `${surface}00`]} style={styles.statusBarScrim} />
     </Animated.View>

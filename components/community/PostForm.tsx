@@ -74,6 +74,7 @@ export function PostForm({ post, initialCategory }: PostFormProps): ReactElement
       showToast(post ? t('composer.saved') : t('composer.published'));
       closeComposer(fields.category);
     } catch (error) {
+      // While the composer is focused, the error appears above its button.
       if (!navigation.isFocused()) showError(error);
     }
   }
@@ -132,7 +133,8 @@ export function PostForm({ post, initialCategory }: PostFormProps): ReactElement
         <Button
           label={post ? t('composer.save') : t('composer.publish')}
           isBusy={publication.isPending}
-          onPress={() => void handleSubmit(publishPost, () => showToast(t('composer.invalid')))()}
+          isDisabled={post !== null && !hasChanges}
+          onPress={() => void handleSubmit(publishPost)()}
         />
       </ActionBar>
     </>

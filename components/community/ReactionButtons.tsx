@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/theme';
 import type { FeedItem } from '@/domain/community/feedItem';
 import { useReactions } from '@/lib/hooks/community/useReactions';
@@ -54,7 +54,7 @@ function Count({ value }: { value: number }): ReactElement | null {
   const { t } = useTranslation('community');
   if (value === 0) return null;
   return (
-    <Text variant="secondary" color="onSurfaceVariant" isTabular maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+    <Text variant="secondary" color="onSurfaceVariant" isTabular>
       {value < 1000 ? value : t('thousands', { value: Math.floor(value / 100) / 10 })}
     </Text>
   );

@@ -11,7 +11,7 @@ interface RetryNoticeProps {
   color?: 'surface' | 'surfaceVariant';
 }
 
-/** Says that one part of a screen failed to load, beside the parts that did. */
+/** The inline error state of one part of a screen. */
 export function RetryNotice({ message, onRetry, color }: RetryNoticeProps): ReactElement {
   const { t } = useTranslation();
   return (

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/components/ui/useFontScale';
 import { TRAVEL_MODE_ICONS } from '@/constants/icons';
 import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -23,17 +24,18 @@ const THUMBNAIL_SIZE = 96;
 
 interface WorkIntroductionProps {
   work: WorkItem;
-  /** The height of the clear area above the panel, through which the cover shows. */
+  /** The height of the transparent area above the panel, through which the cover shows. */
   panelTop: number;
 }
 
-/** The top of a work's story: its title, author, figures and introduction. */
+/** The top of a work's page: its title, author, figures and introduction. */
 export function WorkIntroduction({ work, panelTop }: WorkIntroductionProps): ReactElement {
   const { t } = useTranslation(['community', 'common']);
   const { colors } = useTheme();
   const navigation = useMainNavigation();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const hasPhotoCover = work.coverUrl !== null;
+  const titleStyle = useFontScale() > 1 ? styles.titleBelowThumbnail : styles.titleBesideThumbnail;
   // Undefined if the cover is the photo of a place, which that place's gallery opens.
   const coverImage = work.media.find(({ url }) => url === work.coverUrl);
   const mapButtonProps = {
@@ -58,7 +60,7 @@ export function WorkIntroduction({ work, panelTop }: WorkIntroductionProps): Rea
         </>
       )}
       <View style={[styles.panel, { backgroundColor: colors.surface }]}>
-        <Text role="heading" variant="detailTitle" style={hasPhotoCover && styles.titleBesideMap}>
+        <Text role="heading" variant="detailTitle" style={hasPhotoCover && titleStyle}>
           {work.title}
         </Text>
         <View style={styles.authorRow}>
@@ -96,7 +98,8 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.banner,
   },
   coverButton: { position: 'absolute', top: 0, left: 0, right: 0 },
-  titleBesideMap: { marginRight: THUMBNAIL_SIZE + spacing.sm },
+  titleBesideThumbnail: { marginRight: THUMBNAIL_SIZE + spacing.sm },
+  titleBelowThumbnail: { marginTop: spacing.xl },
   authorRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginVertical: -spacing.sm },
   mapButton: { position: 'absolute', right: spacing.lg },
   thumbnailButton: { borderRadius: radius.field },

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { MediaGallery } from '@/components/media/MediaGallery';
 import { PlaceNumber } from '@/components/tracks/PlaceNumber';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/theme';
+import { useFontScale } from '@/components/ui/useFontScale';
+import { spacing, typography } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { WorkPlace } from '@/domain/tracks/work';
 
@@ -14,13 +15,17 @@ interface WorkPlaceRowProps {
   isLast: boolean;
 }
 
-/** One stop on a work's timeline. */
+/** One place on a work's timeline. */
 export function WorkPlaceRow({ place, index, isLast }: WorkPlaceRowProps): ReactElement {
   const { colors } = useTheme();
+  const titleLineHeight = typography.rowTitle.lineHeight * useFontScale();
   return (
     <View style={[styles.row, { backgroundColor: colors.surface }]}>
       <View style={styles.timeline}>
-        <PlaceNumber number={index + 1} />
+        <View style={[styles.number, { minHeight: titleLineHeight }]}>
+          {' '}
+          <PlaceNumber number={index + 1} />
+        </View>
         {!isLast && <View style={[styles.connector, { backgroundColor: colors.outlineVariant }]} />}
       </View>
       <View style={styles.content}>
@@ -37,6 +42,7 @@ export function WorkPlaceRow({ place, index, isLast }: WorkPlaceRowProps): React
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg },
   timeline: { alignItems: 'center' },
+  number: { justifyContent: 'center' },
   connector: { flex: 1, width: 2, marginVertical: spacing.xs },
   content: { flex: 1, gap: spacing.sm, paddingTop: 2, paddingBottom: spacing.xl },
 });

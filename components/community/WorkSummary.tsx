@@ -28,7 +28,13 @@ export function WorkSummary({ work, onPress }: { work: Work; onPress: () => void
   ];
 
   return (
-    <PressTarget label={work.title} feedback="card" onPress={onPress} style={styles.summary}>
+    <PressTarget
+      label={work.title}
+      accessibilityHint={figures.join(', ')}
+      feedback="card"
+      onPress={onPress}
+      style={styles.summary}
+    >
       <View style={styles.cover}>
         <WorkCover work={work} width={width - HORIZONTAL_INSET} height={COVER_HEIGHT} />
         {work.coverUrl !== null && <WorkThumbnail work={work} size={84} style={styles.thumbnail} />}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FeedCardFrame } from '@/components/community/FeedCardFrame';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
@@ -48,17 +49,18 @@ export function ReportCard({
   return (
     <FeedCardFrame>
       <View style={styles.header}>
-        <Text role="heading" variant="rowTitle" style={styles.flexible}>
+        <Text role="heading" variant="rowTitle" style={styles.summary}>
           {t('queue.summary', { type: t(`queue.types.${targetType}`), count: reports.length })}
         </Text>
         <Button
           variant="text"
           size="small"
           label={t('queue.open')}
+          accessibilityLabel={t('queue.actionOnItem', { action: t('queue.open'), item: title ?? body })}
           onPress={targetType === 'comment' ? openComments : openItem}
         />
       </View>
-      <View style={styles.row}>
+      <View style={styles.reasons}>
         {REPORT_REASONS.map((reason) => {
           const count = reports.filter((report) => report.reason === reason).length;
           const label = t('queue.reason', { reason: t(`reasons.${reason}`), count });
@@ -75,7 +77,7 @@ export function ReportCard({
           <ReportedContentView content={content} />
         </Fragment>
       ))}
-      <View style={styles.row}>
+      <ButtonRow>
         {DECISIONS.map(({ state, labelKey, variant, icon }) => (
           <Button
             key={state}
@@ -87,10 +89,9 @@ export function ReportCard({
             isBusy={resolution.isPending && resolution.variables.state === state}
             isDisabled={resolution.isPending && resolution.variables.state !== state}
             onPress={() => void resolveGroup(state)}
-            style={styles.flexible}
           />
         ))}
-      </View>
+      </ButtonRow>
     </FeedCardFrame>
   );
 }
@@ -102,6 +103,6 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.xs,
     marginRight: -spacing.md,
   },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  flexible: { flex: 1 },
+  reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  summary: { flex: 1 },
 });

@@ -25,7 +25,7 @@ export function ReportedContentView({ content }: { content: ReportedContent }): 
     <Card color="surfaceVariant" style={styles.content}>
       <View style={styles.author}>
         <Avatar user={author} size={28} />
-        <Text variant="label" numberOfLines={1} style={styles.nickname}>
+        <Text variant="label" style={styles.nickname}>
           {author.nickname}
         </Text>
       </View>

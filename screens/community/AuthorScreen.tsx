@@ -55,7 +55,7 @@ export function AuthorScreen({ route, navigation }: MainScreenProps<'Author'>): 
       <ScreenHeader title={t('author.title')} scrollOffset={scrollOffset} />
       <ContentActionsProvider>
         {isBlocked ? (
-          <ScrollContent {...scrollProps}>
+          <ScrollContent {...scrollProps} contentContainerStyle={styles.blockedContent}>
             {header}
             <BlockedState />
           </ScrollContent>
@@ -75,4 +75,5 @@ export function AuthorScreen({ route, navigation }: MainScreenProps<'Author'>): 
 
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  blockedContent: { paddingTop: 0 },
 });

@@ -45,7 +45,7 @@ test('a new post is in view once it is published', async ({ openPhone, users, ad
   await deleteUserCommunityData(adminContext, users.mara.id);
 });
 
-test('a tab keeps its scroll position', async ({ openPhone }) => {
+test('a tab preserves its scroll position', async ({ openPhone }) => {
   const page = await openPhone(SEED_USERS.noor);
   await openFeed(page, 'Travel notes');
   const lastPost = page.getByRole('button', { name: 'Two nights at Dune Campsite' });
@@ -55,6 +55,27 @@ test('a tab keeps its scroll position', async ({ openPhone }) => {
   await page.getByRole('tab', { name: 'Travel notes' }).click();
 
   await expect(lastPost).toBeInViewport();
+});
+
+test('the comment button of a card opens the post at its comments', async ({ openPhone }) => {
+  const page = await openPhone(SEED_USERS.noor);
+  await openFeed(page, 'Moto touring');
+
+  await getButton(page, '2 comments').first().click();
+
+  await expect(page.getByText(/^Saving it for the next/)).toBeInViewport();
+});
+
+test('pressing the selected Community tab scrolls to the top', async ({ openPhone }) => {
+  const page = await openPhone(SEED_USERS.noor);
+  await openFeed(page, 'Moto touring');
+  const firstByline = page.getByRole('link', { name: /^Jonas/ });
+  await getButton(page, 'My first group ride').scrollIntoViewIfNeeded();
+  await expect(firstByline).not.toBeInViewport();
+
+  await page.getByRole('tab', { name: 'Community' }).click();
+
+  await expect(firstByline).toBeInViewport();
 });
 
 test('the audio clip of a published track plays', async ({ openPhone }) => {

@@ -1,14 +1,17 @@
 import { fireEvent, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import type { SimulatedPhone } from '@/dev/simulated/SimulatedPhone';
 import type { Post } from '@/domain/community/post';
+import { formatLink } from '@/domain/links/appLink';
 
 import { registerCleanup } from './cleanup';
 import { storePost } from './community';
+import { startPhone } from './phones';
 import { type AppDriver, renderApps } from './renderApps';
 import { adminContext } from './users';
 
-/** Stores a post under Cars until the test ends, which keeps the shared feed short. */
+/** Stores a post under Cars until the test ends, so that the shared feed stays within one page. */
 export async function createPost(author: { id: string }, overrides: Partial<Post> = {}) {
   const post = await storePost(adminContext, author.id, overrides);
   registerCleanup(() => adminContext.firestore.doc(post.path).delete());
@@ -33,9 +36,16 @@ export async function renderItem(phone: SimulatedPhone, { title }: { title: stri
   return app;
 }
 
-/** Pulls down the list that shows `title`. */
-export function refreshFeed(app: AppDriver, title: string) {
-  fireEvent(app.getByText(title), 'refresh');
+export async function openPostLink(user: { id: string }, post: { id: string }) {
+  const phone = await startPhone(user);
+  const [app] = renderApps(phone);
+  phone.openLink(formatLink({ kind: 'post', postId: post.id }));
+  return app;
+}
+
+/** Triggers pull to refresh on the list that was mounted last. */
+export function refreshFeed(app: AppDriver) {
+  fireEvent(app.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
 }
 
 export function waitForRemoval(app: AppDriver, text: string) {

@@ -53,7 +53,7 @@ export function useFeed(filter: FeedFilter): Feed {
 
   async function refreshFeed(): Promise<void> {
     setIsRefreshing(true);
-    // A refetch loads every page again. Offline it would fail, and the pages on screen are all there is.
+    // A refetch loads every cached page, so the later ones are dropped. Offline they could not be reloaded.
     if (context.deviceStatus.getState().isOnline && data) {
       queryClient.setQueryData<FeedData>(queryKey, { pages: data.pages.slice(0, 1), pageParams: [null] });
     }

@@ -8,7 +8,7 @@ import { feedKeys } from './feedKeys';
 import type { FeedData } from './useFeed';
 import { useRemoveFeedItem } from './useRemoveFeedItem';
 
-/** Starts with the feed's copy of the item, if there is one. The data is null if the item is gone. */
+/** Starts with the feed's copy of the item, if there is one. The data is null if it is deleted or hidden. */
 export function useFeedItem(key: ItemKey): UseQueryResult<FeedItem | null> {
   const { context, services } = useUserSession();
   const queryClient = useQueryClient();

@@ -19,7 +19,7 @@ import { feedKeys } from './feedKeys';
 
 interface PostDraftEditor {
   draft: PostDraft;
-  /** There is something to discard. */
+  /** A draft is stored, and is not an empty new post. */
   hasChanges: boolean;
   saveFields: (fields: PostFields) => void;
   addAttachments: (media: LocalMedia[]) => void;

@@ -6,7 +6,7 @@ import { getItemPath, type ItemKey } from '@/domain/community/feedItem';
 import { feedKeys } from './feedKeys';
 import type { FeedData } from './useFeed';
 
-/** Returns a function that takes a deleted or hidden item out of every loaded and stored feed. */
+/** Returns a function that removes a deleted or hidden item from every loaded and stored feed. */
 export function useRemoveFeedItem(): (key: ItemKey) => Promise<void> {
   const { feedCache } = useSessionServices();
   const queryClient = useQueryClient();

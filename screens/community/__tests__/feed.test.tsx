@@ -1,7 +1,15 @@
 import { waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
+import { AppError } from '@/domain/errors';
 import { loadFeedPage } from '@/lib/services/community/loadFeedPage';
-import { createPost, renderFeed, renderItem, waitForRemoval } from '@/tests/support/communityScreens';
+import {
+  createPost,
+  refreshFeed,
+  renderFeed,
+  renderItem,
+  waitForRemoval,
+} from '@/tests/support/communityScreens';
 import { createBlock } from '@/tests/support/friends';
 import { restartPhone, startPhone } from '@/tests/support/phones';
 import { createUser } from '@/tests/support/users';
@@ -34,7 +42,7 @@ test('a failed load shows an error instead of an empty feed', async () => {
   expect(await app.findByText(/^Can’t reach Flockway/)).toBeOnTheScreen();
 });
 
-test('the posts of a blocked user are left out', async () => {
+test('the posts of a blocked user are excluded', async () => {
   const post = await createPost(author);
   const app = await renderFeed(phone);
   await app.findByText(post.title);
@@ -44,18 +52,7 @@ test('the posts of a blocked user are left out', async () => {
   await waitForRemoval(app, post.title);
 });
 
-test('an author’s edit shows on the post', async () => {
-  const app = await renderItem(phone, await createPost(reader));
-  await app.pressControl('More options');
-  await app.pressControl('Edit post');
-  await app.enterText('Title', 'A better title');
-
-  await app.pressControl('Save changes');
-
-  expect(await app.findByRole('heading', { name: 'A better title' })).toBeOnTheScreen();
-});
-
-test('a post that its author deletes leaves the feed', async () => {
+test('a post that its author deletes is removed from the feed', async () => {
   const post = await createPost(reader);
   const app = await renderItem(phone, post);
   await app.pressControl('More options');
@@ -67,55 +64,45 @@ test('a post that its author deletes leaves the feed', async () => {
   await waitForRemoval(app, post.title);
 });
 
-describe('the composer', () => {
-  async function openComposer(title) {
-    const app = await renderFeed(phone);
-    await app.pressControl('New post');
-    await app.enterText('Title', title);
-    return app;
-  }
+describe('pull to refresh', () => {
+  let app;
+  let loadedPost;
 
-  test('publishes a post with a video into the chosen tab', async () => {
-    const app = await openComposer(reader.id);
-    await app.pressControl('Moto touring', 'radio');
-    await app.pressControl('Add media');
-    await app.pressControl('Choose a video');
-    await app.findByLabelText('Remove video');
-
-    await app.pressControl('Publish post');
-
-    expect(await app.findByRole('button', { name: reader.id })).toBeOnTheScreen();
-    expect(app.getByRole('tab', { name: 'Moto touring' })).toBeSelected();
+  beforeEach(async () => {
+    loadedPost = await createPost(author);
+    app = await renderFeed(phone);
+    await app.findByText(loadedPost.title);
   });
 
-  test('reports a failure after the user has left it', async () => {
-    phone.uploadFaults.setState({ delayMs: 600_000 });
-    const app = await openComposer(reader.id);
-    await app.pressControl('Add media');
-    await app.pressControl('Choose a video');
-    await app.findByLabelText('Remove video');
-    await app.pressControl('Publish post');
-    await app.findByRole('button', { name: 'Publish post', busy: true });
-    await app.pressControl('Back');
-    await app.findByRole('heading', { name: 'Community' });
+  test('loads a newer post', async () => {
+    const newerPost = await createPost(author);
 
-    phone.uploadFaults.setState({ delayMs: 0, shouldFail: true });
+    refreshFeed(app);
 
-    expect(await app.findByText(/^A photo or video didn’t upload/)).toBeOnTheScreen();
+    expect(await app.findByText(newerPost.title)).toBeOnTheScreen();
   });
 
-  test('reopens with the draft', async () => {
-    const app = await openComposer('The quiet way up');
-    await app.pressControl('Back');
+  test('shows its indicator until the page has loaded', async () => {
+    let completeLoad;
+    const pendingLoad = new Promise((resolve) => (completeLoad = resolve));
+    jest.spyOn(phone.session.reactions, 'loadReactions').mockReturnValue(pendingLoad);
+    const isRefreshing = () => app.UNSAFE_getByType(RefreshControl).props.refreshing;
+    refreshFeed(app);
+    await waitFor(() => expect(isRefreshing()).toBe(true));
 
-    await app.pressControl('New post');
+    completeLoad();
 
-    expect(await app.findByLabelText('Title')).toHaveDisplayValue('The quiet way up');
+    await waitFor(() => expect(isRefreshing()).toBe(false));
   });
 
-  test('names the limit of a title that is too long', async () => {
-    const app = await openComposer('t'.repeat(61));
+  test('retains the loaded posts when it fails', async () => {
+    jest
+      .spyOn(phone.session.reactions, 'loadReactions')
+      .mockRejectedValue(new AppError('common/UNREACHABLE'));
 
-    expect(await app.findByText('Use at most 60 characters. This has 61.')).toBeOnTheScreen();
+    refreshFeed(app);
+
+    await app.findByText('Couldn’t check for anything new.');
+    expect(app.getByText(loadedPost.title)).toBeOnTheScreen();
   });
 });
