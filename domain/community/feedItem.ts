@@ -7,7 +7,7 @@ import { postSchema } from './post';
 
 export const FEED_PAGE_SIZE = 20;
 
-/** A post or a published work: whatever can be liked, commented on, reported and shared. */
+/** A post or a published work: either can be liked, commented on, reported and shared. */
 export const feedItemSchema = z.discriminatedUnion('type', [
   postSchema.extend({ type: z.literal('post') }),
   workSchema.extend({ type: z.literal('track') }),
@@ -18,7 +18,7 @@ export type PostItem = ItemOfType<'post'>;
 export type WorkItem = ItemOfType<'track'>;
 export type ItemKey = Pick<FeedItem, 'type' | 'id'>;
 
-/** Where each type of item is stored, and what it calls its author and its date. */
+/** The collection of each item type, with the names of its author and date fields. */
 export const ITEM_COLLECTIONS = {
   post: { name: 'posts', authorField: 'authorId', dateField: 'createdAt' },
   track: { name: 'works', authorField: 'ownerId', dateField: 'publishedAt' },

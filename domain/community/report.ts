@@ -62,7 +62,7 @@ interface OpenReport extends ReportRequest, Omit<ReportTarget, 'item'> {
   state: 'open';
 }
 
-/** Returns what a reporter writes, apart from the time. The id allows one report per user and target. */
+/** Returns the fields that a reporter writes, except `createdAt`. The id allows one report per user and target. */
 export function createOpenReport(reporterId: string, { targetPath, reason }: ReportRequest): OpenReport {
   const { targetType, targetId: documentId, item } = parseTargetPath(targetPath);
   // The author chooses a comment's id, and can repeat it under other items.

@@ -27,7 +27,7 @@ const AUDIO = createMediaRef({
 });
 const FULL_LIST = [...Array(MAX_IMAGE_COUNT).fill(IMAGE), AUDIO];
 
-/** A track's place stands for every document that holds media. */
+/** A track's place represents every document that holds media. */
 function writeMedia(media) {
   return setDoc(getReferenceAs('owner', 'tracks/track/places/place'), { ...PLACE, media });
 }

@@ -8,7 +8,7 @@ import { parseDocument } from '@/functions/src/core/documents';
 import { deleteMediaObjects } from '@/functions/src/media/mediaObjects';
 import type { ServerContext } from '@/functions/src/serverContext';
 
-/** The post itself goes last, so that a repeated call finds it and finishes an interrupted deletion. */
+/** The post is deleted last, so that a repeated call finds it and finishes an interrupted deletion. */
 export async function deletePostData(context: ServerContext, { id, authorId, media }: Post): Promise<void> {
   const { firestore } = context;
   const reference = firestore.doc(`posts/${id}`);

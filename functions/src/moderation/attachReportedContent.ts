@@ -11,7 +11,7 @@ import type { ServerContext } from '@/functions/src/serverContext';
 /** A work holds up to 510 files, whose copies could exceed the 1 MiB limit of a document. */
 export const MAX_COPIED_MEDIA_COUNT = 100;
 
-/** A post or comment. Its author writes it, so a malformed field must not keep it out of the queue. */
+/** A post or comment. Its author writes it, so a malformed field must not exclude it from the queue. */
 const contributionSchema = z.object({
   authorId: idSchema,
   title: z.string().nullable().catch(null),

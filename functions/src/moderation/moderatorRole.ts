@@ -8,7 +8,7 @@ export async function hasModeratorRole(auth: Auth, userId: string): Promise<bool
 }
 
 /**
- * Sets the custom claim, and keeps the user's other claims. An ID token keeps a revoked claim for up to an
+ * Sets the custom claim, preserving the user's other claims. An ID token retains a revoked claim for up to an
  * hour, so the rules also refuse any user who is listed in `revokedModerators`.
  */
 export async function setModeratorRole(

@@ -25,7 +25,7 @@ export async function resolveReports(
   { userId }: Caller,
   { targetPath, state }: RequestOf<typeof resolveReportsContract>,
 ): Promise<null> {
-  // The caller's token keeps a revoked claim for up to an hour, so the account is consulted instead.
+  // The caller's token retains a revoked claim for up to an hour, so the account is read instead.
   if (!(await hasModeratorRole(context.auth, userId))) throw new AppError('common/FORBIDDEN');
 
   // Hiding comes first: an interrupted call leaves the reports in the queue.

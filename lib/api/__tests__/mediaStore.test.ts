@@ -36,7 +36,7 @@ test('an uploaded file is readable at its URL', async () => {
   expect(await (await fetch(url)).text()).toBe(IMAGE_CONTENT);
 });
 
-test('a removed file is gone', async () => {
+test('the URL of a removed file returns 404', async () => {
   const mediaStore = await createMediaStore();
   const { url } = await uploadImage(mediaStore);
 
@@ -45,7 +45,7 @@ test('a removed file is gone', async () => {
   expect((await fetch(url)).status).toBe(404);
 });
 
-test('an upload that the bucket answers with 403 fails', async () => {
+test('an upload that the bucket rejects with 403 fails', async () => {
   const mediaStore = await createMediaStore(async () => 403);
 
   await expect(uploadImage(mediaStore)).rejects.toThrow('media/UPLOAD_FAILED');

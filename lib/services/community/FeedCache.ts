@@ -4,7 +4,7 @@ import type { SessionContext, SessionService } from '@/lib/services/sessionServi
 import { type CachedFeeds, feedCacheFormat } from '@/lib/storage/formats/community';
 import type { PersistedState } from '@/lib/storage/PersistedState';
 
-/** The first page of each tab, for a launch without a connection. A failed write only makes it older. */
+/** The first page of each tab, for a launch without a connection. A failed write leaves it stale. */
 export class FeedCache implements SessionService {
   private readonly state: PersistedState<CachedFeeds>;
 

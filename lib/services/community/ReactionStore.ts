@@ -13,7 +13,7 @@ const COUNTER_LAG_MS = 10 * SECOND_MS;
 const MAX_STORED_LIKE_COUNT = 500;
 
 /**
- * The counters of each post and work, and whether the user likes it. They are kept apart from the feed's
+ * The counters of each post and work, and whether the user likes it. They are stored separately from the feed's
  * pages, so that every screen shows a like at once and only one card re-renders.
  */
 export class ReactionStore implements SessionService {
@@ -34,7 +34,7 @@ export class ReactionStore implements SessionService {
     this.state.setState((await this.file.readValue()) ?? {});
     this.isRunning = true;
     for (const [itemPath, reactions] of Object.entries(this.state.getState())) {
-      // A refusal rolls the like back, and there is no tap to answer with a message.
+      // A refusal rolls the like back, without a message because no user action is in progress.
       if (reactions.isPending) this.sendLike(itemPath, reactions.isLiked).catch(() => undefined);
     }
   }
@@ -43,7 +43,7 @@ export class ReactionStore implements SessionService {
     this.isRunning = false;
   }
 
-  /** Takes the counters of freshly loaded `items`, and asks in one request which of them the user likes. */
+  /** Stores the counters of `items`, and fetches the user's likes of them in one request. */
   async loadReactions(items: readonly FeedItem[]): Promise<void> {
     const startedAtMs = Date.now();
     const likedPaths = await fetchLikedPaths(
@@ -77,7 +77,7 @@ export class ReactionStore implements SessionService {
     const write = writeLike(this.context.backend, this.context.userId, itemPath, isLiked);
     this.latestWrites.set(itemPath, write);
     const [{ status }] = await Promise.allSettled([write]);
-    // The answer to a later tap decides the state.
+    // A later write supersedes this one.
     if (this.latestWrites.get(itemPath) !== write) return;
 
     this.latestWrites.delete(itemPath);

@@ -44,7 +44,7 @@ describe('deletePost', () => {
     expect(await isObjectStored(post.media[0].url)).toBe(false);
   });
 
-  test('can be repeated', async () => {
+  test('is idempotent', async () => {
     await deletePostAs('author');
 
     await expect(deletePostAs('author')).resolves.toBeNull();

@@ -37,13 +37,13 @@ test('only the uploader can remove an object', async () => {
   await expect(deleteMedia(context, createCaller('stranger'), { url })).rejects.toThrow('common/FORBIDDEN');
 });
 
-test('a URL cannot climb out of the caller’s prefix', async () => {
+test('a URL with path traversal is refused', async () => {
   const url = `${context.objectStorage.publicBaseUrl}/stranger/../${ownerId}/photo.jpg`;
 
   await expect(deleteMedia(context, createCaller('stranger'), { url })).rejects.toThrow('common/FORBIDDEN');
 });
 
-test('deleting a document’s media spares an object of another user', async () => {
+test('deleting a document’s media skips an object of another user', async () => {
   const { url } = await storeImage(context, ownerId);
 
   await deleteMediaObjects(context, 'stranger', [url]);

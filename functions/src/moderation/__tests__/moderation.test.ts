@@ -49,7 +49,7 @@ test.each([
   });
 });
 
-test('a repeated trigger keeps the copy from before an edit', async () => {
+test('a repeated trigger preserves the copy from before an edit', async () => {
   const reportPath = await reportTarget(post.path);
   await context.firestore.doc(post.path).update({ title: 'Edited' });
 

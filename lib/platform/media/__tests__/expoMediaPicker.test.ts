@@ -46,7 +46,7 @@ test.each([
   },
 );
 
-test('photos beyond the limit are left out', async () => {
+test('photos beyond the limit are ignored', async () => {
   mockPickedImages({ count: 3 });
 
   await expect(expoMediaPicker.pickImages(LIBRARY_OPTIONS)).resolves.toHaveLength(2);

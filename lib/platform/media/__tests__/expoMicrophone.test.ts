@@ -63,7 +63,7 @@ test('stopping returns the file and its duration', async () => {
   });
 });
 
-test('a recorder that stopped itself at the limit keeps its duration', async () => {
+test('a recorder that stopped itself at the limit reports its last duration', async () => {
   const recording = await expoMicrophone.startRecording();
   recorder.getStatus.mockReturnValueOnce({ durationMillis: 299_900 }).mockReturnValue({ durationMillis: 0 });
   recording.getStatus();
@@ -71,7 +71,7 @@ test('a recorder that stopped itself at the limit keeps its duration', async () 
   expect(recording.getStatus()).toMatchObject({ durationS: 299.9, hasEnded: true });
 });
 
-test('the screen stays on for as long as the recording runs', async () => {
+test('stopping releases the wake lock of the recording', async () => {
   const recording = await expoMicrophone.startRecording();
   const [tag] = activateKeepAwakeAsync.mock.lastCall;
 

@@ -19,7 +19,7 @@ beforeEach(async () => {
   post = await storePost(adminContext, user.id, { category: 'tips' });
 });
 
-test('a like shows at once while offline', async () => {
+test('a like is applied optimistically while offline', async () => {
   await phone.setOnline(false);
 
   void phone.session.reactions.toggleLike(post);
@@ -54,13 +54,13 @@ test('a refused like is rolled back', async () => {
   expect(getReactions()).toMatchObject({ isLiked: false, likeCount: 0 });
 });
 
-test('two quick taps leave no like', async () => {
+test('two concurrent toggles result in no like', async () => {
   await Promise.all([phone.session.reactions.toggleLike(post), phone.session.reactions.toggleLike(post)]);
 
   expect(getReactions()).toMatchObject({ isLiked: false, isPending: false, likeCount: 0 });
 });
 
-test('a refresh that overtakes the counter does not undo a like', async () => {
+test('a refresh with a stale counter does not undo a like', async () => {
   await phone.session.reactions.toggleLike(post);
 
   await phone.session.reactions.loadReactions([{ ...post, likeCount: 0 }]);

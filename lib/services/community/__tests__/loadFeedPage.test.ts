@@ -18,7 +18,7 @@ beforeEach(async () => {
   [author, reader] = await Promise.all([createUser('Jonas'), createUser('Theo')]);
 });
 
-test('posts with the same date are paged without a gap or a repeat', async () => {
+test('posts with the same date are paged without omissions or duplicates', async () => {
   const fields = { category: 'tips', createdAt: new Date(0) };
   const posts = await Promise.all(
     Array.from({ length: FEED_PAGE_SIZE + 1 }, () => storePost(adminContext, author.id, fields)),
