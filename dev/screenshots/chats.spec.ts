@@ -1,24 +1,36 @@
 import { expect } from '@playwright/test';
 
 import { seedShare } from '@/dev/seed/seedSharing';
-import { getFriendshipId } from '@/domain/friends/friendship';
-import { removeGroupMember } from '@/functions/src/chats/groups';
+import { MAX_MESSAGE_LENGTH } from '@/domain/chats/limits';
+import { removeFriend } from '@/functions/src/friends/endFriendship';
 import { openChat, openChatList, sendTextMessage } from '@/tests/browser/chatScreens';
-import { pressButton } from '@/tests/browser/controls';
+import { getButton, pressButton } from '@/tests/browser/controls';
 import { test } from '@/tests/browser/fixtures';
 
 import { captureContent, captureState } from './capture';
+import { LONG_NICKNAME, setLongGroupName, setLongNickname } from './longText';
 
-const LONG_GROUP_NAME = '海岸沿いツーリング and the long way home over the old mountain pass';
+const LONG_PRESS_DURATION_MS = 1500;
 
 test('Chats list', async ({ openPhone, users }) => {
   const page = await openPhone(users.theo);
   await openChatList(page);
-  await expect(page.getByRole('button', { name: /^Coast weekend, 4 unread/ })).toBeVisible();
+  await expect(getButton(page, /^Coast weekend, 4 unread/)).toBeVisible();
   await captureContent(page, 'chats/list');
+});
 
+test('Chats list offline, with long names', async ({ adminContext, openPhone, users }) => {
+  await setLongNickname(adminContext, users.ines);
+  await setLongGroupName(adminContext, `coast-weekend-${users.theo.id}`);
+  await adminContext.firestore
+    .doc(`users/${users.theo.id}/chatStates/coast-weekend-${users.theo.id}`)
+    .update({ isMuted: true });
+  const page = await openPhone(users.theo);
+  await openChatList(page);
+  await expect(getButton(page, /4 unread, Muted/)).toBeVisible();
+  await expect(page.getByText(LONG_NICKNAME)).toBeVisible();
   await page.evaluate(() => window.phone.setOnline(false));
-  await captureState(page, 'chats/list-offline');
+  await captureContent(page, 'chats/list-offline');
 });
 
 test('Chats list and New group without friends', async ({ openPhone, users }) => {
@@ -52,40 +64,68 @@ test('Chats list before the first load', async ({ openPhone, users }) => {
 
 test('Direct chat', async ({ adminContext, openPhone, users: { theo, mara } }) => {
   await seedShare(adminContext, theo, mara);
-  await seedShare(adminContext, mara, theo);
   const page = await openPhone(theo);
   await openChat(page, 'Mara');
   await expect(page.getByText('Where shall I pick you up?')).toBeVisible();
-  await captureContent(page, 'chats/direct');
+  await captureContent(page, 'chats/direct', getButton(page, /^Navigate to/));
 
+  await pressButton(page, 'Back');
+  await openChat(page, 'Jonas');
+  await expect(page.getByText(/ places$/)).toBeVisible();
+  await captureContent(page, 'chats/direct-cards', getButton(page, 'Share my location'));
+});
+
+test('Menus of a direct chat', async ({ adminContext, openPhone, users: { theo, mara } }) => {
+  await setLongNickname(adminContext, mara);
+  const page = await openPhone(theo);
+  await openChat(page, LONG_NICKNAME);
+  await getButton(page, /View from the top/).click({ delay: LONG_PRESS_DURATION_MS });
+  await expect(getButton(page, 'Forward')).toBeVisible();
+  await captureContent(page, 'chats/message-menu');
+
+  await pressButton(page, 'Forward');
+  await pressButton(page, 'Lena');
+  await expect(page.getByText('Sent to Lena')).toBeVisible();
+  await expect(page.getByText('Sent to Lena')).toBeHidden();
+  await pressButton(page, 'More options');
+  await captureContent(page, 'chats/direct-menu');
+
+  await pressButton(page, 'Mute notifications');
   await pressButton(page, 'Attach');
-  await captureState(page, 'chats/attach');
+  await captureContent(page, 'chats/attach');
+});
 
+test('Unsent messages', async ({ adminContext, openPhone, users: { theo, mara } }) => {
+  await seedShare(adminContext, theo, mara);
+  const page = await openPhone(theo);
+  await openChat(page, 'Mara');
   await page.evaluate(() => window.phone.uploadFaults.setState({ shouldFail: true }));
+  await pressButton(page, 'Attach');
   await pressButton(page, 'Take a photo');
   await expect(page.getByText('Not sent')).toBeVisible();
+  await captureContent(page, 'chats/direct-not-sent', getButton(page, 'Delete message'));
+
+  await pressButton(page, 'Delete message');
+  await captureState(page, 'chats/delete-message-dialog');
+
+  await pressButton(page, 'Delete');
   await page.evaluate(() => window.phone.setOnline(false));
   await pressButton(page, 'Guide me');
   await sendTextMessage(page, 'On my way');
   await pressButton(page, 'Record a voice note');
-  await expect(page.getByText('0:02')).toBeVisible();
-  await captureState(page, 'chats/direct-offline');
-
-  await pressButton(page, 'Discard voice note');
-  await page.evaluate(() => window.phone.setOnline(true));
-  await expect(page.getByText('Sending…')).toHaveCount(0);
-  await captureState(page, 'chats/direct-not-sent');
+  await expect(getButton(page, 'Discard voice note')).toBeVisible();
+  await captureContent(page, 'chats/direct-offline', page.getByText('Sending…'));
 });
 
-test('Direct chat without messages', async ({ adminContext, openPhone, users: { mara, jonas } }) => {
-  const page = await openPhone(mara);
+test('Direct chat without messages', async ({ openPhone, users }) => {
+  const page = await openPhone(users.mara);
   await openChatList(page);
   await expect(page.getByText('Jonas', { exact: true })).toBeVisible();
   await page.evaluate(() => window.phone.setOnline(false));
   await openChat(page, 'Jonas');
   await captureState(page, 'chats/chat-error');
 
-  // The phone reports a connection, over which the server does not answer.
+  // `deviceStatus` is online while the backend remains unreachable.
   await page.evaluate(() => window.phone.deviceStatus.setState({ isOnline: true }));
   await captureState(page, 'chats/chat-loading');
 
@@ -93,81 +133,26 @@ test('Direct chat without messages', async ({ adminContext, openPhone, users: { 
   await expect(page.getByText('No messages yet')).toBeVisible();
   await captureState(page, 'chats/chat-empty');
 
-  await sendTextMessage(page, 'Ferry times: https://example.com/ferry');
-  await expect(page.getByText('Sending…')).toHaveCount(0);
-  await adminContext.firestore.doc(`friendships/${getFriendshipId(mara.id, jonas.id)}`).delete();
-  await expect(page.getByText('Add friend')).toBeVisible();
-  await captureState(page, 'chats/former-friend');
-});
-
-test('Group chat', async ({ adminContext, openPhone, users: { theo, jonas } }) => {
-  const page = await openPhone(theo);
-  await openChat(page, 'Coast weekend');
   await page
     .getByLabel('Message', { exact: true })
-    .fill('No rush, Jonas. We will wait at the lighthouse and keep a space for you');
-  await captureContent(page, 'chats/group');
+    .fill('Next stop: the pier. '.repeat(MAX_MESSAGE_LENGTH / 20));
+  await captureState(page, 'chats/message-too-long');
+});
 
-  await pressButton(page, 'Back');
+test('Chat with a former friend, and a missing chat', async ({ adminContext, openPhone, users }) => {
+  const page = await openPhone(users.mara);
   await openChat(page, 'Jonas');
-  await expect(page.getByText(/ places$/)).toBeVisible();
-  await captureState(page, 'chats/direct-cards');
-
-  await pressButton(page, 'Back');
-  await openChat(page, 'Sunday riders');
-  await page.getByRole('button', { name: /^Share Route to/ }).click();
-  await captureState(page, 'chats/message-options');
-
-  await pressButton(page, 'Forward');
-  await expect(page.getByText('Copy link')).toBeVisible();
-  await captureContent(page, 'chats/send-to');
-
-  await pressButton(page, 'Lena');
-  await expect(page.getByText('Sent to Lena')).toBeVisible();
-  await expect(page.getByText('Sent to Lena')).toBeHidden();
-  await removeGroupMember(
-    adminContext,
-    { userId: jonas.id },
-    { chatId: `sunday-riders-${theo.id}`, memberId: theo.id },
-  );
-  await expect(page.getByText(/no longer in this group/)).toBeVisible();
-  await captureState(page, 'chats/former-member');
+  await sendTextMessage(page, 'フェリーの時刻表です。https://example.com/ferry');
+  await expect(page.getByText('Sending…')).toHaveCount(0);
+  await removeFriend(adminContext, { userId: users.jonas.id }, { userId: users.mara.id });
+  await expect(page.getByText('Add friend')).toBeVisible();
+  await captureContent(page, 'chats/former-friend');
 
   await page.evaluate(
     (recipientId) =>
       window.phone.pushService.openNotification({ recipientId, target: { kind: 'chat', chatId: 'deleted' } }),
-    theo.id,
+    users.mara.id,
   );
   await expect(page.getByText('This chat isn’t available')).toBeVisible();
   await captureState(page, 'chats/chat-unavailable');
-});
-
-test('New group and group details', async ({ adminContext, openPhone, users: { theo, mara } }) => {
-  await adminContext.firestore.doc(`users/${mara.id}`).update({ nickname: 'Maximiliane Wanderer' });
-  const page = await openPhone(theo);
-  await openChatList(page);
-  await pressButton(page, 'New group');
-  for (const name of ['Jonas', 'Maximiliane Wanderer']) await page.getByRole('checkbox', { name }).click();
-  await pressButton(page, 'Create group');
-  await captureState(page, 'chats/new-group-error');
-
-  await page.getByLabel('Group name').fill(LONG_GROUP_NAME);
-  await page.getByRole('radio', { name: 'Moto icon' }).click();
-  await captureContent(page, 'chats/new-group');
-
-  await pressButton(page, 'Create group');
-  await pressButton(page, 'Group details');
-  await captureContent(page, 'chats/group-details');
-
-  await pressButton(page, 'Change name or icon');
-  await captureState(page, 'chats/group-edit');
-
-  await pressButton(page, 'Save');
-  await pressButton(page, 'Add friends');
-  await page.getByRole('checkbox', { name: 'Lena' }).click();
-  await captureState(page, 'chats/group-add');
-
-  await pressButton(page, 'Add 1 friend');
-  await pressButton(page, 'Lena');
-  await captureState(page, 'chats/group-member');
 });
