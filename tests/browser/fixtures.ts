@@ -20,6 +20,9 @@ export const test = baseTest.extend<Fixtures>({
     // Saving a source file must not reload a page in the middle of a test.
     await context.routeWebSocket(/\/(hot|message)/, () => {});
     await provide(context);
+    // The emulator keeps serving the listeners of a page that just closes, and slows down with each one.
+    const frames = context.pages().flatMap((page) => page.frames());
+    await Promise.all(frames.map((frame) => frame.evaluate(() => window.phone?.setOnline(false))));
   },
 
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
