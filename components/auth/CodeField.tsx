@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldMessage } from '@/components/ui/FieldMessage';
 import { CompactTextScope } from '@/components/ui/CompactTextScope';
+import { FieldMessage } from '@/components/ui/FieldMessage';
 import { Text } from '@/components/ui/Text';
 import { TextInput } from '@/components/ui/TextInput';
 import { radius, spacing } from '@/constants/theme';

@@ -54,7 +54,7 @@ export function TrackEditorHeader({
       <HeaderBar scrollOffset={offsetPastMap}>
         <BackButton />
         <Animated.View aria-hidden style={[styles.title, titleStyle]}>
-          <Text variant="rowTitle" numberOfLines={1}>
+          <Text variant="headerTitle" numberOfLines={1}>
             {track.title}
           </Text>
         </Animated.View>

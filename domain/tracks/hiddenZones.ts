@@ -34,7 +34,7 @@ function getCellCenter({ lat, lon }: Coordinate, cellSizeM: number): Coordinate 
   const snapDegrees = (degrees: number, cellSizeDeg: number): number =>
     (Math.floor(degrees / cellSizeDeg) + 0.5) * cellSizeDeg;
   const heightDeg = offsetCoordinate({ lat: 0, lon: 0 }, 0, cellSizeM).lat;
-  // One width per degree of latitude keeps the cells of all sizes aligned.
+  // One width per degree of latitude aligns the cells of all sizes.
   const widthDeg = heightDeg / Math.cos(((Math.floor(lat) + 0.5) * Math.PI) / 180);
   return {
     lat: Math.max(-90, Math.min(90, snapDegrees(lat, heightDeg))),

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { MINUTE_MS } from '@/domain/time';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import type { UserProfile } from '@/domain/users/userProfile';
 import { fetchUserProfile } from '@/lib/api/users';
 import type { SessionContext, SessionService } from '@/lib/services/sessionService';
@@ -11,6 +11,8 @@ import type { ReadableStore, Unsubscribe } from '@/lib/utils/store';
 import type { OwnProfileStore } from './OwnProfileStore';
 
 const PROFILE_MAX_AGE_MS = 5 * MINUTE_MS;
+/** A request can fail while the device reports a connection, so no change of `deviceStatus` follows. */
+const RETRY_DELAY_MS = 15 * SECOND_MS;
 const MAX_STORED_PROFILE_COUNT = 1000;
 
 /** A profile is undefined until it is loaded, and null if the account was deleted. */
@@ -23,6 +25,7 @@ export class ProfileCache implements SessionService {
   private readonly requests = new Map<string, { startedAtMs: number; completion: Promise<void> }>();
   private readonly failedUserIds = new Set<string>();
   private pendingRequestCount = 0;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private subscriptions: Unsubscribe[] = [];
   readonly store: ReadableStore<ProfilesById> = this.state;
 
@@ -39,15 +42,14 @@ export class ProfileCache implements SessionService {
     this.copyOwnProfile();
     this.subscriptions = [
       this.dependencies.ownProfile.store.subscribe(() => this.copyOwnProfile()),
-      this.context.deviceStatus.subscribe(({ isOnline }) => {
-        if (isOnline) this.failedUserIds.forEach((userId) => this.refreshProfile(userId));
-      }),
+      this.context.deviceStatus.subscribe(() => this.retryFailedRequests()),
     ];
   }
 
   stop(): void {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     this.subscriptions = [];
+    clearTimeout(this.retryTimer);
   }
 
   /** Updates `store` in the background, unless the profile was requested within `PROFILE_MAX_AGE_MS`. */
@@ -83,7 +85,20 @@ export class ProfileCache implements SessionService {
 
     // Opening a large group requests many profiles; one write follows the last of them.
     const isRunning = this.subscriptions.length > 0;
-    if (isRunning && this.pendingRequestCount === 0) this.saveProfiles();
+    if (!isRunning || this.pendingRequestCount > 0) return;
+    this.saveProfiles();
+    this.scheduleRetry();
+  }
+
+  private scheduleRetry(): void {
+    clearTimeout(this.retryTimer);
+    if (this.failedUserIds.size === 0) return;
+    this.retryTimer = setTimeout(() => this.retryFailedRequests(), RETRY_DELAY_MS);
+  }
+
+  private retryFailedRequests(): void {
+    if (!this.context.deviceStatus.getState().isOnline) return;
+    this.failedUserIds.forEach((userId) => this.refreshProfile(userId));
   }
 
   private saveProfiles(): void {
