@@ -29,7 +29,7 @@ export function ArrivalCard({ trailing, onDone }: ArrivalCardProps): ReactElemen
           <Text role="heading" variant="sheetTitle">
             {t('arrival.title')}
           </Text>
-          <Text color="onSurfaceVariant" numberOfLines={2}>
+          <Text color="onSurfaceVariant" numberOfLines={3}>
             {destinationName}
           </Text>
         </View>

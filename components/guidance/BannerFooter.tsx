@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { getElementAt } from '@/domain/array';
@@ -36,14 +36,9 @@ export function BannerFooter({
 
   return (
     <View style={styles.footer}>
-      <View style={[StyleSheet.absoluteFill, styles.shade, { backgroundColor: colors.mediaScrim }]} />
+      <View style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.mediaScrim }]} />
       {transitDetail !== null && (
-        <Text
-          variant="rowTitle"
-          color="onPrimary"
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={styles.transitDetail}
-        >
+        <Text variant="rowTitle" color="onPrimary" style={styles.transitDetail}>
           {transitDetail}
         </Text>
       )}
@@ -55,7 +50,7 @@ export function BannerFooter({
           })}
           style={styles.following}
         >
-          <Text variant="rowTitle" color="onPrimary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          <Text variant="rowTitle" color="onPrimary">
             {t('banner.then')}
           </Text>
           <ManeuverIcon routeIndex={routeIndex} stepIndex={followingIndex} size={26} color="onPrimary" />
@@ -78,7 +73,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radius.banner,
     overflow: 'hidden',
   },
-  shade: { opacity: 0.4 },
+  scrim: { opacity: 0.4 },
   transitDetail: { flex: 1 },
   following: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { FloatingSurface } from '@/components/ui/FloatingSurface';
 import { IconButton } from '@/components/ui/IconButton';
+import { NAVIGATION_TOUCH_TARGET } from '@/constants/theme';
 import { useSetting, useUpdateSettings } from '@/lib/hooks/account/useSettings';
-
-/** The diameter of the round buttons beside the map, large enough for gloves. */
-export const SIDE_BUTTON_SIZE = 52;
 
 export function MuteButton(): ReactElement {
   const { t } = useTranslation('guidance');
@@ -17,7 +15,7 @@ export function MuteButton(): ReactElement {
     <IconButton
       icon={isVoiceEnabled ? 'volume-high' : 'volume-off'}
       iconColor={isVoiceEnabled ? undefined : 'error'}
-      size={SIDE_BUTTON_SIZE}
+      size={NAVIGATION_TOUCH_TARGET}
       label={t(isVoiceEnabled ? 'controls.mute' : 'controls.unmute')}
       onPress={() => updateSettings({ isVoiceEnabled: !isVoiceEnabled })}
     />
@@ -27,7 +25,12 @@ export function MuteButton(): ReactElement {
 export function OverviewButton({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation('guidance');
   return (
-    <IconButton icon="map-outline" size={SIDE_BUTTON_SIZE} label={t('controls.overview')} onPress={onPress} />
+    <IconButton
+      icon="map-outline"
+      size={NAVIGATION_TOUCH_TARGET}
+      label={t('controls.overview')}
+      onPress={onPress}
+    />
   );
 }
 

@@ -12,20 +12,22 @@ const ZOOMS_BY_SPEED = [
   { minSpeedMps: 3, zoom: 16.3 },
 ];
 const WALKING_ZOOM = 17.2;
+const OFF_ROUTE_ZOOM = 15.3;
 const JUNCTION_ZOOM = 16.3;
 const JUNCTION_DISTANCE_M = 300;
 
-/** Looks further ahead on a fast road, and closes in on a junction. */
+/** Zooms out on a fast road and off the route, and zooms in near a junction. */
 export function FollowCamera(): ReactElement | null {
   const { routeIndex, progress } = useGuidance((state) => state);
   if (!routeIndex || !progress) return null;
 
-  const { position, stepIndex, maneuverDistanceM } = progress;
+  const { position, stepIndex, maneuverDistanceM, isOffRoute } = progress;
   // The step's average speed, unlike that of a fix, does not change the zoom at every traffic light.
   const { distanceM, durationS } = getElementAt(routeIndex.route.steps, stepIndex);
   const roadZoom =
     ZOOMS_BY_SPEED.find(({ minSpeedMps }) => distanceM >= minSpeedMps * durationS)?.zoom ?? WALKING_ZOOM;
-  const zoom = maneuverDistanceM <= JUNCTION_DISTANCE_M ? Math.max(roadZoom, JUNCTION_ZOOM) : roadZoom;
+  const onRouteZoom = maneuverDistanceM <= JUNCTION_DISTANCE_M ? Math.max(roadZoom, JUNCTION_ZOOM) : roadZoom;
+  const zoom = isOffRoute ? OFF_ROUTE_ZOOM : onRouteZoom;
   return (
     <MapCamera camera={{ mode: 'follow', coordinate: position, headingDeg: position.headingDeg, zoom }} />
   );

@@ -7,7 +7,7 @@ import { isNight } from '@/domain/guidance/daylight';
 import { useSetting } from '@/lib/hooks/account/useSettings';
 import { useGuidance } from '@/lib/hooks/guidance/useGuidance';
 
-/** While the navigation screen is visible, keeps the display on, and dark after sunset. */
+/** While the navigation screen is visible, holds a wake lock, and applies the dark theme after sunset. */
 export function GuidanceLayout({ children }: { children: ReactNode }): ReactElement {
   const { isMaterial } = useTheme();
   const isFocused = useIsFocused();

@@ -1,16 +1,16 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { FloatingSurface } from '@/components/ui/FloatingSurface';
 import { Icon } from '@/components/ui/Icon';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
 import { radius, spacing } from '@/constants/theme';
 import { useIsGpsWeak } from '@/lib/hooks/guidance/useGuidance';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
 
-/** Says what guidance is missing: the signal, the connection, or both. */
+/** Shows a pill for weak GPS and one for being offline. */
 export function GuidanceStatus(): ReactElement {
   const { t } = useTranslation('guidance');
   const isGpsWeak = useIsGpsWeak();
@@ -24,15 +24,15 @@ export function GuidanceStatus(): ReactElement {
 }
 
 function StatusPill({ icon, label }: { icon: IconName; label: string }): ReactElement {
+  // `aria-live` has no effect on iOS.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
+
   return (
     <FloatingSurface borderRadius={radius.card} style={styles.pill}>
       <Icon name={icon} size={18} color="warning" />
-      <Text
-        aria-live="polite"
-        variant="label"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.label}
-      >
+      <Text variant="label" style={styles.label}>
         {label}
       </Text>
     </FloatingSurface>

@@ -6,13 +6,14 @@ import { LocationPermissionNotice } from '@/components/location/LocationPermissi
 import { MapPanel } from '@/components/map/MapPanel';
 import { MapView } from '@/components/map/MapView';
 import type { SheetAction } from '@/components/ui/ActionSheet';
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
 import { Screen } from '@/components/ui/Screen';
-import { FLOATING_SHADOW, PANEL_MARGIN, spacing } from '@/constants/theme';
+import { FLOATING_SHADOW, NAVIGATION_TOUCH_TARGET, PANEL_MARGIN, spacing } from '@/constants/theme';
 import { useEndTrip, useGuidance } from '@/lib/hooks/guidance/useGuidance';
 
 import { ArrivalCard } from './ArrivalCard';
 import { BatteryNotice } from './BatteryNotice';
-import { MuteButton, OverviewButton, RecenterButton, SIDE_BUTTON_SIZE } from './GuidanceButtons';
+import { MuteButton, OverviewButton, RecenterButton } from './GuidanceButtons';
 import { FollowCamera, OverviewCamera } from './GuidanceCameras';
 import { GuidanceLayers } from './GuidanceLayers';
 import { GuidanceStatus } from './GuidanceStatus';
@@ -69,6 +70,7 @@ export function GuidanceView({
   const [selectedCameraMode, setSelectedCameraMode] = useState<CameraMode>('follow');
   const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
   const [bannerHeight, setBannerHeight] = useState(0);
+  const [pillsHeight, setPillsHeight] = useState(0);
   const [stripHeight, setStripHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   const closeOptionsSheet = useCallback(() => setIsOptionsSheetOpen(false), []);
@@ -87,8 +89,8 @@ export function GuidanceView({
     <Screen>
       <MapView
         padding={{
-          top: top + bannerHeight,
-          right: hasControls && isFitting ? SIDE_BUTTON_SIZE : 0,
+          top: top + bannerHeight + (isFitting ? pillsHeight : 0),
+          right: hasControls && isFitting ? NAVIGATION_TOUCH_TARGET : 0,
           bottom: coveredHeight,
         }}
         attributionSide="right"
@@ -106,7 +108,7 @@ export function GuidanceView({
           <ManeuverBanner />
         </View>
         <View style={styles.belowBanner}>
-          <View style={styles.pills}>
+          <View onLayout={(event) => setPillsHeight(event.nativeEvent.layout.height)} style={styles.pills}>
             {hasControls && <GuidanceStatus />}
             {pill}
           </View>
@@ -139,22 +141,26 @@ export function GuidanceView({
         onLayout={(event) => setStripHeight(event.nativeEvent.layout.height)}
         style={[styles.overlay, styles.strip, { bottom: panelHeight }, !hasControls && styles.hidden]}
       >
-        <LocationPermissionNotice style={styles.notice} />
-        <BatteryNotice style={styles.notice} />
+        <CompactTextScope>
+          <LocationPermissionNotice style={styles.notice} />
+          <BatteryNotice style={styles.notice} />
+        </CompactTextScope>
         {strip}
       </View>
 
       <MapPanel onHeightChange={setPanelHeight}>
         {panelContent}
-        {hasControls && hasArrived && <ArrivalCard trailing={panelTrailing} onDone={onEnd ?? endTrip} />}
-        {hasControls && !hasArrived && (
-          <TripPanel
-            statusSuffix={statusSuffix}
-            trailing={panelTrailing}
-            onEnd={onEnd ?? endTrip}
-            onOpenOptions={() => setIsOptionsSheetOpen(true)}
-          />
-        )}
+        <CompactTextScope>
+          {hasControls && hasArrived && <ArrivalCard trailing={panelTrailing} onDone={onEnd ?? endTrip} />}
+          {hasControls && !hasArrived && (
+            <TripPanel
+              statusSuffix={statusSuffix}
+              trailing={panelTrailing}
+              onEnd={onEnd ?? endTrip}
+              onOpenOptions={() => setIsOptionsSheetOpen(true)}
+            />
+          )}
+        </CompactTextScope>
       </MapPanel>
       <TripOptionsSheet
         isOpen={isOptionsSheetOpen}

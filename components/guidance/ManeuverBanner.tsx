@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
 import { Icon } from '@/components/ui/Icon';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { FLOATING_SHADOW, radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
-import { getElementAt } from '@/domain/array';
 import { getNextManeuverIndex } from '@/domain/guidance/maneuvers';
 import type { RouteIndex } from '@/domain/guidance/routeIndex';
 import type { TripProgress } from '@/domain/guidance/tripProgress';
@@ -26,11 +26,13 @@ export function ManeuverBanner(): ReactElement | null {
 
   return (
     <View style={[styles.banner, { backgroundColor: colors.primary }]}>
-      {progress.isOffRoute ? (
-        <OffRouteContent isRerouting={isRerouting} />
-      ) : (
-        <ManeuverContent routeIndex={routeIndex} progress={progress} />
-      )}
+      <CompactTextScope>
+        {progress.isOffRoute ? (
+          <OffRouteContent isRerouting={isRerouting} />
+        ) : (
+          <ManeuverContent routeIndex={routeIndex} progress={progress} />
+        )}
+      </CompactTextScope>
     </View>
   );
 }
@@ -42,10 +44,8 @@ function ManeuverContent({
   routeIndex: RouteIndex;
   progress: TripProgress;
 }): ReactElement {
-  const { t } = useTranslation('guidance');
-  const maneuverIndex = getNextManeuverIndex(routeIndex, progress.stepIndex);
-  const { instruction } = getElementAt(routeIndex.route.steps, maneuverIndex).maneuver;
-  const { value, unit, title, transitDetail } = getNextManeuverText(
+  const maneuverIndex = getNextManeuverIndex(routeIndex, progress);
+  const { value, unit, title, transitDetail, accessibilityLabel } = getNextManeuverText(
     routeIndex,
     progress,
     useSetting('units'),
@@ -53,28 +53,14 @@ function ManeuverContent({
 
   return (
     <>
-      <View
-        accessible
-        role="heading"
-        aria-label={t('banner.label', { value, unit, instruction })}
-        style={styles.main}
-      >
+      <View accessible role="heading" aria-label={accessibilityLabel} style={styles.main}>
         <ManeuverIcon routeIndex={routeIndex} stepIndex={maneuverIndex} size={ICON_SIZE} color="onPrimary" />
         <View style={styles.texts}>
-          <Text variant="display" color="onPrimary" isTabular maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          <Text variant="display" color="onPrimary" isTabular>
             {value}
-            <Text
-              variant="sheetTitle"
-              color="onPrimaryVariant"
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            >{` ${unit}`}</Text>
+            <Text variant="sheetTitle" color="onPrimaryVariant">{` ${unit}`}</Text>
           </Text>
-          <Text
-            variant="sheetTitle"
-            color="onPrimary"
-            numberOfLines={2}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
+          <Text variant="sheetTitle" color="onPrimary" numberOfLines={2}>
             {title}
           </Text>
         </View>
@@ -102,10 +88,10 @@ function OffRouteContent({ isRerouting }: { isRerouting: boolean }): ReactElemen
         )}
       </View>
       <View style={styles.texts}>
-        <Text role="heading" variant="figure" color="onPrimary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text role="heading" variant="figure" color="onPrimary">
           {t(isRerouting ? 'banner.rerouting' : 'banner.offRoute')}
         </Text>
-        <Text variant="rowTitle" color="onPrimaryVariant" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text variant="rowTitle" color="onPrimaryVariant">
           {t(isRerouting ? 'banner.reroutingHint' : 'banner.offRouteHint')}
         </Text>
       </View>

@@ -8,7 +8,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { getElementAt } from '@/domain/array';
 import { getRoundaboutTurnDeg } from '@/domain/guidance/maneuvers';
 import type { RouteIndex } from '@/domain/guidance/routeIndex';
-import { findRide } from '@/domain/guidance/transitRide';
+import { findManeuverRide } from '@/domain/guidance/transitRide';
 
 import { getManeuverIcon } from './maneuverIcons';
 import { RoundaboutIcon } from './RoundaboutIcon';
@@ -23,7 +23,7 @@ interface ManeuverIconProps {
 export function ManeuverIcon({ routeIndex, stepIndex, size, color }: ManeuverIconProps): ReactElement {
   const { colors } = useTheme();
   const step = getElementAt(routeIndex.route.steps, stepIndex);
-  const ride = step.maneuver.type === 'board' ? findRide(routeIndex.route, step.startIndex) : null;
+  const ride = findManeuverRide(routeIndex.route, step);
   if (ride) return <Icon name={LEG_MODE_ICONS[ride.mode]} size={size} color={color} />;
 
   const turnDeg = getRoundaboutTurnDeg(routeIndex, stepIndex);

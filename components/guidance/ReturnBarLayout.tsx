@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
 import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { StatusBar } from '@/components/ui/StatusBar';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { getNextManeuverIndex } from '@/domain/guidance/maneuvers';
@@ -18,7 +19,7 @@ import { getNextManeuverText } from '@/lib/i18n/maneuverText';
 
 import { ManeuverIcon } from './ManeuverIcon';
 
-/** During a trip, puts a bar that leads back to navigation above a screen. The bar takes the top inset. */
+/** During a trip, renders a bar above a screen that returns to navigation. The bar consumes the top inset. */
 export function ReturnBarLayout({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   const hasTrip = useGuidance((state) => state.trip !== null);
@@ -26,7 +27,7 @@ export function ReturnBarLayout({ children }: { children: ReactNode }): ReactEle
 
   return (
     <>
-      {hasTrip && <ReturnBar topInset={insets.top} />}
+      <CompactTextScope>{hasTrip && <ReturnBar topInset={insets.top} />}</CompactTextScope>
       <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
     </>
   );
@@ -43,7 +44,7 @@ function ReturnBar({ topInset }: { topInset: number }): ReactElement {
       {isFocused && <StatusBar style="light" />}
       <PressTarget label={t('returnBar.label')} feedback="row" onPress={openGuidance} style={styles.bar}>
         <View style={styles.summary}>{isFocused && <TripSummary />}</View>
-        <Text variant="label" color="onPrimaryVariant" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text variant="label" color="onPrimaryVariant">
           {t('returnBar.action')}
         </Text>
         <Icon name="chevron-right" color="onPrimaryVariant" />
@@ -58,7 +59,7 @@ function TripSummary(): ReactElement | null {
   const units = useSetting('units');
   if (!routeIndex || !progress) return null;
 
-  const { hasArrived, isOffRoute, stepIndex } = progress;
+  const { hasArrived, isOffRoute } = progress;
   const isFollowingRoute = !hasArrived && !isOffRoute;
   const { value, unit, title } = getNextManeuverText(routeIndex, progress, units);
   return (
@@ -66,19 +67,12 @@ function TripSummary(): ReactElement | null {
       {isFollowingRoute && (
         <ManeuverIcon
           routeIndex={routeIndex}
-          stepIndex={getNextManeuverIndex(routeIndex, stepIndex)}
+          stepIndex={getNextManeuverIndex(routeIndex, progress)}
           size={28}
           color="onPrimary"
         />
       )}
-      <Text
-        variant="rowTitle"
-        color="onPrimary"
-        numberOfLines={1}
-        isTabular
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.text}
-      >
+      <Text variant="rowTitle" color="onPrimary" numberOfLines={1} isTabular style={styles.text}>
         {isFollowingRoute
           ? `${value} ${unit} · ${title}`
           : t(hasArrived ? 'arrival.title' : 'banner.offRoute')}

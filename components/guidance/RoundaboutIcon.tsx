@@ -3,7 +3,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 
 const CENTER = 24;
 const RADIUS = 9;
-/** Keeps the exit of a U-turn apart from the entry. */
+/** Prevents the exit of a U-turn from overlapping the entry. */
 const MAX_TURN_DEG = 135;
 
 interface RoundaboutIconProps {

@@ -48,10 +48,11 @@ export function TripOptionsSheet({
       actions={actions}
       isOpen={isOpen}
       onClose={onClose}
-      title={t('options.title', { destination: trip.plan.destination.name })}
-      subtitle={
-        delayS >= MIN_NOTABLE_DELAY_S ? t('options.delay', { duration: formatDuration(delayS) }) : undefined
-      }
+      title={t('options.title')}
+      subtitle={t(delayS >= MIN_NOTABLE_DELAY_S ? 'options.subtitleWithDelay' : 'options.subtitle', {
+        destination: trip.plan.destination.name,
+        duration: formatDuration(delayS),
+      })}
       maxHeightRatio={0.7}
     >
       <ListSection color="surfaceVariant">

@@ -5,7 +5,7 @@ import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handl
 
 import { IconButton } from '@/components/ui/IconButton';
 import { PressTarget } from '@/components/ui/PressTarget';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/constants/colors';
 import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -73,16 +73,11 @@ function TripFigures({
       onPress={onOpenOptions}
       style={styles.figures}
     >
-      <Text
-        variant="figure"
-        color={getDurationColor(trip.route, isOnline)}
-        isTabular
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      >
+      <Text variant="figure" color={getDurationColor(trip.route, isOnline)} isTabular>
         {duration}
       </Text>
       <View style={styles.status}>
-        <Text color="onSurfaceVariant" isTabular maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text color="onSurfaceVariant" isTabular>
           {`${distance} · ${time}`}
         </Text>
         {statusSuffix}

@@ -30,8 +30,6 @@ export function getManeuverIcon({ maneuver, drivingSide }: RouteStep): ManeuverI
       return 'straight';
     case 'arrive':
       return 'place';
-    case 'alight':
-      return 'directions-walk';
     case 'merge':
       return 'merge';
     case 'fork':

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
 import { radius, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -32,7 +32,7 @@ export function LineBadge({ ride }: { ride: TransitLeg }): ReactElement {
       {ride.lineName === null ? (
         <Icon name={LEG_MODE_ICONS[ride.mode]} size={16} color={color} />
       ) : (
-        <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text variant="label" color={color} numberOfLines={1}>
           {ride.lineName}
         </Text>
       )}

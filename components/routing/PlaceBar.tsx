@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { FloatingSurface } from '@/components/ui/FloatingSurface';
 import { Icon } from '@/components/ui/Icon';
 import { PressTarget } from '@/components/ui/PressTarget';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_TARGET, radius, spacing } from '@/constants/theme';
 
 interface PlaceBarProps {
@@ -17,7 +17,6 @@ interface PlaceBarProps {
 
 /** The capsule over a map that opens the place search. */
 export function PlaceBar({ label, placeName, detail, onPress }: PlaceBarProps): ReactElement {
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
   return (
     <FloatingSurface style={styles.flexible}>
       <PressTarget
@@ -32,12 +31,12 @@ export function PlaceBar({ label, placeName, detail, onPress }: PlaceBarProps): 
           <Text
             variant={placeName ? 'rowTitle' : 'body'}
             color={placeName ? 'onSurface' : 'onSurfaceVariant'}
-            {...textProps}
+            numberOfLines={1}
           >
             {placeName ?? label}
           </Text>
           {detail !== undefined && (
-            <Text variant="footnote" color="onSurfaceVariant" {...textProps}>
+            <Text variant="footnote" color="onSurfaceVariant" numberOfLines={1}>
               {detail}
             </Text>
           )}

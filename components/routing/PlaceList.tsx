@@ -48,7 +48,7 @@ export function PlaceList({ places, caption, onSelect }: PlaceListProps): ReactE
           key={place.id}
           title={place.name}
           subtitle={place.subtitle}
-          subtitleLineCount={1}
+          subtitleLineCount={2}
           value={userLocation ? formatDistance(getDistanceM(userLocation, place), units) : undefined}
           leading={
             <View style={[styles.icon, { backgroundColor: colors.primaryContainer }]}>

@@ -16,7 +16,12 @@ export function PlacePicker({
   if (!isOpen) return null;
   return (
     <Overlay>
-      <View role="dialog" aria-modal style={StyleSheet.absoluteFill}>
+      <View
+        role="dialog"
+        aria-modal
+        onAccessibilityEscape={viewProps.onClose}
+        style={StyleSheet.absoluteFill}
+      >
         <PlacePickerView {...viewProps} />
       </View>
     </Overlay>

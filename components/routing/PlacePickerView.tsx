@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MapPanel } from '@/components/map/MapPanel';
 import { Button } from '@/components/ui/Button';
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
 import { HeaderBar } from '@/components/ui/HeaderBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -77,17 +78,19 @@ export function PlacePickerView({
           <PlaceBar label={t('search.label')} onPress={() => setIsSearching(true)} />
         </HeaderBar>
         <MapPanel onHeightChange={setPanelHeight} style={styles.panel}>
-          <Text role="heading" variant="sheetTitle" numberOfLines={2}>
-            {title}
-          </Text>
-          <ListSection color="surfaceVariant">
-            {pin ? (
-              <ListRow icon="map-marker" title={place?.name ?? t('picker.naming')} />
-            ) : (
-              <ListRow icon="gesture-tap-hold" title={t('picker.hint')} />
-            )}
-          </ListSection>
-          <Button label={confirmLabel} isDisabled={place === null} onPress={confirmPlace} />
+          <CompactTextScope>
+            <Text role="heading" variant="sheetTitle" numberOfLines={2}>
+              {title}
+            </Text>
+            <ListSection color="surfaceVariant">
+              {pin ? (
+                <ListRow icon="map-marker" title={place?.name ?? t('picker.naming')} />
+              ) : (
+                <ListRow icon="gesture-tap-hold" title={t('picker.hint')} />
+              )}
+            </ListSection>
+            <Button label={confirmLabel} isDisabled={place === null} onPress={confirmPlace} />
+          </CompactTextScope>
         </MapPanel>
       </View>
       {isSearching && (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { StartWithTeamButton } from '@/components/team/StartWithTeamButton';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Icon } from '@/components/ui/Icon';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { spacing } from '@/constants/theme';
@@ -26,10 +27,16 @@ export function RouteActions({ route, plan, teamChatId }: RouteActionsProps): Re
   const ensureLocationPermission = useEnsureLocationPermission();
   const startGuidance = useStartGuidance();
   const [isRecording, setIsRecording] = useState(true);
+  const [isStarting, setIsStarting] = useState(false);
 
   // Without location there is no route, and Start explains how to allow it.
   async function handleStart(): Promise<void> {
-    await (route ? startGuidance({ route, plan, isRecording }) : ensureLocationPermission());
+    setIsStarting(true);
+    try {
+      await (route ? startGuidance({ route, plan, isRecording }) : ensureLocationPermission());
+    } finally {
+      setIsStarting(false);
+    }
   }
 
   return (
@@ -42,28 +49,20 @@ export function RouteActions({ route, plan, teamChatId }: RouteActionsProps): Re
           onChange={setIsRecording}
         />
       </View>
-      <View style={styles.buttons}>
-        <StartWithTeamButton
-          route={route}
-          plan={plan}
-          isRecording={isRecording}
-          chatId={teamChatId}
-          style={styles.button}
-        />
+      <ButtonRow hasEqualWidths={false}>
+        <StartWithTeamButton route={route} plan={plan} isRecording={isRecording} chatId={teamChatId} />
         <Button
           icon="navigation-variant"
           label={t('preview.start')}
           isDisabled={route === null && isGranted}
+          isBusy={isStarting}
           onPress={() => void handleStart()}
-          style={styles.button}
         />
-      </View>
+      </ButtonRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   switchRow: { marginHorizontal: -spacing.lg, marginTop: -spacing.xs, marginBottom: spacing.xs },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
 });

@@ -34,6 +34,7 @@ export function RouteList({ choices, isOutdated, selectedRouteId, onSelect }: Ro
       role="radiogroup"
       aria-label={t('preview.routes')}
       alwaysBounceVertical={false}
+      onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
       style={styles.list}
       contentContainerStyle={styles.content}
     >
@@ -45,7 +46,7 @@ export function RouteList({ choices, isOutdated, selectedRouteId, onSelect }: Ro
       )}
       {choices.routes.map((route, index) => (
         <RouteOption
-          // Unlike `route.id`, the index survives a refresh, so a list of stops stays expanded.
+          // Unlike `route.id`, the index is stable across a refresh, so a list of stops stays expanded.
           key={index}
           route={route}
           number={index + 1}

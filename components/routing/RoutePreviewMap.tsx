@@ -20,6 +20,8 @@ import { formatDuration } from '@/lib/i18n/measurements';
 /** In a lower strip of map, the labels would cover the routes. */
 const MIN_LABELLED_MAP_HEIGHT = 200;
 const MAP_CONTROLS_WIDTH = MIN_TOUCH_TARGET;
+/** The camera reserves this height for a label below a marker, and these markers have none. */
+const MARKER_LABEL_HEIGHT = 36;
 
 interface RoutePreviewMapProps {
   destination: Coordinate;
@@ -56,12 +58,12 @@ export function RoutePreviewMap({
   const routes = useMemo(() => choices?.routes ?? [], [choices]);
   const lines = useMemo(() => routes.map((route) => decodePolyline(route.polyline)), [routes]);
   const markers = useMemo(() => createMarkers(destination, choices), [destination, choices]);
-  // Once the user moves the map, only another plan moves it again. A refresh keeps `choices.plan` identical.
+  // Once the user moves the map, only another plan moves it again. A refresh preserves `choices.plan`.
   const [pannedPlan, setPannedPlan] = useState<RoutePlan | null>(null);
   const camera = useMemo<Camera>(
     () =>
       lines.length > 0
-        ? { mode: 'fit', coordinates: [...lines.flat(), destination] }
+        ? { mode: 'fit', coordinates: [...lines.flat(), destination], bottomInset: -MARKER_LABEL_HEIGHT }
         : { mode: 'center', coordinate: destination },
     [lines, destination],
   );

@@ -22,23 +22,27 @@ const CONFIG: Ferrostar.NavigationControllerConfig = {
   snappedLocationCourseFiltering: 'SnapToRoute',
 };
 
-function toCoordinate({ lat, lon }: Coordinate): Ferrostar.GeographicCoordinate {
+function convertCoordinate({ lat, lon }: Coordinate): Ferrostar.GeographicCoordinate {
   return { lat, lng: lon };
 }
 
 /** The build takes `timestamp` as an integer, although its types declare an object. */
-function toLocation(fix: LocationFix): object {
-  return { coordinates: toCoordinate(fix), horizontalAccuracy: fix.accuracyM, timestamp: fix.timestampMs };
+function convertFix(fix: LocationFix): object {
+  return {
+    coordinates: convertCoordinate(fix),
+    horizontalAccuracy: fix.accuracyM,
+    timestamp: fix.timestampMs,
+  };
 }
 
-function toRoute({ route, line }: RouteIndex): Ferrostar.Route {
-  const geometry = line.vertices.map(toCoordinate);
+function convertRoute({ route, line }: RouteIndex): Ferrostar.Route {
+  const geometry = line.vertices.map(convertCoordinate);
   return {
     geometry,
-    bbox: { sw: toCoordinate(route.origin), ne: toCoordinate(route.destination) },
+    bbox: { sw: convertCoordinate(route.origin), ne: convertCoordinate(route.destination) },
     distance: route.lengthM,
     waypoints: [route.origin, route.destination].map((point) => ({
-      coordinate: toCoordinate(point),
+      coordinate: convertCoordinate(point),
       kind: 'Break',
     })),
     steps: route.steps.map((step, index) => ({
@@ -67,8 +71,8 @@ export async function createFerrostarRun(
   fixes: readonly LocationFix[],
 ): Promise<() => number> {
   const { NavigationController } = await import('@stadiamaps/ferrostar');
-  const controller = new NavigationController(toRoute(index), CONFIG);
-  const locations = fixes.map(toLocation);
+  const controller = new NavigationController(convertRoute(index), CONFIG);
+  const locations = fixes.map(convertFix);
   const initialState = controller.getInitialState(getElementAt(locations, 0)) as Ferrostar.TripState;
 
   return () => {

@@ -80,7 +80,7 @@ async function measureGuidance(): Promise<void> {
   const isJitless = process.execArgv.includes('--jitless');
   console.log(isJitless ? '  Without the JIT' : '  With the JIT');
 
-  // The routes begin alike, so the same fixes serve all three.
+  // The routes have a common prefix, so the same fixes apply to all three.
   const indexes = VERTEX_COUNTS.map((vertexCount) => createRouteIndex(createWindingRoute(vertexCount)));
   const { vertices } = getElementAt(indexes, indexes.length - 1).line;
   const fixes = sampleLine(vertices.slice(0, 280), 12);

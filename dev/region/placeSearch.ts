@@ -11,7 +11,7 @@ function splitIntoWords(text: string): string[] {
 }
 
 /** A street consists of many ways, and a stop has a platform on each side. */
-function removeNamesakes(places: RegionPlace[]): RegionPlace[] {
+function deduplicateByName(places: RegionPlace[]): RegionPlace[] {
   const seenKeys = new Set<string>();
   return places.filter(({ type, category, name }) => {
     const key = [type, category, name].join();
@@ -40,7 +40,7 @@ export function findPlacesByText(
     return queryWords.every((queryWord) => nameWords.some((word) => word.startsWith(queryWord)));
   });
   const nearestMatches = near ? sortByDistance(matches, near) : matches;
-  return removeNamesakes(nearestMatches.toSorted((first, second) => getRank(first) - getRank(second)));
+  return deduplicateByName(nearestMatches.toSorted((first, second) => getRank(first) - getRank(second)));
 }
 
 /** Returns the places by distance from `origin`, each at its nearest vertex. */
@@ -51,5 +51,5 @@ export function findPlacesByDistance(places: RegionPlace[], origin: Coordinate):
       getDistanceM(vertex, origin) < getDistanceM(nearest, origin) ? vertex : nearest,
     ),
   }));
-  return removeNamesakes(sortByDistance(nearestPoints, origin));
+  return deduplicateByName(sortByDistance(nearestPoints, origin));
 }

@@ -5,12 +5,25 @@ import { test } from '@/tests/browser/fixtures';
 import { openRoutePreview } from '@/tests/browser/routePlanning';
 
 import { captureContent, captureState } from './capture';
+import { openLongPlacePreview } from './longPlace';
 
-async function startTrip(page: Page, placeName: string, modeLabel?: string) {
+/** From Route preview, starts a trip in which the phone moves only on request. */
+async function startPreviewedTrip(page: Page) {
   await page.evaluate(() => window.phone.movement.setStopped(true));
-  await openRoutePreview(page, placeName, modeLabel);
   await pressButton(page, 'Start');
   await expect(getButton(page, 'End navigation')).toBeVisible();
+}
+
+async function startTrip(page: Page, placeName: string, modeLabel?: string) {
+  await openRoutePreview(page, placeName, modeLabel);
+  await startPreviewedTrip(page);
+  await pressButton(page, 'Got it');
+}
+
+async function startLongPlaceTrip(page: Page) {
+  await openLongPlacePreview(page);
+  await startPreviewedTrip(page);
+  await pressButton(page, 'Got it');
 }
 
 /** Travels to `offsetM` from the first manoeuvre of `type`. */
@@ -28,26 +41,47 @@ function skipToManeuver(page: Page, type: string, offsetM: number) {
   );
 }
 
+/** Starts a 140 m detour. It does not await the fixes, because a pending reroute delays them. */
+function leaveRoute(page: Page) {
+  return page.evaluate(async () => {
+    const { gps, movement } = window.phone;
+    movement.stop();
+    await movement.skipAhead(300);
+    const start = await gps.getPosition();
+    void gps.travelAlong([start, { lat: start.lat + 0.001, lon: start.lon + 0.001 }], 5);
+  });
+}
+
+test('The first navigation', async ({ openPhone, users }) => {
+  const page = await openPhone(users.theo);
+  await openRoutePreview(page, 'Alder Lighthouse');
+  await startPreviewedTrip(page);
+  await captureContent(page, 'guidance/battery-notice');
+});
+
 test('Navigation by car', async ({ openPhone, users }) => {
   const page = await openPhone(users.theo);
   await startTrip(page, 'Alder Lighthouse');
-  await captureContent(page, 'guidance/battery-notice');
-
-  await pressButton(page, 'Got it');
   await page.evaluate(() => window.phone.movement.skipAhead(1200));
   await captureContent(page, 'guidance/drive');
 
   await pressButton(page, 'Show whole route');
-  await captureState(page, 'guidance/overview');
+  await captureContent(page, 'guidance/overview');
+});
 
-  await pressButton(page, 'Recentre');
+test('Trip options and the return bar', async ({ openPhone, users }) => {
+  const page = await openPhone(users.theo);
+  await startLongPlaceTrip(page);
   await pressButton(page, /^Trip options/);
-  await captureState(page, 'guidance/options');
+  await captureContent(page, 'guidance/options');
 
   await pressButton(page, /^Minimise/);
   await captureContent(page, 'guidance/return-bar');
+});
 
-  await pressButton(page, 'Return to navigation');
+test('Arrival', async ({ openPhone, users }) => {
+  const page = await openPhone(users.theo);
+  await startLongPlaceTrip(page);
   await page.evaluate(() => window.phone.movement.skipAhead());
   await captureContent(page, 'guidance/arrival');
 });
@@ -55,7 +89,6 @@ test('Navigation by car', async ({ openPhone, users }) => {
 test('Navigation at a roundabout with lanes and a long road name', async ({ openPhone, users }) => {
   const page = await openPhone(users.theo);
   await startTrip(page, 'Summit Viewpoint');
-  await pressButton(page, 'Got it');
   // The dev region has no lane data, long road name or closely following turn.
   await page.evaluate(async () => {
     const { session, movement } = window.phone;
@@ -82,42 +115,62 @@ test('Navigation at a roundabout with lanes and a long road name', async ({ open
   await captureState(page, 'guidance/night');
 });
 
-test('Navigation without a signal, a connection or a process', async ({ openPhone, users }) => {
+test('Navigation while rerouting', async ({ openPhone, users }) => {
   const page = await openPhone(users.theo);
   await startTrip(page, 'Alder Lighthouse', 'Cycle');
-  await pressButton(page, 'Got it');
+  await page.route('**/planRoutes', () => {});
+  await leaveRoute(page);
+  await expect(page.getByText('Rerouting')).toBeVisible();
+  await captureState(page, 'guidance/rerouting');
+});
+
+test('Navigation offline with weak GPS', async ({ openPhone, users }) => {
+  const page = await openPhone(users.theo);
+  await startTrip(page, 'Alder Lighthouse', 'Cycle');
+  await page.evaluate(() => window.phone.setOnline(false));
+  await leaveRoute(page);
+  await page.waitForFunction(() => !window.phone.gps.isTravelling);
   await page.evaluate(async () => {
-    const { gps, movement } = window.phone;
-    movement.stop();
-    await movement.skipAhead(600);
-    await window.phone.setOnline(false);
-    const { lat, lon } = await gps.getPosition();
-    await gps.travelAlong(
-      [
-        { lat, lon },
-        { lat: lat - 0.001, lon: lon + 0.001 },
-      ],
-      5,
-    );
+    const { gps } = window.phone;
     await gps.emitFix({ ...(await gps.getPosition()), accuracyM: 500 });
   });
   await expect(page.getByText('Weak GPS')).toBeVisible();
   await captureContent(page, 'guidance/offline');
+});
 
+test('Navigation with location denied', async ({ openPhone, users }) => {
+  const page = await openPhone(users.theo);
+  await startTrip(page, 'Alder Lighthouse', 'Walk');
+  await page.evaluate(async () => {
+    window.phone.gps.setPermission('denied');
+    await window.phone.session.location.refreshPermission();
+  });
+  await captureState(page, 'guidance/denied');
+});
+
+test('The offer to resume a trip', async ({ openPhone, users }) => {
+  const page = await openPhone(users.theo);
+  await startLongPlaceTrip(page);
   await page.reload();
   await expect(page.getByText('Resume your trip?')).toBeVisible();
-  await captureState(page, 'guidance/resume');
+  await captureContent(page, 'guidance/resume');
 });
 
 test('Navigation by public transport', async ({ openPhone, users }) => {
   const page = await openPhone(users.theo);
   await startTrip(page, 'Alder Lighthouse', 'Transit');
-  await pressButton(page, 'Got it');
-  await skipToManeuver(page, 'board', -20);
-  await captureContent(page, 'guidance/transit-walk');
+  await skipToManeuver(page, 'board', 5);
+  await captureContent(page, 'guidance/transit-stop');
 
-  await skipToManeuver(page, 'board', 300);
-  await captureState(page, 'guidance/transit-ride');
+  // The buses of the dev region run on time.
+  await page.route('**/getRideStatus', async (route) => {
+    const response = await route.fetch();
+    const { result } = await response.json();
+    await route.fulfill({ response, json: { result: { ...result, latenessS: 240 } } });
+  });
+  await skipToManeuver(page, 'board', 1400);
+  await expect(page.getByText(/4 min late/)).toBeVisible();
+  await captureContent(page, 'guidance/transit-ride');
 });
 
 test('Start with an approximate location', async ({ openPhone, users }) => {
@@ -126,5 +179,14 @@ test('Start with an approximate location', async ({ openPhone, users }) => {
   await page.evaluate(() => window.phone.gps.setPermission('approximate'));
   await pressButton(page, 'Start');
   await expect(page.getByRole('alertdialog')).toBeVisible();
-  await captureState(page, 'guidance/approximate-location');
+  await captureContent(page, 'guidance/approximate-location');
+});
+
+test('Start without background access', async ({ openPhone, users }) => {
+  const page = await openPhone(users.theo);
+  await openRoutePreview(page, 'Alder Lighthouse');
+  await page.evaluate(() => window.phone.gps.setPermission('undetermined'));
+  await pressButton(page, 'Start');
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureContent(page, 'guidance/background-access');
 });

@@ -73,7 +73,7 @@ export class SimulatedLocationProvider implements LocationProvider {
     return this.coordinate;
   }
 
-  /** Puts the phone at rest at `coordinate`. */
+  /** Emits a stationary fix at `coordinate`. */
   setPosition({ lat, lon }: Coordinate): Promise<void> {
     return this.emitFix({ lat, lon });
   }
@@ -85,7 +85,7 @@ export class SimulatedLocationProvider implements LocationProvider {
     if (level !== null && hasSignal && canReceiveFixes(permission)) await this.fixHandler?.([fix]);
   }
 
-  /** Emits a whole journey without waiting. Its timestamps are one second apart, and run ahead of the clock. */
+  /** Emits fixes along `line` without delay. Their timestamps are one second apart, and run ahead of the clock. */
   async travelAlong(line: readonly Coordinate[], speedMps: number): Promise<void> {
     const startMs = this.getNextTimestampMs(SECOND_MS);
     this.isTravelling = true;
@@ -93,7 +93,7 @@ export class SimulatedLocationProvider implements LocationProvider {
     this.isTravelling = false;
   }
 
-  /** As `travelAlong`, for a phone that stays where it is. */
+  /** As `travelAlong`, for a stationary phone. */
   async remainStationary(durationS: number): Promise<void> {
     const coordinate = await this.getPosition();
     for (let elapsedS = 0; elapsedS < durationS; elapsedS += 1) {

@@ -1,6 +1,6 @@
 import type { TransitLeg } from '@/domain/routing/transitLeg';
 
-/** Something to tell the user. An `instruction` is in the provider's words; the app words the others. */
+/** The content of a prompt. An `instruction` holds the provider's text; the app formats the other kinds. */
 export type Announcement =
   | { kind: 'instruction'; text: string }
   | { kind: 'walk' | 'board' | 'alightNext' | 'alight'; leg: TransitLeg }

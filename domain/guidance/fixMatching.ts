@@ -17,7 +17,7 @@ const MAX_SPEED_MPS = 100;
 
 /** How far the search window extends behind the furthest progress, and beyond the distance travelled. */
 const WINDOW_MARGIN_M = 50;
-/** How far a winding road or a change of speed can take the user, relative to the estimate. */
+/** The greatest ratio of the distance travelled to its estimate, on a winding road or while accelerating. */
 const MAX_TRAVEL_RATIO = 2;
 
 const LOOP_SKIPPED_RATIO = 0.8;
@@ -56,7 +56,7 @@ function estimateTravel(
   };
 }
 
-/** A match that skips most of the route, for a user who has hardly moved, is the end of a loop. */
+/** A match that skips most of the route, after a small displacement, is the end of a loop. */
 function isLoopShortcut(
   line: LineIndex,
   progressM: number,
@@ -89,7 +89,7 @@ export function matchNearProgress(
 }
 
 /** Matches `fix` to any part of the route that runs in the user's direction. */
-export function matchAnywhere(
+export function matchEntireRoute(
   index: RouteIndex,
   state: GuidanceState,
   fix: LocationFix,

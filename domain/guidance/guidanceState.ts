@@ -39,7 +39,7 @@ export function createGuidanceState({ line }: RouteIndex, progressM = 0): Guidan
   };
 }
 
-/** Keeps the deviation: a user who is away from every road is off the new route as well, and knows it. */
+/** Preserves the deviation, so that it is not announced again to a user who is off the new route too. */
 export function createReroutedState(index: RouteIndex, previousState: GuidanceState): GuidanceState {
   const { deviationStartMs, isOffRoute, lastRerouteFix } = previousState;
   return { ...createGuidanceState(index), deviationStartMs, isOffRoute, lastRerouteFix };

@@ -15,13 +15,13 @@ function getHeadingErrorDeg(projection: LineProjection, headingDeg: number | nul
   return headingDeg === null ? 0 : Math.abs(wrapDegrees(projection.headingDeg - headingDeg));
 }
 
-/** Whether someone with `headingDeg` can be travelling along the projection's segment. */
+/** Whether a user with `headingDeg` can be travelling along the projection's segment. */
 export function isAligned(projection: LineProjection, headingDeg: number | null): boolean {
   return getHeadingErrorDeg(projection, headingDeg) <= MAX_ALIGNED_ERROR_DEG;
 }
 
 /**
- * Returns the most plausible of `projections`. A route can pass one place several times, so the nearest
+ * Returns the most plausible of `projections`. A route can pass one point several times, so the nearest
  * is not enough: travelling against a segment and jumping along the line are penalized too. The jump
  * penalty is logarithmic, so that heading still decides between two distant passes.
  */
@@ -50,7 +50,7 @@ export function selectProjection(
 interface ProjectionHints {
   minProgressM?: number;
   maxProgressM?: number;
-  /** Selects between several passes of one place. The default selects the first. */
+  /** Selects between several passes of one point. The default selects the first. */
   expectedProgressM?: number;
   headingDeg?: number | null;
 }

@@ -3,6 +3,8 @@ import { wrapDegrees } from '@/domain/geo/coordinate';
 import type { Lane, Maneuver, RouteStep } from '@/domain/routing/routeStep';
 
 import type { RouteIndex } from './routeIndex';
+import { findManeuverRide, hasBoarded } from './transitRide';
+import type { TripProgress } from './tripProgress';
 
 /** Two manoeuvres that are closer than this are shown together. */
 const FOLLOWING_MANEUVER_INTERVAL_S = 40;
@@ -13,8 +15,12 @@ const LANE_GUIDANCE_DISTANCE_M = 800;
 const ROUNDABOUT_ENTRY_TYPES: Maneuver['type'][] = ['roundabout', 'rotary'];
 const ROUNDABOUT_EXIT_TYPES: Maneuver['type'][] = ['exit roundabout', 'exit rotary'];
 
-/** Returns the index of the step whose manoeuvre comes next for a user on step `stepIndex`. */
-export function getNextManeuverIndex({ route }: RouteIndex, stepIndex: number): number {
+/** Returns the index of the step whose manoeuvre comes next. */
+export function getNextManeuverIndex(index: RouteIndex, { stepIndex, progressM }: TripProgress): number {
+  const { route } = index;
+  // A user who is waiting at a stop can be a few metres past its vertex.
+  const ride = findManeuverRide(route, getElementAt(route.steps, stepIndex));
+  if (ride && !hasBoarded(index, ride, progressM)) return stepIndex;
   return Math.min(stepIndex + 1, route.steps.length - 1);
 }
 
@@ -39,7 +45,7 @@ export function getFollowingManeuverIndex(index: RouteIndex, maneuverIndex: numb
 export function getDisplayedLanes({ lanes, maneuver }: RouteStep, distanceM: number): Lane[] {
   const hasChoice = lanes.length > 1 && lanes.some((lane) => lane.isActive);
   if (!hasChoice || distanceM > LANE_GUIDANCE_DISTANCE_M) return [];
-  // A provider does not always say which arrow of a shared lane applies.
+  // A provider does not always specify which arrow of a shared lane applies.
   return lanes.map((lane) => ({
     ...lane,
     activeDirection:

@@ -6,7 +6,7 @@ import type { TransitLeg } from '@/domain/routing/transitLeg';
 import type { Announcement } from './announcement';
 import { FINAL_APPROACH_LENGTH_M, STOP_RADIUS_M } from './limits';
 
-/** "In 500 metres" is no longer true once this share of the distance has been travelled. */
+/** "In 500 metres" is no longer true once this fraction of the distance has been travelled. */
 const ADVANCE_PROMPT_TOLERANCE = 0.25;
 
 const ALIGHT_PROMPT_DISTANCE_M = 150;
@@ -27,13 +27,15 @@ function scheduleVoicePrompts({ steps }: Route, { offsetsM }: MeasuredLine): Sch
 
     return step.voicePrompts.flatMap(({ remainingDistanceM, text }, promptIndex): ScheduledPrompt[] => {
       const isDeparture = stepIndex === 0 && promptIndex === 0;
-      // Guidance announces the arrival when it happens, in place of the provider's prompt.
-      if (endsWithArrival && !isDeparture && remainingDistanceM <= FINAL_APPROACH_LENGTH_M) return [];
+      const isLastOfStep = promptIndex === step.voicePrompts.length - 1;
+      const isArrival = endsWithArrival && (isLastOfStep || remainingDistanceM <= FINAL_APPROACH_LENGTH_M);
+      // Guidance announces the arrival when it happens, so the provider's prompt would repeat it.
+      if (isArrival && !isDeparture) return [];
 
       // The provider measures the line differently, which must not delay a prompt for the step's start.
       const isAtStepStart = Math.ceil(remainingDistanceM) >= Math.floor(step.distanceM);
       const startM = isAtStepStart ? stepStartM : Math.max(stepStartM, stepEndM - remainingDistanceM);
-      const tolerance = promptIndex === step.voicePrompts.length - 1 ? 1 : ADVANCE_PROMPT_TOLERANCE;
+      const tolerance = isLastOfStep ? 1 : ADVANCE_PROMPT_TOLERANCE;
       return [
         {
           startM,

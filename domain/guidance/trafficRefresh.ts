@@ -69,7 +69,7 @@ export function mergeTraffic(index: RouteIndex, progressM: number, refreshedRout
   if (refreshedIndex.line.lengthM === 0 || !followsSameRoads(line, progressM, refreshedIndex)) return null;
 
   const scale = (line.lengthM - progressM) / refreshedIndex.line.lengthM;
-  const toVertexIndex = (refreshedVertexIndex: number): number =>
+  const mapVertexIndex = (refreshedVertexIndex: number): number =>
     findNearestVertexIndex(
       line,
       progressM + scale * getElementAt(refreshedIndex.line.offsetsM, refreshedVertexIndex),
@@ -82,7 +82,7 @@ export function mergeTraffic(index: RouteIndex, progressM: number, refreshedRout
     const endM = getStepEndM(index, stepIndex);
     const aheadStartM = Math.max(startM, progressM);
     if (endM <= aheadStartM) return step;
-    // The step being travelled takes the pace of its remaining part.
+    // The current step's duration is extrapolated from its remaining part.
     const secondsPerMetre = (getRefreshedTimeS(aheadStartM) - getRefreshedTimeS(endM)) / (endM - aheadStartM);
     return { ...step, durationS: Math.max(0, secondsPerMetre * (endM - startM)) };
   });
@@ -95,8 +95,8 @@ export function mergeTraffic(index: RouteIndex, progressM: number, refreshedRout
     congestionSpans: refreshedRoute.congestionSpans
       .map(({ level, startIndex, endIndex }) => ({
         level,
-        startIndex: toVertexIndex(startIndex),
-        endIndex: toVertexIndex(endIndex),
+        startIndex: mapVertexIndex(startIndex),
+        endIndex: mapVertexIndex(endIndex),
       }))
       .filter(({ startIndex, endIndex }) => startIndex < endIndex),
   };

@@ -1,5 +1,6 @@
 import { getElementAt } from '@/domain/array';
 import type { Route } from '@/domain/routing/route';
+import type { RouteStep } from '@/domain/routing/routeStep';
 import type { TransitLeg } from '@/domain/routing/transitLeg';
 
 import type { GuidanceState } from './guidanceState';
@@ -30,6 +31,12 @@ export function findRide(route: Route, vertexIndex: number): TransitLeg | null {
   return (
     getRides(route).find((ride) => ride.startIndex <= vertexIndex && vertexIndex < ride.endIndex) ?? null
   );
+}
+
+/** Returns the ride that `step` boards or alights from, or null for another manoeuvre. */
+export function findManeuverRide(route: Route, { maneuver, startIndex }: RouteStep): TransitLeg | null {
+  if (maneuver.type === 'board') return findRide(route, startIndex);
+  return maneuver.type === 'alight' ? findRide(route, startIndex - 1) : null;
 }
 
 /** Counts the stops after `segmentIndex`, including the one at which the user gets off. */

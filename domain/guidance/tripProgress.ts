@@ -1,13 +1,17 @@
 import type { Coordinate } from '@/domain/geo/coordinate';
 import { getPointAlongLine } from '@/domain/routing/measuredLine';
-import type { Route, SpeedLimit } from '@/domain/routing/route';
-import { SECOND_MS } from '@/domain/time';
+import type { SpeedLimit } from '@/domain/routing/route';
+import type { TransitLeg } from '@/domain/routing/transitLeg';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import { findLastIndexAtMost } from './binarySearch';
 import { getTravelHeadingDeg } from './fixMatching';
 import type { GuidanceState } from './guidanceState';
 import { getRemainingTravelTimeS, getStepEndM, getStepIndex, type RouteIndex } from './routeIndex';
-import { findUnfinishedRide } from './transitRide';
+import { getRides, hasBoarded } from './transitRide';
+
+/** A vehicle can pass a stop this much earlier than planned. */
+const MAX_EARLINESS_MS = MINUTE_MS;
 
 export interface TripProgress extends Pick<
   GuidanceState,
@@ -32,10 +36,25 @@ function getSpeedLimit(
   return span && segmentIndex < span.endIndex ? span : null;
 }
 
-/** While a ride remains, the trip cannot end before the timetable says, however fast the user walks. */
-function getTimetableDurationS(route: Route, segmentIndex: number, nowMs: number): number {
-  const lastLeg = route.legs.at(-1);
-  if (!lastLeg || !findUnfinishedRide(route, segmentIndex)) return 0;
+function isOnEarlierVehicle(
+  index: RouteIndex,
+  state: GuidanceState,
+  ride: TransitLeg,
+  nowMs: number,
+): boolean {
+  if (!hasBoarded(index, ride, state.progressM)) return false;
+  return [ride.from, ...ride.intermediateStops]
+    .filter(({ vertexIndex }) => vertexIndex <= state.segmentIndex)
+    .some(({ at }) => at !== null && at.getTime() - nowMs > MAX_EARLINESS_MS);
+}
+
+/** Until the last ride ends, the timetable is a lower bound of the remaining time. Returns 0 if none applies. */
+function getTimetableDurationS(index: RouteIndex, state: GuidanceState, nowMs: number): number {
+  const lastLeg = index.route.legs.at(-1);
+  if (!lastLeg) return 0;
+  const lastRide = getRides(index.route).at(-1);
+  if (!lastRide || state.segmentIndex >= lastRide.endIndex) return 0;
+  if (isOnEarlierVehicle(index, state, lastRide, nowMs)) return 0;
   return (lastLeg.arrivalAt.getTime() - nowMs) / SECOND_MS;
 }
 
@@ -55,7 +74,7 @@ export function getTripProgress(index: RouteIndex, state: GuidanceState, nowMs: 
     remainingDurationS: Math.max(
       0,
       getRemainingTravelTimeS(index, progressM, stepIndex),
-      getTimetableDurationS(index.route, segmentIndex, nowMs),
+      getTimetableDurationS(index, state, nowMs),
     ),
     stepIndex,
     maneuverDistanceM: Math.max(0, getStepEndM(index, stepIndex) - progressM),

@@ -5,7 +5,7 @@ import { SECOND_MS } from '@/domain/time';
 
 import type { Announcement } from './announcement';
 import { hasReachedDestination } from './arrival';
-import { matchAnywhere, matchNearProgress } from './fixMatching';
+import { matchEntireRoute, matchNearProgress } from './fixMatching';
 import type { GuidanceState } from './guidanceState';
 import { MIN_REROUTE_DISTANCE_M, OFF_ROUTE_DISTANCE_M, OFF_ROUTE_DURATION_MS } from './limits';
 import type { LineProjection } from './lineIndex';
@@ -103,7 +103,7 @@ function followRoute(
   const nearbyMatch = matchNearProgress(index, state, fix);
   if (nearbyMatch) return applyMatch(index, state, fix, nearbyMatch);
 
-  const distantMatch = matchAnywhere(index, state, fix);
+  const distantMatch = matchEntireRoute(index, state, fix);
   if (!distantMatch) return applyDeviation(state, fix, canReroute);
 
   const rejoinFixCount = state.rejoinFixCount + 1;

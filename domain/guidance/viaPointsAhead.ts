@@ -9,10 +9,10 @@ import { projectOnLine } from './lineMatching';
 /** How much route a detour can bypass, relative to the straight line from where the user left it. */
 const MAX_BYPASS_RATIO = 3;
 
-/** Returning to a point on a road that is this close ahead would take a lap of the block. */
+/** Returning to a point on a road that is this close ahead would require a loop around the block. */
 const ROAD_POINT_MARGIN_M = 100;
 
-/** The cost of each metre of a plan that is skipped. It makes someone at the start of a loop travel it. */
+/** The cost of each metre of a plan that is skipped. It makes a user at the start of a loop travel it. */
 const SKIP_COST_RATIO = 0.2;
 
 export function excludeViaPoints(
@@ -20,7 +20,7 @@ export function excludeViaPoints(
   excludedPoints: readonly ViaPoint[],
 ): ViaPoint[] {
   const remainingPoints = [...viaPoints];
-  // A plan can pass one place twice, so each excluded point removes only its first occurrence.
+  // A plan can pass one coordinate twice, so each excluded point removes only its first occurrence.
   for (const { lat, lon } of excludedPoints) {
     const index = remainingPoints.findIndex((point) => point.lat === lat && point.lon === lon);
     if (index >= 0) remainingPoints.splice(index, 1);
@@ -28,7 +28,7 @@ export function excludeViaPoints(
   return remainingPoints;
 }
 
-/** Returns the via points ahead of someone at `coordinate` who has not been following `plan`. */
+/** Returns the via points ahead of a user at `coordinate` who has not been following `plan`. */
 export function getViaPointsAhead({ viaPoints, destination }: RoutePlan, coordinate: Coordinate): ViaPoint[] {
   if (viaPoints.length === 0) return [];
   const line = createLineIndex([...viaPoints, destination]);

@@ -4,7 +4,7 @@ import { getDistanceM } from '@/domain/geo/spherical';
 import { getPointAlongLine, measureLine } from './measuredLine';
 
 const SAMPLE_COUNT = 50;
-/** Keeps a label clear of the markers at both ends. */
+/** Prevents a label from overlapping the markers at both ends. */
 const END_MARGIN_SAMPLE_COUNT = 10;
 
 /** Returns for each line the point that is farthest from the other lines, so that its label is unambiguous. */

@@ -14,12 +14,12 @@ const MIN_STRETCH_LENGTH_M = 40;
 const MAX_SAMPLE_INTERVAL_M = 300;
 const MIN_REVERSAL_ANGLE_DEG = 165;
 const GPS_NOISE_M = 12;
-/** Leaves room for the line's start and for regroup stops. */
+/** Reserves via points for the line's start and for regroup stops. */
 const MAX_LINE_VIA_POINT_COUNT = MAX_VIA_POINT_COUNT - 5;
 
 interface Candidate {
   point: ViaPoint;
-  /** Decides which of several consecutive candidates is kept when there are too many. */
+  /** Decides which of several consecutive candidates is retained when there are too many. */
   priority: number;
 }
 

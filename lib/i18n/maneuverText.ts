@@ -1,7 +1,8 @@
 import { getElementAt } from '@/domain/array';
+import { STOP_RADIUS_M } from '@/domain/guidance/limits';
 import { getNextManeuverIndex } from '@/domain/guidance/maneuvers';
 import type { RouteIndex } from '@/domain/guidance/routeIndex';
-import { countRemainingStops, findRide, getRides, hasBoarded } from '@/domain/guidance/transitRide';
+import { countRemainingStops, findUnfinishedRide, hasBoarded } from '@/domain/guidance/transitRide';
 import type { TripProgress } from '@/domain/guidance/tripProgress';
 import type { Route } from '@/domain/routing/route';
 import type { RouteStep } from '@/domain/routing/routeStep';
@@ -15,12 +16,13 @@ import { formatClockTime } from './dates';
 import { formatDistanceParts, formatDuration } from './measurements';
 
 interface ManeuverText {
-  /** With `unit`, how far away the manoeuvre is: "120 m", "3 stops". */
+  /** With `unit`, when the manoeuvre is due: "120 m", "3 stops", "9:45 departure". */
   value: string;
   unit: string;
   title: string;
   /** The vehicle to take, or that the user is on. */
   transitDetail: string | null;
+  accessibilityLabel: string;
 }
 
 /** "Harbour Road", "2nd exit · Harbour Road", "Get off at Market Square". */
@@ -53,28 +55,41 @@ function formatRideDetail(ride: TransitLeg, isOnBoard: boolean): string {
     : detail;
 }
 
+function formatRemainingStops(ride: TransitLeg, segmentIndex: number): Pick<ManeuverText, 'value' | 'unit'> {
+  const count = countRemainingStops(ride, segmentIndex);
+  return { value: String(count), unit: i18n.t('guidance:transit.stopUnit', { count }) };
+}
+
 export function getNextManeuverText(
   index: RouteIndex,
   progress: TripProgress,
   units: UnitSystem,
 ): ManeuverText {
-  const { route } = index;
-  const step = getElementAt(route.steps, getNextManeuverIndex(index, progress.stepIndex));
+  const { route, stepOffsetsM } = index;
+  const maneuverIndex = getNextManeuverIndex(index, progress);
+  const step = getElementAt(route.steps, maneuverIndex);
+  const { type, instruction } = step.maneuver;
   const title = formatManeuverTitle(step, route);
+  const ride = findUnfinishedRide(route, progress.segmentIndex);
+  const transitDetail = ride && formatRideDetail(ride, hasBoarded(index, ride, progress.progressM));
 
-  const currentRide = step.maneuver.type === 'alight' ? findRide(route, step.startIndex - 1) : null;
-  if (currentRide) {
-    const count = countRemainingStops(currentRide, progress.segmentIndex);
-    const transitDetail = formatRideDetail(currentRide, hasBoarded(index, currentRide, progress.progressM));
+  const isAtStop = getElementAt(stepOffsetsM, maneuverIndex) - progress.progressM <= STOP_RADIUS_M;
+  if (ride && type === 'board' && isAtStop) {
+    const time = formatClockTime(ride.departureAt);
+    const accessibilityLabel = i18n.t('guidance:transit.departureLabel', { time, instruction });
     return {
-      value: String(count),
-      unit: i18n.t('guidance:transit.stopUnit', { count }),
+      value: time,
+      unit: i18n.t('guidance:transit.departureUnit'),
       title,
       transitDetail,
+      accessibilityLabel,
     };
   }
 
-  const nextRide = getRides(route).find((ride) => ride.startIndex >= step.startIndex);
-  const transitDetail = nextRide ? formatRideDetail(nextRide, false) : null;
-  return { ...formatDistanceParts(progress.maneuverDistanceM, units), title, transitDetail };
+  const { value, unit } =
+    ride && type === 'alight'
+      ? formatRemainingStops(ride, progress.segmentIndex)
+      : formatDistanceParts(progress.maneuverDistanceM, units);
+  const accessibilityLabel = i18n.t('guidance:banner.label', { value, unit, instruction });
+  return { value, unit, title, transitDetail, accessibilityLabel };
 }

@@ -10,6 +10,7 @@ import { RouteOptionsButton } from '@/components/routing/RouteOptionsButton';
 import { RoutePreviewHeader } from '@/components/routing/RoutePreviewHeader';
 import { RoutePreviewMap } from '@/components/routing/RoutePreviewMap';
 import { RouteResults } from '@/components/routing/RouteResults';
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
 import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -25,11 +26,11 @@ export function RoutePreviewScreen({
   navigation,
   route: { params },
 }: MainScreenProps<'RoutePreview'>): ReactElement {
-  const { destination, teamChatId, keepsAllViaPoints = false } = params;
+  const { destination, teamChatId, includesAllViaPoints = false } = params;
   const { colors } = useTheme();
   const { isGranted } = useLocationPermission();
   const { plan, setMode, setAvoidOptions } = useEditablePlan(params);
-  const query = useRouteChoices(plan, keepsAllViaPoints);
+  const query = useRouteChoices(plan, includesAllViaPoints);
   const [sharedPlan, setSharedPlan] = useState<RoutePlan | null>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
@@ -57,9 +58,11 @@ export function RoutePreviewScreen({
         {isMotorizedMode(plan.mode) && <RouteOptionsButton options={plan} onChange={setAvoidOptions} />}
       </MapControls>
       <MapPanel onHeightChange={setPanelHeight} style={styles.panel}>
-        <LocationPermissionNotice style={{ backgroundColor: colors.surfaceVariant }} />
-        {isGranted && <RouteResults query={query} {...selectionProps} />}
-        <RouteActions route={route} plan={routePlan} teamChatId={teamChatId} />
+        <CompactTextScope>
+          <LocationPermissionNotice style={{ backgroundColor: colors.surfaceVariant }} />
+          {isGranted && <RouteResults query={query} {...selectionProps} />}
+          <RouteActions route={route} plan={routePlan} teamChatId={teamChatId} />
+        </CompactTextScope>
       </MapPanel>
       <ShareToChatSheet
         content={sharedPlan && { kind: 'route', body: { plan: sharedPlan } }}

@@ -4,7 +4,7 @@ import { getButton, pressButton } from './controls';
 import { test } from './fixtures';
 import { openRoutePreview } from './routePlanning';
 
-test('a drive from the dev panel takes a detour, is rerouted and arrives', async ({ page, users }) => {
+test('a drive from the dev panel arrives after a detour', async ({ page, users }) => {
   await page.setViewportSize({ width: 1440, height: 920 });
   await page.goto('/');
   const panel = page.getByRole('complementary', { name: 'left panel' });

@@ -34,7 +34,7 @@ function listRecordings(pattern: RegExp) {
 }
 
 /** Returns the numbers of each match of `pattern` in the row of SOURCES.md that describes `file`. */
-function readDocumentedFigures(file: string, pattern: RegExp) {
+function readDocumentedNumbers(file: string, pattern: RegExp) {
   const row = readCorpusFile('SOURCES.md')
     .split('\n')
     .find((line) => line.startsWith(`| \`${file}\``));
@@ -64,12 +64,12 @@ function defineStreetTests(file: string) {
       decodePolyline(route.polyline).length,
     ]);
     expect(totals).toEqual(
-      readDocumentedFigures(file, /(\d+) m \/ (\d+) s(?: \/ typical \d+ s)? \/ (\d+) points/g),
+      readDocumentedNumbers(file, /(\d+) m \/ (\d+) s(?: \/ typical \d+ s)? \/ (\d+) points/g),
     );
   });
 
   test('has each step at the location of its manoeuvre', async () => {
-    const [[precision]] = readDocumentedFigures(file, /precision \*\*(\d)\*\*/g);
+    const [[precision]] = readDocumentedNumbers(file, /precision \*\*(\d)\*\*/g);
     const recordedRoutes = JSON.parse(readCorpusFile(file)).routes;
 
     const routes = await planFromRecording(file);
@@ -87,7 +87,7 @@ function defineStreetTests(file: string) {
 
 function defineTransitTests(file: string) {
   test('gives the documented itineraries that are running, or else the direct walk', async () => {
-    const [[itineraryCount, directCount]] = readDocumentedFigures(file, /(\d+) itineraries, (\d+) direct/g);
+    const [[itineraryCount, directCount]] = readDocumentedNumbers(file, /(\d+) itineraries, (\d+) direct/g);
     const { itineraries } = JSON.parse(readCorpusFile(file));
     const cancelledCount = itineraries.filter(({ legs }) => legs.some((leg) => leg.cancelled)).length;
 
@@ -119,7 +119,7 @@ function defineCorpusTests() {
       : geocoder.searchPlaces({ query: 'Station', near: null }));
 
     const names = searchPlacesContract.responseSchema.parse(response).map(({ name }) => name);
-    expect(readDocumentedFigures(file, /(\d+) results/g)).toEqual([[recordedNames.length]]);
+    expect(readDocumentedNumbers(file, /(\d+) results/g)).toEqual([[recordedNames.length]]);
     expect(new Set(names)).toEqual(new Set(recordedNames));
   });
 
@@ -150,7 +150,7 @@ function defineCorpusTests() {
 
   test('a recording without congestion still gives its traffic delay', async () => {
     const file = 'mapbox/drive-delay-incidents-bavaria.json';
-    const [[durationS, typicalDurationS]] = readDocumentedFigures(file, /(\d+) s \/ typical (\d+) s/g);
+    const [[durationS, typicalDurationS]] = readDocumentedNumbers(file, /(\d+) s \/ typical (\d+) s/g);
 
     const [route] = await planFromRecording(file);
 

@@ -74,7 +74,7 @@ export function createBusRoute() {
     ...line[vertexIndex],
     name,
     vertexIndex,
-    at: null,
+    at: new Date(TIMETABLE_START_MS + vertexIndex * MINUTE_MS),
     platform: null,
   });
   const createLeg = (from, to, overrides = {}): TransitLeg => ({
@@ -86,8 +86,8 @@ export function createBusRoute() {
     endIndex: to.vertexIndex,
     distanceM: (to.vertexIndex - from.vertexIndex) * 50,
     durationS: (to.vertexIndex - from.vertexIndex) * 60,
-    departureAt: new Date(TIMETABLE_START_MS + from.vertexIndex * MINUTE_MS),
-    arrivalAt: new Date(TIMETABLE_START_MS + to.vertexIndex * MINUTE_MS),
+    departureAt: from.at,
+    arrivalAt: to.at,
     latenessS: null,
     isCancelled: false,
     timetableEntry: null,
@@ -103,8 +103,8 @@ export function createBusRoute() {
     tripId: 'bus-2',
     fromName: quay.name,
     toName: market.name,
-    departureMs: TIMETABLE_START_MS + quay.vertexIndex * MINUTE_MS,
-    arrivalMs: TIMETABLE_START_MS + market.vertexIndex * MINUTE_MS,
+    departureMs: quay.at.getTime(),
+    arrivalMs: market.at.getTime(),
   };
 
   return createRoute({

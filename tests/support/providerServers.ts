@@ -17,7 +17,7 @@ function startStubServer({ status = 200, body = null }: StubResponse = { status:
   return startHttpServer((response) => response.writeHead(status).end(text));
 }
 
-/** Points the real adapters at loopback servers. A provider without a response answers with status 503. */
+/** Points the real adapters at loopback servers. A provider without a stub response returns status 503. */
 export async function startProviders(
   responses: Partial<Record<'mapbox' | 'valhalla' | 'motis', StubResponse>>,
   { mapboxToken = 'pk.test-token' } = {},

@@ -31,7 +31,7 @@ const fixArbitrary = fc
   )
   .map((parameters) => createFixAt(...parameters));
 
-test('travelling any line exactly keeps progress within 5 m of the distance travelled', () => {
+test('on any line, exact fixes give progress within 5 m of the distance travelled', () => {
   fc.assert(
     fc.property(lineArbitrary, fc.integer({ min: 2, max: 40 }), (line, speedMps) => {
       const route = createRoute({ line });
@@ -47,17 +47,17 @@ test('travelling any line exactly keeps progress within 5 m of the distance trav
   );
 });
 
-test('any fixes give finite, non-negative figures', () => {
+test('any fixes give finite, non-negative distances and durations', () => {
   fc.assert(
     fc.property(fc.array(fixArbitrary, { minLength: 1, maxLength: 50 }), (fixes) => {
-      const figures = replayGuidance(createTurnRoute(), fixes).progress.flatMap((progress) => [
+      const values = replayGuidance(createTurnRoute(), fixes).progress.flatMap((progress) => [
         progress.progressM,
         progress.remainingDistanceM,
         progress.remainingDurationS,
         progress.maneuverDistanceM,
       ]);
 
-      expect(figures.filter((figure) => !Number.isFinite(figure) || figure < 0)).toEqual([]);
+      expect(values.filter((value) => !Number.isFinite(value) || value < 0)).toEqual([]);
     }),
     PROPERTY_OPTIONS,
   );

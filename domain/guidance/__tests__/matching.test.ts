@@ -28,7 +28,7 @@ describe.each([
     expect(progress[0].progressM).toBeCloseTo(500, 0);
   });
 
-  test('walking 12 m inside a corner keeps the step until the turn', () => {
+  test('walking 12 m inside a corner does not advance the step before the turn', () => {
     const trace = createTrace(
       createFixes(20, (index) => createFixAt(975 + index, 12, { speedMps: 1, ...overrides })),
     );

@@ -2,6 +2,7 @@ import { replayGuidance } from '@/dev/guidance/replayGuidance';
 import { sampleLine } from '@/dev/simulated/sampleLine';
 import { decodePolyline } from '@/domain/geo/polyline';
 import { createBusRoute, createFixAt, createTurnRoute } from '@/tests/support/guidance';
+import { createRoute } from '@/tests/support/routes';
 
 function getPrompts(route, fixes = sampleLine(decodePolyline(route.polyline), 10)) {
   return replayGuidance(route, fixes).prompts;
@@ -20,6 +21,18 @@ test('each prompt of a drive is spoken once, in order', () => {
   ]);
 });
 
+test('the arrival is announced once when the provider’s prompt for it is 200 m early', () => {
+  const voicePrompts = [
+    { remainingDistanceM: 1000, text: 'Drive east.' },
+    { remainingDistanceM: 200, text: 'You have arrived.' },
+  ];
+
+  expect(getPromptTexts(createRoute({ departure: { voicePrompts } }))).toEqual([
+    'Drive east.',
+    'You have arrived.',
+  ]);
+});
+
 test('a prompt whose distance is no longer true is skipped', () => {
   const trace = [createFixAt(500), createFixAt(850, 0, { timestampMs: 35_000 })];
 
@@ -32,7 +45,7 @@ test('the prompt for the turn itself is spoken however late', () => {
   expect(getPromptTexts(createTurnRoute(), trace)).toEqual(['Turn left.']);
 });
 
-test('public transport says where to walk, board and get off', () => {
+test('each leg of a public transport route has its prompts', () => {
   expect(getPromptTexts(createBusRoute())).toEqual([
     'Walk to Quay.',
     expect.stringMatching(/^At Quay, take bus 2 towards Harbour\. It leaves at \d/),

@@ -71,7 +71,13 @@ describe('on a bus', () => {
   const shapelessRoute = createRoute({
     line: createLine([[90, 2000]], { intervalM: Infinity }),
     legs: [
-      { ...busRoute.legs[1], startIndex: 0, endIndex: 1, from: { vertexIndex: 0 }, intermediateStops: [] },
+      {
+        ...busRoute.legs[1],
+        startIndex: 0,
+        endIndex: 1,
+        from: { vertexIndex: 0, at: null },
+        intermediateStops: [],
+      },
     ],
   });
 

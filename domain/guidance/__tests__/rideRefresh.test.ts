@@ -9,7 +9,7 @@ function mergeBusStatus(status) {
   return mergeRideStatuses(route, [null, status, null]).legs;
 }
 
-test('a ride takes the live times', () => {
+test('a status replaces the times of its ride', () => {
   const status = createBusStatus(5);
 
   const [, ride] = mergeBusStatus(status);
@@ -21,7 +21,7 @@ test('a ride takes the live times', () => {
   });
 });
 
-test('a ride takes a changed platform', () => {
+test('a status replaces the boarding platform', () => {
   const [, ride] = mergeBusStatus(createBusStatus(0, { platform: 'B' }));
 
   expect(ride.from.platform).toBe('B');

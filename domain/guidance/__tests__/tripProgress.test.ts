@@ -44,6 +44,18 @@ test('before a ride, the remaining time follows the timetable', () => {
   expect(getProgress(fix, createBusRoute()).remainingDurationS).toBe(50 * 60);
 });
 
+test('on the planned bus, the remaining time follows the timetable', () => {
+  const fix = createFixAt(800, 0, { timestampMs: TIMETABLE_START_MS + 16 * MINUTE_MS });
+
+  expect(getProgress(fix, createBusRoute()).remainingDurationS).toBe(24 * 60);
+});
+
+test('on an earlier bus, the remaining time follows the distance', () => {
+  const fix = createFixAt(800, 0, { timestampMs: TIMETABLE_START_MS + 6 * MINUTE_MS });
+
+  expect(getProgress(fix, createBusRoute()).remainingDurationS).toBeCloseTo(120, 0);
+});
+
 test.each([
   ['2027-06-21T12:00Z', false],
   ['2027-06-21T19:30Z', false],

@@ -35,15 +35,15 @@ describe('getRemainingViaPoints', () => {
     );
   });
 
-  test('keeps a point that is still ahead of a detour', () => {
+  test('retains a point that is still ahead of a detour', () => {
     expect(getRemainingViaPoints(viaPoints, loopIndex, 100, createCoordinate(150, -150))).toEqual(viaPoints);
   });
 
-  test('keeps the whole loop for a user who sets off towards its end', () => {
+  test('retains the whole loop for a user who sets off towards its end', () => {
     expect(getRemainingViaPoints(viaPoints, loopIndex, 0, createCoordinate(-60, 200))).toEqual(viaPoints);
   });
 
-  test('keeps the return pass of a place that was passed outbound', () => {
+  test('retains the return pass of a point that was passed outbound', () => {
     const line = createLineIndex(
       createLine([
         [90, 1000],
@@ -59,11 +59,11 @@ describe('getRemainingViaPoints', () => {
 describe('getViaPointsAhead', () => {
   const plan = createRoutePlan(createRoute({ line: loop }), { viaPoints });
 
-  test('keeps the whole loop for someone at its start', () => {
+  test('retains the whole loop for a user at its start', () => {
     expect(getViaPointsAhead(plan, createCoordinate(0, 10))).toEqual(viaPoints);
   });
 
-  test('drops the points behind someone who joins on the way', () => {
+  test('drops the points behind a user who joins on the way', () => {
     expect(getViaPointsAhead(plan, createCoordinate(900, 0))).toEqual(viaPoints.slice(1));
   });
 });

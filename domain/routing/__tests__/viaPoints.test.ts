@@ -5,7 +5,7 @@ import { routePlanSchema } from '../routePlan';
 import { createSharedPlan, getLineViaPoints, getPlaceViaPoints, getRouteViaPoints } from '../viaPoints';
 
 /** Returns a line with one segment of each length, heading east and north by turns. */
-function createStaircase(lengthsM: number[]) {
+function createZigzagLine(lengthsM: number[]) {
   return createLine(
     lengthsM.map((lengthM, index) => [index % 2 === 0 ? 90 : 0, lengthM]),
     { intervalM: Infinity },
@@ -18,7 +18,7 @@ function createRouteWithTurns(line) {
 
 describe('getRouteViaPoints', () => {
   test('returns the middle of a step with its heading', () => {
-    const line = createStaircase([1000]);
+    const line = createZigzagLine([1000]);
 
     const [point] = getRouteViaPoints(createRouteWithTurns(line));
 
@@ -27,11 +27,11 @@ describe('getRouteViaPoints', () => {
   });
 
   test('skips steps of 40 m or less', () => {
-    expect(getRouteViaPoints(createRouteWithTurns(createStaircase([300, 35, 300])))).toHaveLength(2);
+    expect(getRouteViaPoints(createRouteWithTurns(createZigzagLine([300, 35, 300])))).toHaveLength(2);
   });
 
-  test('keeps the 17 longest steps in route order', () => {
-    const line = createStaircase(Array.from({ length: 20 }, (_, index) => 100 + 10 * index));
+  test('retains the 17 longest steps in route order', () => {
+    const line = createZigzagLine(Array.from({ length: 20 }, (_, index) => 100 + 10 * index));
 
     const points = getRouteViaPoints(createRouteWithTurns(line));
 
@@ -48,9 +48,9 @@ describe('getRouteViaPoints', () => {
 
 describe('getLineViaPoints', () => {
   test('samples a winding line more densely than a straight one', () => {
-    const windingPoints = getLineViaPoints(createStaircase(Array(20).fill(100)));
+    const windingPoints = getLineViaPoints(createZigzagLine(Array(20).fill(100)));
 
-    expect(windingPoints.length).toBeGreaterThan(2 * getLineViaPoints(createStaircase([2000])).length);
+    expect(windingPoints.length).toBeGreaterThan(2 * getLineViaPoints(createZigzagLine([2000])).length);
   });
 
   test('allows a U-turn where the line turns back', () => {
@@ -63,7 +63,7 @@ describe('getLineViaPoints', () => {
   });
 
   test('fits a line of 1,000 turns into a plan', () => {
-    const viaPoints = getLineViaPoints(createStaircase(Array(1000).fill(400)));
+    const viaPoints = getLineViaPoints(createZigzagLine(Array(1000).fill(400)));
 
     expect(routePlanSchema.safeParse({ ...createRoutePlan(), viaPoints }).error).toBeUndefined();
   });
@@ -80,7 +80,7 @@ describe('createSharedPlan', () => {
     expect(createSharedPlan(createRoutePlan(route), route).viaPoints).toEqual(getRouteViaPoints(route));
   });
 
-  test('keeps the places of a plan that has them', () => {
+  test('retains the places of a plan that has them', () => {
     const route = createRoute();
     const plan = createRoutePlan(route, { viaPoints: getPlaceViaPoints([route.origin]) });
 

@@ -8,7 +8,7 @@ export const magnitudeSchema = z.number().min(0).max(1e9);
 
 const optionalDirectionSchema = turnDirectionSchema.nullable().catch(null);
 
-/** An unmarked lane has the direction `none`, which is left out. */
+/** An unmarked lane has the direction `none`, which is filtered out. */
 const laneDirectionsSchema = z
   .array(optionalDirectionSchema)
   .transform((directions) => directions.filter((direction) => direction !== null))

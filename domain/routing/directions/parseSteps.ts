@@ -29,7 +29,7 @@ export function parseSteps(legSteps: readonly DirectionsStep[]): RouteStep[] {
     ({ maneuver }, index) => maneuver.type !== 'arrive' || index === legSteps.length - 1,
   );
 
-  // Steps are placed by counting vertices. The nearest vertex is ambiguous where a route retraces itself.
+  // `startIndex` comes from a vertex count. The nearest vertex is ambiguous where a route retraces itself.
   let vertexCount = 0;
   return steps.map((step, index) => {
     const startIndex = vertexCount;

@@ -14,7 +14,7 @@ import { planRoutes } from './planRoutes';
 
 export function createRoutingFunctions(getContext: GetServerContext): FunctionGroup {
   return {
-    // A reroute cannot wait for a cold start, and concurrent responses of several megabytes need the memory.
+    // A cold start is too slow for a reroute, and concurrent responses of several megabytes need the memory.
     planRoutes: createCallable(getContext, planRoutesContract, planRoutes, {
       minInstances: 1,
       memory: '512MiB',

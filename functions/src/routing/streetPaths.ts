@@ -42,7 +42,7 @@ async function fetchDrivingPaths(
       throw error;
     }
     return fetchInSections(streetRouter, request).catch((fallbackError: unknown) => {
-      // The fallback covers one region only, so its other errors say nothing about the places.
+      // The fallback covers one region only, so its other errors can merely mean a point outside it.
       throw hasErrorCode(fallbackError, 'routing/NO_ROUTE') ? fallbackError : error;
     });
   }

@@ -12,7 +12,7 @@ function createEndpoint({ lat, lon, headingDeg }: ViaPoint, snapRadiusM: number)
   return { lat, lon, headingDeg, snapRadiusM, isViaPoint: false };
 }
 
-/** A track can start a few metres behind the user, and returning there would take a U-turn or a lap. */
+/** A track can start a few metres behind the user, and returning there would require a U-turn or a loop. */
 function getUnvisitedViaPoints({ origin, plan: { viaPoints } }: RouteRequest): ViaPoint[] {
   const [first, ...others] = viaPoints;
   const isAtFirstPlace = first?.headingDeg === null && getDistanceM(origin, first) <= VISITED_PLACE_RADIUS_M;

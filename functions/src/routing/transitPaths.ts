@@ -15,7 +15,7 @@ import { createStreetRequest } from './streetRequest';
 const MAX_WALK_DETOUR_RATIO = 1.3;
 const WALK_DETOUR_ALLOWANCE_M = 50;
 
-/** MOTIS gives no turns, so the street router plans each walk again. Null keeps the leg as MOTIS drew it. */
+/** MOTIS gives no turns, so the street router plans each walk again. Null means that the leg's own line applies. */
 async function fetchWalkPath(
   streetRouter: StreetRouter,
   leg: ItineraryLeg,

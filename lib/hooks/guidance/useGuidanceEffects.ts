@@ -17,7 +17,7 @@ function useTripNotifications(): void {
     () =>
       guidance.store.subscribe(({ lastPrompt, didDropViaPoints }, previousState) => {
         if (didDropViaPoints && !previousState.didDropViaPoints) showToast(t('status.droppedViaPoints'));
-        // With the voice on, a screen reader would talk over it.
+        // With the voice on, the screen reader's speech would overlap it.
         if (
           lastPrompt &&
           lastPrompt !== previousState.lastPrompt &&

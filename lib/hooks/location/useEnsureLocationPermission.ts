@@ -46,7 +46,7 @@ export function useEnsureLocationPermission(): (requirements?: PermissionRequire
     [location, locationProvider, requestConfirmation, t],
   );
 
-  // Android answers this request with a Settings page, so the reason has to be given first.
+  // Android opens a Settings page for this request, so the reason has to be given first.
   const offerBackgroundAccess = useCallback(async () => {
     if (!location.claimBackgroundAccessOffer()) return;
     const isConfirmed = await requestConfirmation({

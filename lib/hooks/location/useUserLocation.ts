@@ -22,7 +22,7 @@ function useIsVisible(): boolean {
 }
 
 /**
- * The latest fix, kept current while the caller is visible. It never asks for permission.
+ * The latest fix, updated while the caller is visible. It never requests permission.
  * The caller re-renders on every fix, so call it from a map layer or a row, not from a screen.
  */
 export function useUserLocation(): LocationFix | null {

@@ -22,7 +22,7 @@ export function useEditablePlan(
   const avoidsTolls = useSetting('avoidsTolls');
   const updateSettings = useUpdateSettings();
 
-  // Opening a link hands a new plan to the screen that is already showing.
+  // Opening a link passes a new `initialPlan` to the screen that is already mounted.
   const [edits, setEdits] = useState({ initialPlan, changes: {} });
   const changes: Partial<RoutePlan> = edits.initialPlan === initialPlan ? edits.changes : {};
 

@@ -1,10 +1,11 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { useAppServices, useSessionServices } from '@/contexts/RuntimeContext';
+import { useAppServices } from '@/contexts/RuntimeContext';
 import { placeQuerySchema } from '@/domain/routing/contracts';
 import type { Place } from '@/domain/routing/place';
 import { normalizeSearchText } from '@/domain/text';
 import { searchPlaces } from '@/lib/api/routing';
+import { useUserLocation } from '@/lib/hooks/location/useUserLocation';
 import { useDebouncedValue } from '@/lib/hooks/useDebouncedValue';
 
 const SEARCH_DEBOUNCE_MS = 300;
@@ -21,15 +22,13 @@ function isSearchable(text: string): boolean {
 /** Searches for `text` once typing pauses. Earlier results stay until the next ones arrive. */
 export function usePlaceSearch(text: string): PlaceSearch {
   const { backend } = useAppServices();
-  const { location } = useSessionServices();
+  const fix = useUserLocation();
   const query = useDebouncedValue(text, SEARCH_DEBOUNCE_MS);
 
   const { data, error, isFetching, isPlaceholderData, refetch } = useQuery({
-    queryKey: ['places', normalizeSearchText(query)],
-    queryFn() {
-      const fix = location.store.getState().lastFix;
-      return searchPlaces(backend, { query, near: fix && { lat: fix.lat, lon: fix.lon } });
-    },
+    // The first fix repeats the search, so that nearby places rank first. Later fixes do not.
+    queryKey: ['places', normalizeSearchText(query), fix !== null],
+    queryFn: () => searchPlaces(backend, { query, near: fix && { lat: fix.lat, lon: fix.lon } }),
     enabled: isSearchable(query),
     placeholderData: isSearchable(query) ? keepPreviousData : undefined,
   });

@@ -28,10 +28,13 @@ function getRefreshIntervalMs(mode: TravelMode): number | false {
 }
 
 /**
- * Plans routes from the user's location, and keeps their departures and traffic current while the screen
+ * Plans routes from the user's location, and refreshes their departures and traffic while the screen
  * is visible. It stays pending while location is not allowed.
  */
-export function useRouteChoices(plan: RoutePlan, keepsAllViaPoints: boolean): UseQueryResult<RouteChoices> {
+export function useRouteChoices(
+  plan: RoutePlan,
+  includesAllViaPoints: boolean,
+): UseQueryResult<RouteChoices> {
   const { backend } = useAppServices();
   const { location } = useSessionServices();
   const { access, isGranted } = useLocationPermission();
@@ -41,11 +44,11 @@ export function useRouteChoices(plan: RoutePlan, keepsAllViaPoints: boolean): Us
   const callerId = useId();
 
   return useQuery({
-    queryKey: ['routes', callerId, plan, keepsAllViaPoints, units, access],
+    queryKey: ['routes', callerId, plan, includesAllViaPoints, units, access],
     async queryFn() {
       const { lat, lon } = await location.getCurrentFix();
       const origin = { lat, lon };
-      const viaPoints = keepsAllViaPoints ? plan.viaPoints : getViaPointsAhead(plan, origin);
+      const viaPoints = includesAllViaPoints ? plan.viaPoints : getViaPointsAhead(plan, origin);
       const request = {
         origin,
         headingDeg: null,

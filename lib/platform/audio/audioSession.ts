@@ -17,7 +17,7 @@ function getAudioMode(): AudioMode {
     playsInSilentMode: true,
     shouldPlayInBackground: true,
     shouldRouteThroughEarpiece: false,
-    // Recording mode switches a Bluetooth headset to its call profile, so it must not outlast the recording.
+    // Recording mode switches a Bluetooth headset to its call profile, so it must end with the recording.
     allowsRecording: usages.includes('recording'),
     interruptionMode: usages.every((usage) => usage === 'announcement') ? 'duckOthers' : 'doNotMix',
   };
@@ -35,7 +35,7 @@ function updateSession(): Promise<void> {
 
 /**
  * Activates the app's one audio session until the returned function is called. Hold it around every use of
- * expo-audio: Android refuses to play without it. Create players with `keepAudioSessionActive`, or iOS
+ * expo-audio: Android rejects playback without it. Create players with `keepAudioSessionActive`, or iOS
  * deactivates the session when they pause, which cuts off speech.
  */
 export async function acquireAudioSession(usage: AudioUsage): Promise<ReleaseAudioSession> {

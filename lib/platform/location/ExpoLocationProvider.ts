@@ -38,7 +38,7 @@ export class ExpoLocationProvider implements LocationProvider {
 
   constructor() {
     defineTask<{ locations: Location.LocationObject[] }>(LOCATION_TASK_NAME, async ({ data, error }) => {
-      // iOS reports each transient loss of signal as an error, and keeps trying.
+      // iOS reports each transient loss of signal as an error, and retries.
       if (!error) await this.fixHandler?.(data.locations.map(parseLocation));
     });
   }

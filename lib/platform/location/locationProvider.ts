@@ -4,12 +4,12 @@ import type { LocationPermission, PermissionScope } from '@/domain/location/perm
 /** `display` runs only in the foreground. `sharing` and `navigation` continue with the screen locked. */
 export type LocationLevel = 'display' | 'sharing' | 'navigation';
 
-/** Receives fixes, oldest first. In the background, the system keeps the app running until it resolves. */
+/** Receives fixes, oldest first. In the background, the process is not suspended until it resolves. */
 export type FixHandler = (fixes: LocationFix[]) => Promise<void>;
 
 export interface LocationProvider {
   getPermission(): Promise<LocationPermission>;
-  /** Shows the system's dialog, and resolves once the user has answered. */
+  /** Shows the system's dialog, and resolves once the user has responded. */
   requestPermission(scope: PermissionScope): Promise<void>;
   openSettings(): Promise<void>;
   getCurrentFix(): Promise<LocationFix>;

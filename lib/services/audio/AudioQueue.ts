@@ -2,13 +2,13 @@ import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 import type { Sound } from '@/lib/platform/audio/audioOutput';
 import type { SessionContext, SessionService } from '@/lib/services/sessionService';
 
-/** A prompt that has waited longer describes a place that the user has passed. */
+/** An older prompt describes a manoeuvre that the user has passed. */
 const PROMPT_MAX_AGE_MS = 10 * SECOND_MS;
 const CLIP_TIMEOUT_MS = 6 * MINUTE_MS;
 const SPEECH_BASE_TIMEOUT_MS = 10 * SECOND_MS;
 const SPEECH_TIMEOUT_PER_CHARACTER_MS = 200;
 
-/** A `prompt` is a turn instruction: it interrupts a message and replaces a prompt that is still waiting. */
+/** A `prompt` is a turn instruction: it interrupts a message and replaces a pending prompt. */
 type AudioPriority = 'prompt' | 'message';
 
 interface QueueItem {
@@ -48,7 +48,7 @@ export class AudioQueue implements SessionService {
     return this.enqueueSound({ kind: 'clip', url }, 'message');
   }
 
-  /** Keeps the phone silent, for a recording, until the returned function is called. */
+  /** Suspends playback, for a recording, until the returned function is called. */
   pausePlayback(): () => void {
     const token = Symbol('pause');
     this.pauseTokens.add(token);

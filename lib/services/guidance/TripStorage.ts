@@ -14,7 +14,7 @@ export interface StoredTrip {
 }
 
 /**
- * Keeps the active trip on disk, for resuming after a kill. Progress has a small file of its own, so that
+ * Persists the active trip, for resuming after a kill. Progress has a small file of its own, so that
  * the route is not rewritten on the way. A failed write is reported and does not interrupt guidance.
  */
 export class TripStorage {

@@ -19,7 +19,7 @@ const CURRENT_FIX_MAX_AGE_MS = 15 * SECOND_MS;
 
 interface LocationConsumer {
   level: LocationLevel;
-  /** In the background, the app is kept running until the result settles or `CONSUMER_TIMEOUT_MS` passes. */
+  /** In the background, the task is pending until the result settles or `CONSUMER_TIMEOUT_MS` passes. */
   onFix?: (fix: LocationFix) => void | Promise<void>;
 }
 
@@ -30,7 +30,7 @@ interface LocationState {
   isSignalLost: boolean;
 }
 
-/** Keeps one location subscription at the level of its most demanding consumer, and none without one. */
+/** Holds one location subscription at the level of its most demanding consumer, and none without one. */
 export class LocationService implements SessionService {
   private readonly state = createStore<LocationState>(() => ({
     permission: {
@@ -164,7 +164,7 @@ export class LocationService implements SessionService {
         const level = this.getRequiredLevel();
         if (level === this.activeLevel) return;
         this.restartSignalTimer();
-        // Android refuses to start a location service from the background. The next return starts it.
+        // Android rejects a service start in the background, so it is deferred until the foreground.
         if (level !== null && !deviceStatus.getState().isForeground) return;
 
         this.activeLevel = 'unknown';

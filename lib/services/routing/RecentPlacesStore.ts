@@ -6,7 +6,7 @@ import type { ReadableStore } from '@/lib/utils/store';
 
 const MAX_RECENT_PLACE_COUNT = 12;
 
-/** The places that the user chose from search results, newest first. They stay on the phone. */
+/** The places that the user chose from search results, newest first. They are stored only on the phone. */
 export class RecentPlacesStore implements SessionService {
   private readonly state: PersistedState<Place[]>;
   readonly store: ReadableStore<Place[]>;

@@ -1,3 +1,5 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { longPressMap } from '@/tests/support/map';
 import { startPhone } from '@/tests/support/phones';
 import { renderApps } from '@/tests/support/renderApps';
@@ -13,32 +15,47 @@ async function openApp() {
 }
 
 describe('Place search', () => {
-  async function searchFor(app, text) {
+  async function enterQuery(app, text) {
     await app.pressControl('Where to?');
     await app.enterText('Search for a place', text);
   }
 
-  test('ignores case and accents, and lists the distance', async () => {
+  test('lists a result with its distance', async () => {
     const { app } = await openApp();
 
-    await searchFor(app, 'CAFE ELAN');
+    await enterQuery(app, 'CAFE ELAN');
 
     expect(await app.findByRole('button', { name: /^Café Élan, .*, \d\.\d km$/ })).toBeOnTheScreen();
   });
 
-  test('says when nothing matches', async () => {
+  test('shows the empty state when nothing matches', async () => {
     const { app } = await openApp();
 
-    await searchFor(app, 'Atlantis');
+    await enterQuery(app, 'Atlantis');
 
     expect(await app.findByText('No places found')).toBeOnTheScreen();
+  });
+
+  test('ranks nearby places first once the first fix arrives', async () => {
+    const phone = await startPhone(await createUser('Theo'));
+    phone.gps.setSignal(false);
+    const [app] = renderApps(phone);
+    await enterQuery(app, 'Mariner');
+    await app.findByText('Mariner Grill');
+
+    phone.gps.setSignal(true);
+    await phone.gps.setPosition(await findRegionPlace('Mariner Bakery'));
+
+    await waitFor(() =>
+      expect(app.getAllByRole('button', { name: /^Mariner/ })[0]).toHaveTextContent(/Bakery/),
+    );
   });
 
   test('repeats a failed search when the connection returns', async () => {
     const { phone, app } = await openApp();
     await app.findByRole('button', { name: 'Where to?' });
     await phone.setOnline(false);
-    await searchFor(app, 'aquar');
+    await enterQuery(app, 'aquar');
     await app.findByText(/^Can’t reach Flockway/);
 
     await phone.setOnline(true);
@@ -68,7 +85,7 @@ describe('the place picker', () => {
     return app;
   }
 
-  test('names a long-pressed spot after the place beside it', async () => {
+  test('names a long-pressed coordinate after the place beside it', async () => {
     const app = await openPicker();
 
     await longPressMap(app, await findRegionPlace('Town Hall'));
@@ -76,7 +93,7 @@ describe('the place picker', () => {
     expect(await app.findByText('Town Hall')).toBeOnTheScreen();
   });
 
-  test('accepts a spot that has no name', async () => {
+  test('accepts a coordinate that has no name', async () => {
     const app = await openPicker();
 
     await longPressMap(app, { lat: 38.4, lon: -12.5 });

@@ -13,11 +13,11 @@ function parsePath(options = {}) {
 
 const FREE_FLOW_LEG = { annotation: { congestion_numeric: [0, 0, 0, 0] } };
 
-test('places each step on the line by counting vertices', () => {
+test('derives the start index of each step by counting vertices', () => {
   expect(parsePath().steps.map((step) => step.startIndex)).toEqual([0, 2, 4]);
 });
 
-test('keeps at most three routes', () => {
+test('retains at most three routes', () => {
   expect(parseDirections({ routes: Array(4).fill(createDirectionsRoute()) })).toHaveLength(3);
 });
 
@@ -82,7 +82,7 @@ test.each([
   expect(congestionSpans).toEqual([{ startIndex: 1, endIndex: 3, level }]);
 });
 
-test('leaves out unknown and absent speed limits', () => {
+test('omits unknown and absent speed limits', () => {
   const maxspeed = [
     { speed: 30, unit: 'mph' },
     { unknown: true },
@@ -116,7 +116,7 @@ test('a response without routes means that there is no route', () => {
   expect(() => parseDirections({ code: 'Ok', routes: [] })).toThrow('routing/NO_ROUTE');
 });
 
-test('refuses steps that run past the end of the line', () => {
+test('rejects steps that run past the end of the line', () => {
   const departure = createDirectionsStep('depart', [...SAMPLE_LINE, ...SAMPLE_LINE]);
 
   expect(() => parsePath({ departure })).toThrow('routing/UNAVAILABLE');

@@ -22,19 +22,19 @@ async function createContext(matches = []) {
   });
 }
 
-async function searchAmong(...matches) {
+async function searchWithMatches(...matches) {
   return searchPlaces(await createContext(matches), CALLER, SEARCH);
 }
 
 describe('searchPlaces', () => {
   test('lists a repeated row once', async () => {
-    expect(await searchAmong(createMotisMatch(), createMotisMatch())).toHaveLength(1);
+    expect(await searchWithMatches(createMotisMatch(), createMotisMatch())).toHaveLength(1);
   });
 
   test('builds a subtitle from the street, the marked areas and the country', async () => {
     const areas = [{ name: 'Bavaria' }, { name: 'Munich', default: true }, { name: 'Au', unique: true }];
 
-    const [place] = await searchAmong(
+    const [place] = await searchWithMatches(
       createMotisMatch({ street: 'Mill Road', houseNumber: '5', areas, country: 'DE' }),
     );
 
@@ -47,11 +47,11 @@ describe('searchPlaces', () => {
     [{ category: 'public_bookcase_14' }, 'other'],
     [{ type: 'STOP' }, 'stop'],
   ])('categorizes %j as %s', async (fields, category) => {
-    expect(await searchAmong(createMotisMatch(fields))).toMatchObject([{ category }]);
+    expect(await searchWithMatches(createMotisMatch(fields))).toMatchObject([{ category }]);
   });
 
   test('skips a row without a name', async () => {
-    expect(await searchAmong(createMotisMatch({ name: '' }), createMotisMatch())).toMatchObject([
+    expect(await searchWithMatches(createMotisMatch({ name: '' }), createMotisMatch())).toMatchObject([
       { name: 'Café Élan' },
     ]);
   });
@@ -60,7 +60,7 @@ describe('searchPlaces', () => {
 describe('reverseGeocode', () => {
   const match = createMotisMatch();
 
-  test('keeps the coordinate and takes the name of a place within 100 m', async () => {
+  test('returns the coordinate under the name of a place within 100 m', async () => {
     const coordinate = offsetCoordinate(match, 0, 95);
 
     const place = await reverseGeocode(await createContext([match]), CALLER, { coordinate });
@@ -80,7 +80,7 @@ test.each([
   { handler: getRideStatus, request: {}, maxCount: 30 },
   { handler: searchPlaces, request: SEARCH, maxCount: 90 },
   { handler: reverseGeocode, request: { coordinate: { lat: 48, lon: 11 } }, maxCount: 90 },
-])('$handler.name refuses more than $maxCount calls a minute', async ({ handler, request, maxCount }) => {
+])('$handler.name rejects more than $maxCount calls a minute', async ({ handler, request, maxCount }) => {
   const context = await createContext();
   for (let count = 0; count < maxCount; count += 1) await handler(context, CALLER, request);
 

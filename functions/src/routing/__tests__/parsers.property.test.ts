@@ -96,7 +96,7 @@ describe.each(PARSERS)('the $name parser', ({ parse, resultSchema, sample }) => 
     expect(resultSchema.safeParse(JSON.parse(JSON.stringify(result))).error).toBeUndefined();
   }
 
-  test('accepts the undamaged sample', () => {
+  test('accepts the unmodified sample', () => {
     expect(resultSchema.parse(parse(sample))).toHaveLength(1);
   });
 
@@ -104,11 +104,11 @@ describe.each(PARSERS)('the $name parser', ({ parse, resultSchema, sample }) => 
     fc.assert(fc.property(fc.jsonValue(), expectValueOrTypedError), PROPERTY_OPTIONS);
   });
 
-  test('gives a valid value or a typed error for a response with one damaged field', () => {
-    const damagedSamples = fc
+  test('gives a valid value or a typed error for a response with one corrupted field', () => {
+    const corruptedSamples = fc
       .tuple(fc.constantFrom(...listKeyPaths(sample)), replacementArbitrary)
       .map(([keys, replacement]) => replaceValue(sample, keys, replacement));
 
-    fc.assert(fc.property(damagedSamples, expectValueOrTypedError), PROPERTY_OPTIONS);
+    fc.assert(fc.property(corruptedSamples, expectValueOrTypedError), PROPERTY_OPTIONS);
   });
 });

@@ -25,7 +25,7 @@ test.each([
   ['RATE_LIMITED', 429, { message: 'Too Many Requests' }],
   ['UNAVAILABLE', 502, '<html>Bad Gateway</html>'],
   ['UNAVAILABLE', 200, '<html>Maintenance</html>'],
-])('reports %s when Mapbox answers %d with %j', async (name, status, body) => {
+])('reports %s when Mapbox responds %d with %j', async (name, status, body) => {
   const { context } = await startProviders({ mapbox: { status, body } });
 
   await expect(findRoutes(context, createRouteRequest())).rejects.toThrow(`routing/${name}`);
@@ -38,7 +38,7 @@ test.each([
   ['INVALID_REQUEST', 400, 'InvalidOptions'],
   ['UNAVAILABLE', 503, 'ServiceUnavailable'],
   ['UNAVAILABLE', 500, 'InvalidUrl'],
-])('reports %s when Valhalla answers %d with %s', async (name, status, code) => {
+])('reports %s when Valhalla responds %d with %s', async (name, status, code) => {
   const { context } = await startProviders({ valhalla: { status, body: { code } } });
 
   await expect(findRoutes(context, createRouteRequest({ mode: 'walk' }))).rejects.toThrow(`routing/${name}`);
@@ -53,7 +53,7 @@ describe('driving', () => {
     expect(routes).toMatchObject([{ mode: 'drive', trafficDelayS: null }]);
   });
 
-  test('falls back to Valhalla when Mapbox does not answer in time', async () => {
+  test('falls back to Valhalla when the Mapbox request times out', async () => {
     const { context } = await startProviders({ valhalla: DIRECTIONS });
     const { url } = await startHttpServer(() => {});
     const trafficRouter = createMapboxRouter({ url, token: 'pk.test-token', timeoutMs: 20 });

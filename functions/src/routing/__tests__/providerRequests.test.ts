@@ -24,7 +24,7 @@ describe('the Mapbox request', () => {
     return parseFirstRequest((await sendRequest(plan, overrides)).mapbox);
   }
 
-  test('lists positions longitude first and asks for traffic and instructions', async () => {
+  test('has the documented path and parameters', async () => {
     expect(await captureRequest()).toEqual({
       path: '/directions/v5/mapbox/driving-traffic/11.375000,48.125000;11.875000,48.625000',
       query: {
@@ -97,11 +97,11 @@ describe('the Valhalla request', () => {
     ]);
   });
 
-  test('asks for no alternatives with via points', async () => {
+  test('requests no alternatives with via points', async () => {
     expect((await captureBody({ viaPoints: [ROAD_POINT] })).alternates).toBe(0);
   });
 
-  test('leaves out a first place at which the user already is', async () => {
+  test('omits a first place at which the user already is', async () => {
     const { locations } = await captureBody({ viaPoints: [{ lat: 48.1251, lon: 11.375, headingDeg: null }] });
 
     expect(locations).toHaveLength(2);
@@ -113,7 +113,7 @@ describe('the Valhalla request', () => {
     expect(body.costing_options).toEqual({ motorcycle: { use_highways: 0, use_tolls: 0 } });
   });
 
-  test('words prompts in the units of the user', async () => {
+  test('requests prompts in the units of the user', async () => {
     expect((await captureBody({}, { units: 'imperial' })).units).toBe('miles');
   });
 });
@@ -132,7 +132,7 @@ describe('the MOTIS request', () => {
     });
   });
 
-  test('for a search keeps the text in one parameter', async () => {
+  test('for a search encodes the text as one parameter', async () => {
     const { context, motis } = await startProviders({ motis: { body: [] } });
 
     await context.geocoder.searchPlaces({ query: 'Fish & Chips #1 東京', near: null });

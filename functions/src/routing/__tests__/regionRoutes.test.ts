@@ -39,7 +39,7 @@ function addGpsNoise(points) {
   return points.map((point, index) => offsetCoordinate(point, (index * 137) % 360, index % 7));
 }
 
-function getShareWithin50M(points, route) {
+function getFractionWithin50M(points, route) {
   const line = createLineIndex(decodePolyline(route.polyline));
   return points.filter((point) => projectWithinRadius(line, point, 50).length > 0).length / points.length;
 }
@@ -61,6 +61,13 @@ test.each(['drive', 'moto', 'cycle'])('via points reproduce each %s alternative'
   expect(lengthRatios).toEqual(Array(3).fill(expect.closeTo(1, 2)));
 });
 
+test('prompts are in British English', async () => {
+  const [{ steps }] = await planRegionRoutes({ mode: 'cycle' });
+
+  const texts = steps.flatMap((step) => step.voicePrompts.map(({ text }) => text));
+  expect(texts).toContainEqual(expect.stringContaining('metres'));
+});
+
 test('a destination outside the region has no road nearby', async () => {
   const destination = { lat: 39, lon: -12.5, name: 'Open sea' };
 
@@ -75,7 +82,7 @@ describe('Follow track', () => {
 
       const route = await planLoop(mode, getLineViaPoints(addGpsNoise(points)));
 
-      expect(getShareWithin50M(points, route)).toBeGreaterThanOrEqual(0.95);
+      expect(getFractionWithin50M(points, route)).toBeGreaterThanOrEqual(0.95);
       expect(route.lengthM).toBeLessThan(1.1 * lengthM);
     },
   );
@@ -85,7 +92,7 @@ describe('Follow track', () => {
 
     const route = await planLoop('drive', getPlaceViaPoints(points));
 
-    expect(getShareWithin50M([...points, route.destination], route)).toBe(1);
+    expect(getFractionWithin50M([...points, route.destination], route)).toBe(1);
   });
 
   test('announces no arrival between the sections of 200 via points', async () => {

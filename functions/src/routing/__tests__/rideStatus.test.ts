@@ -41,7 +41,7 @@ function parseStatus({ from = {}, to = {} }) {
   );
 }
 
-test('the request asks for the vehicle’s trip without its geometry', async () => {
+test('the request is for the vehicle’s trip without its geometry', async () => {
   const { context, motis } = await startProviders({ motis: { body: createTripResponse() } });
 
   await context.transitPlanner.fetchRideStatus(ENTRY);

@@ -34,7 +34,7 @@ function getManeuverTypes(route) {
   return route.steps.map((step) => step.maneuver.type);
 }
 
-test('places legs and stops on the line of the whole route', async () => {
+test('indexes legs and stops on the line of the whole route', async () => {
   const { legs } = await planRouteWithLegs([WALK, RIDE]);
 
   expect(legs).toMatchObject([
@@ -43,7 +43,7 @@ test('places legs and stops on the line of the whole route', async () => {
   ]);
 });
 
-test('says where to walk, board and get off even when the street router fails', async () => {
+test('has an instruction for each leg when the street router fails', async () => {
   const { steps } = await planRouteWithLegs([WALK, RIDE]);
 
   expect(steps.map((step) => step.maneuver.instruction)).toEqual([
@@ -60,7 +60,7 @@ test('takes the turns of a walk from the street router', async () => {
   expect(getManeuverTypes(route)).toEqual(['depart', 'turn', 'board', 'alight', 'arrive']);
 });
 
-test('keeps the planned walk when the street router finds only a much longer one', async () => {
+test('retains the planned walk when the street router finds only a much longer one', async () => {
   const valhalla = { body: createDirectionsResponse({ distance: 900 }) };
 
   const route = await planRouteWithLegs([WALK, RIDE], { valhalla });

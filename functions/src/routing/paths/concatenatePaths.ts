@@ -30,7 +30,7 @@ function shiftVertexIndexes(path: RoutePath, offset: number): RoutePath {
   };
 }
 
-/** Places `paths` one after another on a single line, with all of their steps, spans and legs. */
+/** Concatenates `paths` into a single line, with all of their steps, spans and legs. */
 export function concatenatePaths(paths: readonly RoutePath[], summary: string): RoutePath {
   let line: Coordinate[] = [];
   const shiftedPaths = paths.map((path) => {

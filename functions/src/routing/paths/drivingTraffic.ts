@@ -12,7 +12,7 @@ import { sumValues } from './concatenatePaths';
 /** The two providers draw the same road with different vertices. */
 const MAX_MATCH_DISTANCE_M = 12;
 const MAX_MATCH_ANGLE_DEG = 30;
-/** The share of a route's length that needs traffic data before finding no delay means that there is none. */
+/** The fraction of a route's length that needs traffic data before finding no delay means that there is none. */
 const MIN_COVERAGE_RATIO = 0.8;
 
 /** Mapbox gives one delay for a whole route. It is divided among the segments by length and by this weight. */

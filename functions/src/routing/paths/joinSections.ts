@@ -30,7 +30,7 @@ function getTurnAtJoin(first: RoutePath, second: RoutePath): JoinTurn | null {
   return angleDeg > 0 ? 'right' : 'left';
 }
 
-/** The road continues, so the two steps are one. The first of several prompts only says to set off. */
+/** The road continues, so the two steps are one. The first of several prompts only announces the departure. */
 function mergeSteps(approach: RouteStep, departure: RouteStep): RouteStep {
   const { voicePrompts } = departure;
   return {

@@ -55,7 +55,7 @@ function findNearestVertexIndex(line: readonly Coordinate[], target: Coordinate,
   return nearest.index;
 }
 
-function placeLegOnLine({ line, from, intermediateStops, to, ...details }: ItineraryLeg): TransitLeg {
+function assignVertexIndexes({ line, from, intermediateStops, to, ...details }: ItineraryLeg): TransitLeg {
   const endIndex = line.length - 1;
   let vertexIndex = 0;
   return {
@@ -83,7 +83,7 @@ function createLegPath(leg: ItineraryLeg, walkPath: RoutePath | null): RoutePath
     steps: walkPath?.steps ?? createLegSteps(leg),
     congestionSpans: [],
     speedLimitSpans: [],
-    legs: [placeLegOnLine({ ...leg, line, distanceM })],
+    legs: [assignVertexIndexes({ ...leg, line, distanceM })],
   };
 }
 

@@ -12,7 +12,7 @@ import { formatDegrees, type ProviderOptions, requestProvider } from './provider
 
 /** The default list would add flights and ride sharing. `RAIL` includes subways. */
 const TRANSIT_MODES = 'TRAM,FERRY,BUS,COACH,RAIL,FUNICULAR,AERIAL_LIFT,OTHER';
-/** Leaves room for cancelled itineraries. */
+/** Exceeds `MAX_ROUTE_COUNT`, because cancelled itineraries are filtered out. */
 const MAX_ITINERARY_COUNT = 5;
 const PLAN_SEARCH_TIMEOUT_S = 10;
 const PLAN_REQUEST_TIMEOUT_MS = (PLAN_SEARCH_TIMEOUT_S + 5) * SECOND_MS;

@@ -37,7 +37,7 @@ const planSchema = z.object({
 
 type ItineraryStop = Omit<TransitStop, 'vertexIndex'>;
 
-/** A TransitLeg with a line of its own, before it is placed on the line of a route. */
+/** A TransitLeg with a line of its own, before it has vertex indexes on the line of a route. */
 export interface ItineraryLeg extends Omit<
   TransitLeg,
   'startIndex' | 'endIndex' | 'from' | 'intermediateStops' | 'to'

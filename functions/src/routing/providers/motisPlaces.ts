@@ -32,7 +32,7 @@ const matchSchema = namedCoordinateSchema.extend({
 });
 export type MotisMatch = z.infer<typeof matchSchema>;
 
-/** A row without a usable name or coordinate does not spoil the others. */
+/** A row without a usable name or coordinate becomes null instead of failing the response. */
 const matchesSchema = z.array(matchSchema.nullable().catch(null));
 
 function getCategory({ type, category }: MotisMatch): PlaceCategory {

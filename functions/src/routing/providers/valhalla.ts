@@ -62,7 +62,7 @@ export function buildValhallaRequest(request: StreetRouteRequest): object {
     banner_instructions: true,
     roundabout_exits: true,
     turn_lanes: true,
-    language: 'en-US',
+    language: 'en-GB',
     units: request.units === 'metric' ? 'kilometers' : 'miles',
     filters: { action: 'include', attributes: SHAPE_ATTRIBUTES },
   };

@@ -63,7 +63,7 @@ test('speech uses the media route, which is that of a Bluetooth intercom or car'
   await outcome;
 });
 
-test('a silent player takes the audio focus for speech on Android only', async () => {
+test('a silent player acquires the audio focus for speech on Android only', async () => {
   const { callbacks, outcome } = await startSpeech();
   callbacks.onDone();
   await outcome;

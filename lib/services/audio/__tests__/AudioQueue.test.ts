@@ -19,7 +19,7 @@ async function finishSounds(output, count) {
   await jest.advanceTimersByTimeAsync(0);
 }
 
-test('a sound waits for the one before it', async () => {
+test('a sound does not start before the previous one ends', async () => {
   const { queue, output } = createQueue();
 
   queue.speakText('Hello', 'message');
@@ -40,7 +40,7 @@ test('a prompt interrupts a message, which then starts again', async () => {
   expect(output.spokenTexts).toEqual(['First', 'Turn left.', 'First', 'Second']);
 });
 
-test('a prompt replaces the prompt that is waiting', async () => {
+test('a prompt replaces the pending prompt', async () => {
   const { queue, output } = createQueue();
 
   ['Turn left.', 'Turn right.', 'Keep left.'].forEach((text) => queue.speakText(text, 'prompt'));
@@ -59,7 +59,7 @@ test('nothing plays while playback is paused', async () => {
   expect(output.spokenTexts).toEqual([]);
 });
 
-test('after a long pause, a message plays and an outdated prompt does not', async () => {
+test('a prompt that expires during a pause is discarded', async () => {
   const { queue, output } = createQueue();
   const resumePlayback = queue.pausePlayback();
   queue.speakText('Turn left.', 'prompt');
@@ -91,7 +91,7 @@ test('a sound that never ends does not block the queue', async () => {
   expect(output.spokenTexts).toEqual(['First', 'Second']);
 });
 
-test('stopping discards the sounds that are waiting', async () => {
+test('stopping discards the pending sounds', async () => {
   const { queue, output } = createQueue();
   queue.speakText('First', 'message');
   queue.speakText('Second', 'message');

@@ -1,9 +1,7 @@
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { DAY_MS } from '@/domain/time';
-import { activeTripFormat, tripCheckpointFormat } from '@/lib/storage/formats/guidance';
 import { FaultyFileStore } from '@/tests/support/FaultyFileStore';
 import { startGuidanceSession, startTurnTrip } from '@/tests/support/guidanceSession';
-import { expectSampleToOpen } from '@/tests/support/storedFiles';
 
 jest.mock('@/lib/api/routing', () => ({ planRoutes: jest.fn() }));
 
@@ -91,7 +89,3 @@ describe('after a kill', () => {
     expect(guidance.store.getState().interruptedTrip).toBeNull();
   });
 });
-
-test.each([activeTripFormat, tripCheckpointFormat])('version 1 of $name opens whole', (format) =>
-  expectSampleToOpen(format),
-);

@@ -49,7 +49,7 @@ describe('a reroute', () => {
     });
   });
 
-  test('leaves out the via points that were passed or bypassed', async () => {
+  test('omits the via points that were passed or bypassed', async () => {
     const viaPoints = [100, 400, 900].map((eastM) => ({ ...createCoordinate(eastM), headingDeg: 90 }));
     const { driveThrough } = await startTurnTrip({ viaPoints });
 
@@ -72,7 +72,7 @@ describe('a reroute', () => {
   test.each([
     ['common/UNREACHABLE', 3],
     ['routing/NO_ROUTE', 1],
-  ])('that fails with %s is attempted %d times in 35 s at one place', async (code, expectedCount) => {
+  ])('that fails with %s is attempted %d times in 35 s at one position', async (code, expectedCount) => {
     const { gps, driveThrough } = await startTurnTrip();
     planRoutes.mockRejectedValue(new AppError(code));
 
@@ -82,7 +82,7 @@ describe('a reroute', () => {
     expect(planRoutes).toHaveBeenCalledTimes(expectedCount);
   });
 
-  test('waits for the connection', async () => {
+  test('is deferred while offline', async () => {
     const { gps, deviceStatus, driveThrough } = await startTurnTrip();
     deviceStatus.setState({ isOnline: false });
     await driveThrough([300, 0], [300, -300]);
@@ -134,7 +134,7 @@ describe('traffic', () => {
   });
 });
 
-test('a trip that starts without the requested via points says so', async () => {
+test('a trip that starts without the requested via points sets didDropViaPoints', async () => {
   const { guidance } = await startGuidanceSession();
   planRoutes.mockResolvedValue({ routes: [createRoute()], didDropViaPoints: true });
 
@@ -158,7 +158,7 @@ describe('changePlan', () => {
     });
   });
 
-  test('keeps the route if the request fails', async () => {
+  test('retains the route if the request fails', async () => {
     const { guidance, route, plan } = await startTurnTrip();
     planRoutes.mockRejectedValue(new AppError('routing/NO_ROUTE'));
 
@@ -177,7 +177,7 @@ describe('changePlan', () => {
     expect(guidance.store.getState().trip).toBeNull();
   });
 
-  test('discards a response that a later change has overtaken', async () => {
+  test('discards a response that a later request has superseded', async () => {
     const { guidance, plan } = await startTurnTrip();
     let respond;
     planRoutes.mockImplementationOnce(

@@ -45,7 +45,7 @@ describe('the subscription', () => {
     expect(gps.store.getState().level).toBeNull();
   });
 
-  test('stops in the background if it only serves the display', async () => {
+  test('stops in the background at the display level', async () => {
     const { gps, setForeground } = await startService('display');
 
     await setForeground(false);
@@ -113,7 +113,7 @@ describe('30 s without a fix while navigating', () => {
 });
 
 describe('handleFixes', () => {
-  test('waits 10 s for a consumer that does not finish', async () => {
+  test('times out after 10 s for a consumer that does not settle', async () => {
     const { location } = await startService();
     location.addConsumer({ level: 'sharing', onFix: () => new Promise(() => {}) });
     const onResolved = jest.fn();
@@ -126,7 +126,7 @@ describe('handleFixes', () => {
     expect(onResolved).toHaveBeenCalled();
   });
 
-  test('serves the other consumers after one throws', async () => {
+  test('delivers the fix to the other consumers after one throws', async () => {
     const { location } = await startService();
     const onFix = jest.fn();
     location.addConsumer({ level: 'sharing', onFix: () => JSON.parse('') });

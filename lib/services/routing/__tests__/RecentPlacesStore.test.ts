@@ -28,7 +28,7 @@ test('a place that is chosen again moves to the front', async () => {
   expect(getNames(recentPlaces)).toEqual(['Mill', 'Pier']);
 });
 
-test('only the 12 newest places are kept', async () => {
+test('only the 12 newest places are retained', async () => {
   const recentPlaces = await openStore();
 
   await addPlaces(recentPlaces, [...'ABCDEFGHIJKLM']);
@@ -36,7 +36,7 @@ test('only the 12 newest places are kept', async () => {
   expect(getNames(recentPlaces)).toEqual([...'MLKJIHGFEDCB']);
 });
 
-test('places survive a restart', async () => {
+test('places persist across a restart', async () => {
   const fileStore = new MemoryFileStore();
   await addPlaces(await openStore(fileStore), ['Mill']);
 

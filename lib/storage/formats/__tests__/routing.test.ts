@@ -2,4 +2,4 @@ import { expectSampleToOpen } from '@/tests/support/storedFiles';
 
 import { recentPlacesFormat } from '../routing';
 
-test('version 1 of recentPlaces opens whole', () => expectSampleToOpen(recentPlacesFormat));
+test('version 1 of recentPlaces opens without data loss', () => expectSampleToOpen(recentPlacesFormat));

@@ -23,13 +23,13 @@ function addTrafficToLine(line, drivingPath) {
   return addDrivingTraffic([createRoute({ line })], [drivingPath])[0];
 }
 
-test('the same road, drawn with other vertices, takes the whole delay', () => {
+test('the same road, drawn with other vertices, receives the full delay', () => {
   const line = createLine([[90, 1000]], { origin: offsetCoordinate(ROAD[0], 0, 5), intervalM: 130 });
 
   expect(addTrafficToLine(line, CONGESTED_DRIVE)).toMatchObject({ trafficDelayS: 240, durationS: 340 });
 });
 
-test('only the shared stretch takes congestion and its part of the delay', () => {
+test('traffic applies only to the shared stretch', () => {
   expect(addTrafficToLine(HALF_SHARED_LINE, CONGESTED_DRIVE)).toMatchObject({
     trafficDelayS: 120,
     congestionSpans: [{ startIndex: 0, endIndex: 10, level: 'heavy' }],

@@ -49,7 +49,7 @@ test('no prompt announces an arrival or a departure at the join', () => {
   expect(prompts.map(({ text }) => text)).toEqual(['Drive east.', 'Turn right.', 'Journey over.']);
 });
 
-test('spans of the second section move to their place on the joined line', () => {
+test('spans of the second section are offset to their indexes on the joined line', () => {
   const second = createSecondSection(90, {
     congestionSpans: [{ startIndex: 2, endIndex: 4, level: 'heavy' }],
   });
