@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/domain/errors';
@@ -11,11 +11,9 @@ interface ErrorStateProps {
   error: unknown;
   onRetry: () => void;
   title?: string;
-  /** Further buttons, below Retry. */
-  children?: ReactNode;
 }
 
-export function ErrorState({ error, onRetry, title, children }: ErrorStateProps): ReactElement {
+export function ErrorState({ error, onRetry, title }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -24,7 +22,6 @@ export function ErrorState({ error, onRetry, title, children }: ErrorStateProps)
       message={getErrorMessage(error)}
     >
       <Button icon="refresh" label={t('actions.retry')} onPress={onRetry} />
-      {children}
     </EmptyState>
   );
 }
