@@ -6,6 +6,7 @@ import {
   type LiveRoute,
   liveRouteSchema,
 } from '@/domain/positions/livePosition';
+import type { FriendLocation } from '@/domain/sharing/friendLocation';
 import type { Unsubscribe } from '@/lib/utils/store';
 
 import type { Backend } from './backend';
@@ -15,22 +16,55 @@ import { type Observer, subscribeToDocument, subscribeToQuery } from './listener
 const POSITIONS_PATH = 'livePositions';
 const ROUTES_PATH = 'liveRoutes';
 
-/** Requires an active share from `ownerId`; the listener ends with `common/FORBIDDEN` when the share does. */
-export function subscribeToLivePosition(
+/**
+ * Emits the position of `ownerId` with their route, or null without a position. The route is read only
+ * while the position refers to one. The subscription fails with `common/FORBIDDEN` when the share ends.
+ */
+export function subscribeToFriendLocation(
   backend: Backend,
   ownerId: string,
-  observer: Observer<LivePosition | null>,
+  { onData, onError }: Observer<FriendLocation | null>,
 ): Unsubscribe {
-  return subscribeToDocument(doc(backend.firestore, POSITIONS_PATH, ownerId), livePositionSchema, observer);
-}
+  const positionReference = doc(backend.firestore, POSITIONS_PATH, ownerId);
+  const routeReference = doc(backend.firestore, ROUTES_PATH, ownerId);
+  let position: LivePosition | null = null;
+  /** Undefined until the route's listener has emitted. */
+  let route: LiveRoute | null | undefined = null;
+  let unsubscribeFromRoute: Unsubscribe | null = null;
 
-/** Emits null while `ownerId` is not navigating. Access is as for `subscribeToLivePosition`. */
-export function subscribeToLiveRoute(
-  backend: Backend,
-  ownerId: string,
-  observer: Observer<LiveRoute | null>,
-): Unsubscribe {
-  return subscribeToDocument(doc(backend.firestore, ROUTES_PATH, ownerId), liveRouteSchema, observer);
+  function emitLocation(): void {
+    if (route !== undefined) onData(position && { position, route });
+  }
+
+  function handleRoute(newRoute: LiveRoute | null): void {
+    route = newRoute;
+    emitLocation();
+  }
+
+  function handlePosition(newPosition: LivePosition | null): void {
+    position = newPosition;
+    if (!position?.routeId) {
+      unsubscribeFromRoute?.();
+      unsubscribeFromRoute = null;
+      route = null;
+    } else if (unsubscribeFromRoute === null) {
+      route = undefined;
+      unsubscribeFromRoute = subscribeToDocument(routeReference, liveRouteSchema, {
+        onData: handleRoute,
+        onError,
+      });
+    }
+    emitLocation();
+  }
+
+  const unsubscribeFromPosition = subscribeToDocument(positionReference, livePositionSchema, {
+    onData: handlePosition,
+    onError,
+  });
+  return () => {
+    unsubscribeFromPosition();
+    unsubscribeFromRoute?.();
+  };
 }
 
 /** One listener serves the whole team. */

@@ -1,10 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
-import { type AppError, hasErrorCode } from '@/domain/errors';
-import type { LivePosition, LiveRoute } from '@/domain/positions/livePosition';
+import { hasErrorCode } from '@/domain/errors';
 import type { FriendLocation } from '@/domain/sharing/friendLocation';
 import { isShareActive, type LocationShare } from '@/domain/sharing/locationShare';
-import { subscribeToLivePosition, subscribeToLiveRoute } from '@/lib/api/livePositions';
+import { subscribeToFriendLocation } from '@/lib/api/livePositions';
 import { subscribeToShares } from '@/lib/api/locationShares';
 import type { SessionContext, SessionService } from '@/lib/services/sessionService';
 import type { ReadableStore, Unsubscribe } from '@/lib/utils/store';
@@ -20,9 +19,8 @@ interface FriendLocationsState {
 
 interface Sharer {
   share: LocationShare;
-  position: LivePosition | null;
-  route: LiveRoute | null;
-  subscriptions: Unsubscribe[];
+  location: FriendLocation | null;
+  unsubscribe: Unsubscribe | null;
 }
 
 /** The friends who share with the user, and their positions and routes while something shows them. */
@@ -84,14 +82,13 @@ export class FriendLocations implements SessionService {
     for (const share of shares) {
       const sharer = this.sharersById.get(share.ownerId) ?? {
         share,
-        position: null,
-        route: null,
-        subscriptions: [],
+        location: null,
+        unsubscribe: null,
       };
       // A listener that was denied between two shares has ended, so a new share gets new listeners.
       if (!shouldListen || sharer.share !== share) this.detachListeners(sharer);
       sharer.share = share;
-      if (shouldListen && sharer.subscriptions.length === 0) this.attachListeners(sharer);
+      if (shouldListen && sharer.unsubscribe === null) this.attachListeners(sharer);
       this.sharersById.set(share.ownerId, sharer);
     }
 
@@ -101,39 +98,30 @@ export class FriendLocations implements SessionService {
 
   private attachListeners(sharer: Sharer): void {
     const { backend, errorReporter } = this.context;
-    const updateSharer = (changes: Partial<Sharer>): void => {
-      Object.assign(sharer, changes);
+    const setLocation = (location: FriendLocation | null): void => {
+      sharer.location = location;
       this.publishState();
     };
-    const onError = (error: AppError): void => {
-      // The rules can deny the position before the listener of the shares reports their end.
-      if (!hasErrorCode(error, 'common/FORBIDDEN')) errorReporter.reportError(error);
-      this.detachListeners(sharer);
-      updateSharer({ position: null, route: null });
-    };
-    sharer.subscriptions = [
-      subscribeToLivePosition(backend, sharer.share.ownerId, {
-        onData: (position) => updateSharer({ position }),
-        onError,
-      }),
-      subscribeToLiveRoute(backend, sharer.share.ownerId, {
-        onData: (route) => updateSharer({ route }),
-        onError,
-      }),
-    ];
+    sharer.unsubscribe = subscribeToFriendLocation(backend, sharer.share.ownerId, {
+      onData: setLocation,
+      onError: (error) => {
+        // The rules can deny the position before the listener of the shares reports their end.
+        if (!hasErrorCode(error, 'common/FORBIDDEN')) errorReporter.reportError(error);
+        this.detachListeners(sharer);
+        setLocation(null);
+      },
+    });
   }
 
   private detachListeners(sharer: Sharer): void {
-    sharer.subscriptions.forEach((unsubscribe) => unsubscribe());
-    sharer.subscriptions = [];
+    sharer.unsubscribe?.();
+    sharer.unsubscribe = null;
   }
 
   private publishState(): void {
     this.state.setState({
       sharerIds: Array.from(this.sharersById.keys()),
-      locations: Array.from(this.sharersById.values()).flatMap(({ position, route }) =>
-        position ? { position, route } : [],
-      ),
+      locations: Array.from(this.sharersById.values()).flatMap(({ location }) => location ?? []),
     });
   }
 }

@@ -116,12 +116,12 @@ it('drops a share with someone who is not a friend', async () => {
 
 it('opens no position listener without a consumer', async () => {
   const { theo, mara, theoPhone, maraPhone } = await startFriendPhones();
-  const subscribeToLivePosition = jest.spyOn(livePositions, 'subscribeToLivePosition');
+  const subscribeToFriendLocation = jest.spyOn(livePositions, 'subscribeToFriendLocation');
 
   await shareLocation(theoPhone, mara);
 
   await waitUntil(() => getSharerIds(maraPhone).includes(theo.id));
-  expect(subscribeToLivePosition).not.toHaveBeenCalled();
+  expect(subscribeToFriendLocation).not.toHaveBeenCalled();
 });
 
 describe('offline', () => {

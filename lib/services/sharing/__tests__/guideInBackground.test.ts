@@ -1,5 +1,6 @@
 import { GUIDE_REQUEST_LIFETIME_MS } from '@/domain/sharing/guideRequest';
 import { waitForPush, waitForPushRegistration } from '@/tests/support/push';
+
 import {
   OTHER_PLACE_NAME,
   getRequestReference,

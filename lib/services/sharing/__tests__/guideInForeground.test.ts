@@ -1,10 +1,12 @@
 import { setLogLevel } from 'firebase/firestore';
+
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { AppError } from '@/domain/errors';
 import { GUIDE_REQUEST_LIFETIME_MS } from '@/domain/sharing/guideRequest';
 import * as guideRequestsApi from '@/lib/api/guideRequests';
 import { restartPhone, startPhone } from '@/tests/support/phones';
 import { getViewerStatuses, startDriveTo } from '@/tests/support/sharing';
+
 import { GuideInbox } from '../GuideInbox';
 import {
   GUIDE_PLACE_NAME,

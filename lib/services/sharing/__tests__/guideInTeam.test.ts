@@ -1,6 +1,7 @@
 import { AppError } from '@/domain/errors';
 import { restartPhone } from '@/tests/support/phones';
 import { planDrive, readStoredDocument } from '@/tests/support/team';
+
 import {
   GUIDE_PLACE_NAME,
   OTHER_PLACE_NAME,
