@@ -44,8 +44,8 @@ export function HomeCamera({ target, selection }: HomeCameraProps): ReactElement
   }
 
   function getCoordinates(): Coordinate[] {
-    if (target === 'selection' && selection) {
-      return selection.kind === 'place' ? [selection.coordinate] : getFriendCoordinates(selection.friendId);
+    if (target === 'selection' && selection?.kind === 'friend') {
+      return getFriendCoordinates(selection.friendId);
     }
     // Without location access, the last searched place replaces the user's position.
     if (!userCoordinate) return recentPlaces.length > 0 ? recentPlaces.slice(0, 1) : getFriendCoordinates();
@@ -58,7 +58,13 @@ export function HomeCamera({ target, selection }: HomeCameraProps): ReactElement
     ];
   }
 
-  const camera: Camera =
-    target === 'none' ? { mode: 'free' } : { mode: 'fit', coordinates: getCoordinates(), maxZoom: MAX_ZOOM };
-  return <MapCamera camera={camera} />;
+  function getCamera(): Camera {
+    if (target === 'none') return { mode: 'free' };
+    if (target === 'selection' && selection?.kind === 'place') {
+      return { mode: 'pan', coordinate: selection.coordinate };
+    }
+    return { mode: 'fit', coordinates: getCoordinates(), maxZoom: MAX_ZOOM };
+  }
+
+  return <MapCamera camera={getCamera()} />;
 }

@@ -7,15 +7,19 @@ import { JoinTeamBanners } from '@/components/team/JoinTeamBanners';
 import { CompactTextScope } from '@/components/ui/CompactTextScope';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { FLOATING_SHADOW, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
 
 /** The notices and team invitations above the Map tab's card. They scroll when they do not all fit. */
 export function HomeNotices(): ReactElement {
   const { t } = useTranslation('map');
+  const { colors, isDark } = useTheme();
+  // A shadow does not show on a dark map.
+  const noticeStyle = [styles.notice, { borderColor: isDark ? colors.outlineVariant : colors.surface }];
   return (
     <ScrollView alwaysBounceVertical={false} style={styles.list} contentContainerStyle={styles.content}>
       <CompactTextScope>
-        <OfflineNotice message={t('offline')} style={styles.notice} />
-        <LocationPermissionNotice style={styles.notice} />
+        <OfflineNotice message={t('offline')} style={noticeStyle} />
+        <LocationPermissionNotice style={noticeStyle} />
         <JoinTeamBanners />
       </CompactTextScope>
     </ScrollView>
@@ -26,5 +30,5 @@ const styles = StyleSheet.create({
   // A scroll view clips its content, so the margins extend it around the shadows.
   list: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  notice: { boxShadow: FLOATING_SHADOW },
+  notice: { borderWidth: 1, boxShadow: FLOATING_SHADOW },
 });

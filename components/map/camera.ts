@@ -17,6 +17,8 @@ export type Camera =
   /** `bottomInset` adds to the map's padding, for a control beside the attribution. */
   | { mode: 'fit'; coordinates: readonly Coordinate[]; maxZoom?: number; bottomInset?: number }
   | { mode: 'center'; coordinate: Coordinate; zoom?: number }
+  /** As `center`, at the zoom that the user has chosen. */
+  | { mode: 'pan'; coordinate: Coordinate }
   | { mode: 'follow'; coordinate: Coordinate; headingDeg: number; pitchDeg?: number; zoom?: number }
   /** Leaves the map where it is. */
   | { mode: 'free' };
@@ -68,6 +70,7 @@ export function getCameraMove(camera: Camera, layout: MapLayout): CameraMove | n
   }
 
   const center = { lat: camera.coordinate.lat, lon: camera.coordinate.lon };
+  if (camera.mode === 'pan') return { ...northUp, center, padding };
   if (camera.mode === 'center') return { ...northUp, center, padding, zoom: camera.zoom ?? CENTER_ZOOM };
   return {
     center,

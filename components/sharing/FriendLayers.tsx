@@ -11,8 +11,8 @@ import { getCurrentRoute } from '@/domain/sharing/friendLocation';
 import { getInitial } from '@/domain/users/userProfile';
 import { useUserProfiles } from '@/lib/hooks/account/useUserProfiles';
 import { useFriendLocations } from '@/lib/hooks/sharing/useFriendLocations';
-import { formatFriendLocation } from '@/lib/i18n/sharing';
 import { formatMarkerName } from '@/lib/i18n/markerName';
+import { formatFriendLocation } from '@/lib/i18n/sharing';
 
 interface FriendLayersProps {
   onlyFriendId?: string;

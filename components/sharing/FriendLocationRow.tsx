@@ -15,6 +15,12 @@ export function FriendLocationRow({ location, nowMs, ...rowProps }: FriendLocati
   const friend = useUserProfile(location.position.userId);
   const { title, subtitle } = formatFriendLocation(location, friend.nickname, nowMs);
   return (
-    <ListRow leading={<Avatar user={friend} size={40} />} title={title} subtitle={subtitle} {...rowProps} />
+    <ListRow
+      leading={<Avatar user={friend} size={40} />}
+      title={title}
+      subtitle={subtitle}
+      subtitleLineCount={2}
+      {...rowProps}
+    />
   );
 }

@@ -28,9 +28,7 @@ function GuidePill({ request }: { request: GuideRequest }): ReactElement {
     <FloatingSurface borderRadius={radius.sheet} style={styles.pill}>
       <Avatar user={friend} size={32} />
       <View aria-live="polite" style={styles.texts}>
-        <Text variant="label" numberOfLines={2}>
-          {t('guide.notice', { name: friend.nickname })}
-        </Text>
+        <Text variant="label">{t('guide.notice', { name: friend.nickname })}</Text>
         <Text variant="footnote" color="onSurfaceVariant" numberOfLines={1}>
           {request.destination.name}
         </Text>

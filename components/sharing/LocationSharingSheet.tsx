@@ -19,10 +19,10 @@ import { useShareActions } from '@/lib/hooks/sharing/useShareActions';
 import { useShareStatus } from '@/lib/hooks/sharing/useShareStatus';
 import { useViewer } from '@/lib/hooks/sharing/useViewers';
 import { useIsOnline } from '@/lib/hooks/useIsOnline';
+import { useLastPresentValue } from '@/lib/hooks/useLastPresentValue';
 
 import { ShareDirectionHeader } from './ShareDirectionHeader';
 import { ShareDurationControl } from './ShareDurationControl';
-import { useLastPresentValue } from '@/lib/hooks/useLastPresentValue';
 
 interface LocationSharingSheetProps {
   /** Null closes the sheet. */

@@ -6,6 +6,7 @@ import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { BrandMark } from '@/components/ui/BrandMark';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
@@ -26,13 +27,15 @@ export function JoinTeamBanners({ chatId }: { chatId?: string }): ReactElement |
   if (sessions.length === 0) return null;
   return (
     <View style={styles.list}>
-      {sessions.slice(0, MAX_BANNER_COUNT).map((session) => (
-        <JoinTeamBanner
-          key={session.id}
-          session={session}
-          onDismiss={chatId === undefined ? () => dismissInvitation(session.id) : undefined}
-        />
-      ))}
+      <CompactTextScope>
+        {sessions.slice(0, MAX_BANNER_COUNT).map((session) => (
+          <JoinTeamBanner
+            key={session.id}
+            session={session}
+            onDismiss={chatId === undefined ? () => dismissInvitation(session.id) : undefined}
+          />
+        ))}
+      </CompactTextScope>
     </View>
   );
 }
@@ -92,7 +95,7 @@ function JoinTeamBanner({
       >
         <BrandMark size={40} />
         <View style={styles.texts}>
-          <Text variant="rowTitle" color="onPrimary" numberOfLines={2}>
+          <Text variant="rowTitle" color="onPrimary">
             {title}
           </Text>
           <Text variant="secondary" color="onPrimaryVariant" numberOfLines={1}>

@@ -8,8 +8,8 @@ import { getIdentityColor } from '@/constants/colors';
 import { getInitial } from '@/domain/users/userProfile';
 import { useUserProfiles } from '@/lib/hooks/account/useUserProfiles';
 import { useTeam, useTeamRoster } from '@/lib/hooks/team/useTeam';
-import { formatMarkerLabel } from '@/lib/i18n/teamMembers';
 import { formatMarkerName } from '@/lib/i18n/markerName';
+import { formatMarkerLabel } from '@/lib/i18n/teamMembers';
 
 /** The map layers of the current team: the other members and the regroup stop. */
 export function TeamLayers(): ReactElement {

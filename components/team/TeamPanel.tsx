@@ -74,7 +74,12 @@ export function TeamPanel({ session, onClose }: TeamPanelProps): ReactElement {
           header={
             <>
               {!isOnline && (
-                <Notice icon="cloud-off-outline" color="surfaceVariant" message={t('list.offline')} />
+                <Notice
+                  icon="cloud-off-outline"
+                  color="surfaceVariant"
+                  message={t('list.offline')}
+                  style={styles.notice}
+                />
               )}
               <DestinationRow name={session.routeDestination.name} isEditable={isLeader} />
               {session.regroupStop && <RegroupStopRow name={session.regroupStop.name} />}
@@ -121,7 +126,7 @@ function MemberList({ header }: { header: ReactElement }): ReactElement {
             iconColor="primaryForeground"
             color="surfaceVariant"
             message={t('list.alone')}
-            style={styles.footer}
+            style={styles.notice}
           />
         )
       }
@@ -136,6 +141,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
   titles: { flex: 1 },
   list: { flexGrow: 0 },
-  footer: { marginVertical: spacing.sm },
+  notice: { marginVertical: spacing.xs },
   actions: { marginTop: spacing.sm },
 });

@@ -1,4 +1,5 @@
 import { fetchRegionInfo } from '@/dev/region/regionClient';
+import { createLivePosition } from '@/dev/team/liveDocuments';
 import { getElementAt } from '@/domain/array';
 import type { Coordinate, NamedCoordinate } from '@/domain/geo/coordinate';
 import { getDistanceM, offsetCoordinate } from '@/domain/geo/spherical';
@@ -27,25 +28,16 @@ async function seedPosition(
   { lat, lon }: Coordinate,
   tripFields: Partial<LivePosition> = {},
 ): Promise<void> {
-  const position: LivePosition = {
-    userId,
+  const position = createLivePosition(userId, {
     lat,
     lon,
-    heading: null,
-    speedMps: null,
     status: 'stopped',
-    statusDurationS: 0,
-    routeId: null,
-    remainingDistanceM: null,
-    estimatedArrivalAt: null,
-    teamSessionId: null,
-    reachedStopId: null,
     deviceId: 'seed',
     // Earlier than any phone's claim, so that a phone of this user takes over.
     claimedAt: new Date(-1),
     at: new Date(getNowMs()),
     ...tripFields,
-  };
+  });
   await firestore.doc(`livePositions/${userId}`).set(position);
 }
 

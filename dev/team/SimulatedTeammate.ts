@@ -8,12 +8,12 @@ import { getDistanceM } from '@/domain/geo/spherical';
 import { createDirectPlan } from '@/domain/routing/routePlan';
 import { STOPPED_ALERT_DURATION_S } from '@/domain/team/alerts';
 import { createMessage } from '@/lib/api/messages';
+import { createErrorReporter } from '@/lib/platform/errors/errorReporter';
 import type { GuidanceSessionState } from '@/lib/services/guidance/GuidanceSession';
 import type { TeamState } from '@/lib/services/team/TeamService';
 import type { Unsubscribe } from '@/lib/utils/store';
 
 import type { TeammateState } from './teammateClient';
-import { createErrorReporter } from '@/lib/platform/errors/errorReporter';
 
 const TEXTS = ['Fuel stop, two minutes', 'Right behind you', 'What a view!', 'Coffee at the next village?'];
 const STOPPING_DISTANCE_M = 30;

@@ -24,7 +24,7 @@ export function formatViewerStatus({ share: { expiresAt }, status }: Viewer, now
 interface FriendLocationTexts {
   /** "Mara is on the way". */
   title: string;
-  /** "Alder Lighthouse · ETA 9:45". */
+  /** "ETA 9:45 · Alder Lighthouse". */
   subtitle: string;
   /** "Mara · 4 min". */
   markerLabel: string;

@@ -15,10 +15,10 @@ import type { SheetAction } from '@/components/ui/ActionSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { NAVIGATION_TOUCH_TARGET } from '@/constants/theme';
 import { useEndTrip } from '@/lib/hooks/guidance/useGuidance';
+import { useAnnounceTeamAlerts } from '@/lib/hooks/team/useAnnounceTeamAlerts';
 import { useAttachedChat } from '@/lib/hooks/team/useAttachedChat';
 import { useConfirmTeamExit } from '@/lib/hooks/team/useConfirmTeamExit';
 import { useTeamSession } from '@/lib/hooks/team/useTeam';
-import { useAnnounceTeamAlerts } from '@/lib/hooks/team/useAnnounceTeamAlerts';
 
 /** Navigation, with the team and the chat if the trip has them. */
 export function GuidanceScreen(): ReactElement {

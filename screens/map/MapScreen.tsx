@@ -46,7 +46,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
   return (
     <Screen>
       <MapView
-        padding={{ top: headerHeight, right: spacing.xxl, bottom: footerHeight, left: spacing.lg }}
+        padding={{ top: headerHeight, right: spacing.xxl, bottom: footerHeight, left: spacing.xxl }}
         onPress={clearSelection}
         onLongPress={selectCoordinate}
         onUserGesture={() => setCameraTarget('none')}

@@ -12,7 +12,7 @@ it('shows the route line and ETA of a friend who is navigating', async () => {
   await openRoutePreview(theoApp, 'Alder Lighthouse');
   await theoApp.pressControl('Start');
 
-  expect(await maraApp.findByText(/^Alder Lighthouse · ETA \d+:\d\d/)).toBeOnTheScreen();
+  expect(await maraApp.findByText(/^ETA \d+:\d\d.* · Alder Lighthouse$/)).toBeOnTheScreen();
   const line = decodePolyline(theoPhone.session.guidance.store.getState().trip.route.polyline);
   const { coordinates } = getMapFeatures(maraApp, 'trackLine')[0].geometry;
   expect(coordinates.at(0)).toEqual([line.at(0).lon, line.at(0).lat]);

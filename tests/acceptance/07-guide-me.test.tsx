@@ -1,12 +1,11 @@
 import { openChat } from '@/tests/support/chatScreens';
 import { renderApps } from '@/tests/support/renderApps';
 import { pickPlace } from '@/tests/support/routePlanning';
-import { shareLocation, startFriendPhones } from '@/tests/support/sharing';
+import { startSharingPhones } from '@/tests/support/sharing';
 
 // The limit of 2 s depends on the machine's load, so dev/benchmarks/sharing.benchmark.ts checks it.
 it('starts navigation to the place that the friend sends, without a tap', async () => {
-  const { mara, theoPhone, maraPhone } = await startFriendPhones();
-  await shareLocation(theoPhone, mara);
+  const { theoPhone, maraPhone } = await startSharingPhones();
   const [theoApp, maraApp] = renderApps(theoPhone, maraPhone);
   await openChat(theoApp, 'Mara');
   await theoApp.pressControl('Guide me');

@@ -1,11 +1,11 @@
 import { serverTimestamp } from 'firebase/firestore';
 
 import { createPostFields } from '@/dev/seed/postFields';
+import { createLivePosition, createLiveRoute } from '@/dev/team/liveDocuments';
 import { getDirectChatId } from '@/domain/chats/chat';
 import { createOpenReport } from '@/domain/community/report';
 import { createShare } from '@/domain/sharing/locationShare';
 import { createTextContent } from '@/tests/support/messages';
-import { createLivePosition, createLiveRoute } from '@/tests/support/positions';
 
 // Valid documents, as the user `owner` writes them.
 

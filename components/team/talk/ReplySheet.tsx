@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { spacing } from '@/constants/theme';
 import { MAX_MESSAGE_LENGTH } from '@/domain/chats/limits';
@@ -16,8 +18,6 @@ import { useMessageDraft } from '@/lib/hooks/chats/useMessageDraft';
 import { useMainNavigation } from '@/navigation/useMainNavigation';
 
 import { MessageSummary } from './MessageSummary';
-import { CompactTextScope } from '@/components/ui/CompactTextScope';
-import { Text } from '@/components/ui/Text';
 
 interface ReplySheetProps {
   isOpen: boolean;

@@ -17,7 +17,9 @@ const REGION_ZOOM = 13;
 const FILL_STYLE: CSSProperties = { position: 'absolute', inset: 0 };
 const ATTRIBUTION_STYLE: CSSProperties = {
   position: 'absolute',
-  margin: '3px 16px',
+  margin: '3px 13px',
+  padding: '0 3px',
+  borderRadius: 3,
   fontSize: 9,
   pointerEvents: 'none',
 };
@@ -106,6 +108,7 @@ export function MapLibreCanvas({
           bottom: attribution.bottom,
           [attribution.side]: 0,
           color: palette.districtLabel,
+          background: palette.land,
         }}
       >
         © OpenStreetMap contributors

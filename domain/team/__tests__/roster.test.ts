@@ -1,4 +1,4 @@
-import { createLivePosition } from '@/tests/support/positions';
+import { createLivePosition } from '@/dev/team/liveDocuments';
 
 import { getSpreadM, updateRoster } from '../roster';
 

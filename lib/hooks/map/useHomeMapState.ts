@@ -45,7 +45,7 @@ export function useHomeMapState(params: MapTabParams): HomeMapState {
   function selectCoordinate(coordinate: Coordinate): void {
     pickCoordinate(coordinate);
     setSelectedKind('place');
-    setCameraTarget('none');
+    setCameraTarget('selection');
   }
 
   function clearSelection(): void {

@@ -34,7 +34,7 @@ it.each([
 it('gives the destination and arrival time of a friend who is navigating', () => {
   expect(formatMara(NAVIGATING)).toEqual({
     title: 'Mara is on the way',
-    subtitle: `Alder Lighthouse · ETA ${formatClockTime(4 * MINUTE_MS)}`,
+    subtitle: `ETA ${formatClockTime(4 * MINUTE_MS)} · Alder Lighthouse`,
     markerLabel: 'Mara · 4 min',
   });
 });

@@ -36,7 +36,10 @@ export interface MapCanvasProps extends MapAppearance {
   children: ReactNode;
 }
 
-export interface CameraMove extends Viewport {
+export interface CameraMove {
+  center: Coordinate;
+  /** Undefined leaves the zoom unchanged. */
+  zoom?: number;
   headingDeg: number;
   pitchDeg: number;
   /** `center` is drawn in the middle of the area inside the padding. */

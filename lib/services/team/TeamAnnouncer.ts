@@ -36,8 +36,9 @@ export class TeamAnnouncer implements SessionService {
     this.displayTimer = setTimeout(() => this.clearAlert(), DISPLAY_DURATION_MS);
     this.state.setState({ alert });
 
-    if (settings.store.getState().isVoiceEnabled)
+    if (settings.store.getState().isVoiceEnabled) {
       void audioQueue.speakText(this.formatSpeech(alert), 'message');
+    }
   }
 
   formatSpeech(alert: TeamAlert): string {

@@ -1,9 +1,10 @@
 import { fireEvent } from '@testing-library/react-native';
+
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { readStoredMessages, readStoredTexts } from '@/tests/support/chats';
 import { renderApps } from '@/tests/support/renderApps';
-import { createGroupPhones } from '@/tests/support/team';
 import { createRoute, createRoutePlan } from '@/tests/support/routes';
+import { createGroupPhones } from '@/tests/support/team';
 
 async function attachChat(mode = 'drive') {
   const {

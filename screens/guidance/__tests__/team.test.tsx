@@ -1,4 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
+
 import { waitUntil } from '@/dev/simulated/waitUntil';
 import { getCameraMove } from '@/tests/support/map';
 import { renderApps } from '@/tests/support/renderApps';

@@ -1,5 +1,4 @@
 import { fireEvent, waitFor, within } from '@testing-library/react-native';
-
 import { BackHandler, Platform } from 'react-native';
 
 import { getDistanceM } from '@/domain/geo/spherical';
@@ -76,6 +75,15 @@ it('names a long-pressed coordinate', async () => {
   await longPressMap(app, place);
 
   expect(await app.findByText('Alder Lighthouse')).toBeOnTheScreen();
+});
+
+it('pans to a long-pressed coordinate without zooming', async () => {
+  const { app, place } = await openMap();
+
+  await longPressMap(app, place);
+
+  await waitForCameraAt(app, place);
+  expect(getCameraMove(app).zoom).toBeUndefined();
 });
 
 it('clears the selection on Android’s back button', async () => {

@@ -1,6 +1,6 @@
+import { createLivePosition, createLiveRoute } from '@/dev/team/liveDocuments';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { createGroup, readStoredMessages } from '@/tests/support/chats';
-import { createLivePosition, createLiveRoute } from '@/tests/support/positions';
 import { createRoutePlan } from '@/tests/support/routes';
 import { createCaller, createIsolatedContext } from '@/tests/support/serverContext';
 

@@ -1,5 +1,5 @@
+import { createLivePosition, createLiveRoute } from '@/dev/team/liveDocuments';
 import { createBlock } from '@/tests/support/friends';
-import { createLivePosition, createLiveRoute } from '@/tests/support/positions';
 
 import { deleteUserTeamData } from '../deleteUserData';
 import { joinTeam } from '../joinTeam';

@@ -4,6 +4,7 @@ import { createRouteIndex } from '@/domain/guidance/routeIndex';
 import { createDirectPlan } from '@/domain/routing/routePlan';
 import { findRegionPlace } from '@/tests/support/routePlanning';
 import { createGroupPhones, getTeamState, planDrive, startTeamTrip } from '@/tests/support/team';
+
 import { getGuidance, getRoutePoint, isOnRoute, waitForSpeech } from './routeQueries';
 
 describe('a regroup stop', () => {

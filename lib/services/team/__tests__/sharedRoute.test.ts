@@ -2,6 +2,7 @@ import { waitUntil } from '@/dev/simulated/waitUntil';
 import { createRouteIndex } from '@/domain/guidance/routeIndex';
 import { planRoutes } from '@/lib/api/routing';
 import { createGroupPhones, joinTeamTrip, planDrive, startTeamTrip } from '@/tests/support/team';
+
 import { getGuidance, getRoutePoint, isOnRoute, waitForSpeech } from './routeQueries';
 
 async function planAlternative(phone) {
