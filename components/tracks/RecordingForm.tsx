@@ -19,7 +19,7 @@ import { trackContentSchema } from '@/domain/tracks/track';
 import { useSetting } from '@/lib/hooks/account/useSettings';
 import { useDiscardRecording, useSaveRecording } from '@/lib/hooks/tracks/useRecording';
 import { getErrorMessage } from '@/lib/i18n/errorMessage';
-import { formatDistance, formatMinutesAndSeconds } from '@/lib/i18n/measurements';
+import { formatDistance } from '@/lib/i18n/measurements';
 import { getDefaultTrackTitle } from '@/lib/i18n/trackTexts';
 import { useMainNavigation } from '@/navigation/useMainNavigation';
 
@@ -53,10 +53,7 @@ export function RecordingForm({ recording, onSaved, onDiscarded }: RecordingForm
       !isShortRecording(recording) ||
       (await requestConfirmation({
         title: t('save.shortTitle'),
-        message: t('save.shortMessage', {
-          distance: formatDistance(recording.distanceM, units),
-          duration: formatMinutesAndSeconds(recording.durationS ?? 0),
-        }),
+        message: t('save.shortMessage', { distance: formatDistance(recording.distanceM, units) }),
         confirmLabel: t('save.shortConfirm'),
       }));
     if (isConfirmed) save.mutate(title, { onSuccess: onSaved });

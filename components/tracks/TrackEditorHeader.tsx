@@ -29,7 +29,7 @@ interface TrackEditorHeaderProps {
   scrollOffset: SharedValue<number>;
 }
 
-/** Overlays the map. Its background and then its title fade in as the map scrolls out of view. */
+/** Overlays the map. Its background and title fade in once half of the map has scrolled out of view. */
 export function TrackEditorHeader({
   track,
   publication,
@@ -39,7 +39,7 @@ export function TrackEditorHeader({
   const mapHeight = useMapHeaderHeight();
   const offsetPastMap = useDerivedValue(() => scrollOffset.get() - mapHeight / 2);
   const titleStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), [mapHeight - TITLE_FADE_DISTANCE, mapHeight], [0, 1], 'clamp'),
+    opacity: interpolate(offsetPastMap.get(), [0, TITLE_FADE_DISTANCE], [0, 1], 'clamp'),
   }));
   const [sharedContent, setSharedContent] = useState<OutgoingContent | null>(null);
 
