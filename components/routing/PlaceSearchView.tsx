@@ -43,6 +43,7 @@ export function PlaceSearchView({ onSelect, onClose }: PlaceSearchViewProps): Re
           <SearchField
             autoFocus
             label={t('search.label')}
+            placeholder={t('search.placeholder')}
             maxLength={MAX_PLACE_QUERY_LENGTH}
             value={text}
             onChangeText={setText}
