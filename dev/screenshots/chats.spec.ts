@@ -1,11 +1,13 @@
 import { expect } from '@playwright/test';
 
 import { seedShare } from '@/dev/seed/seedSharing';
+import { getDirectChatId } from '@/domain/chats/chat';
 import { MAX_MESSAGE_LENGTH } from '@/domain/chats/limits';
 import { removeFriend } from '@/functions/src/friends/endFriendship';
 import { openChat, openChatList, sendTextMessage } from '@/tests/browser/chatScreens';
 import { getButton, pressButton } from '@/tests/browser/controls';
 import { test } from '@/tests/browser/fixtures';
+import { openRoutePreview } from '@/tests/browser/routePlanning';
 
 import { captureContent, captureState } from './capture';
 import { LONG_NICKNAME, setLongGroupName, setLongNickname } from './longText';
@@ -71,7 +73,7 @@ test('Direct chat', async ({ adminContext, openPhone, users: { theo, mara } }) =
 
   await pressButton(page, 'Back');
   await openChat(page, 'Jonas');
-  await expect(page.getByText(/ places$/)).toBeVisible();
+  await expect(page.getByText(/\splaces$/)).toBeVisible();
   await captureContent(page, 'chats/direct-cards', getButton(page, 'Share my location'));
 });
 
@@ -155,4 +157,31 @@ test('Chat with a former friend, and a missing chat', async ({ adminContext, ope
   );
   await expect(page.getByText('This chat isn’t available')).toBeVisible();
   await captureState(page, 'chats/chat-unavailable');
+});
+
+test('A message history that failed to load in part', async ({ openPhone, users: { theo, ines } }) => {
+  const page = await openPhone(theo);
+  await openChat(page, ines.nickname);
+  await sendTextMessage(page, 'See you at nine');
+  await expect(page.getByText('Sending…')).toHaveCount(0);
+  await page.evaluate(
+    async (chatId) => {
+      await window.phone.setOnline(false);
+      window.phone.session.messages.getFeed(chatId).store.setState(({ history: { messages } }) => ({
+        history: { messages, olderCursor: messages[0] },
+        error: new Error('Listener failed'),
+      }));
+    },
+    getDirectChatId(theo.id, ines.id),
+  );
+  await expect(page.getByText('Some messages didn’t load.')).toBeVisible();
+  await captureState(page, 'chats/chat-incomplete');
+});
+
+test('Send to without chats', async ({ openPhone, users }) => {
+  const page = await openPhone(users.noor);
+  await openRoutePreview(page, 'Marina');
+  await pressButton(page, 'Send route');
+  await expect(page.getByText(/^You have no chats yet/)).toBeVisible();
+  await captureState(page, 'chats/send-to-empty');
 });

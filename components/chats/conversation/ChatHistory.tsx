@@ -36,7 +36,7 @@ export function ChatHistory({ chat }: { chat: Chat }): ReactElement {
   }
   if (isLoading && !error) return <MessagesSkeleton />;
   return (
-    <ScrollView contentContainerStyle={styles.state}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.state}>
       {error ? (
         <ErrorState error={error} onRetry={reloadMessages} />
       ) : (
@@ -47,6 +47,6 @@ export function ChatHistory({ chat }: { chat: Chat }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: spacing.lg },
+  notice: { marginHorizontal: spacing.md, marginBottom: spacing.xs },
   state: { flexGrow: 1 },
 });

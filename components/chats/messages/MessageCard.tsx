@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
 import { PressTarget } from '@/components/ui/PressTarget';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
@@ -40,7 +41,9 @@ export function MessageCard({
           </Text>
         </View>
       </PressTarget>
-      <View style={styles.footer}>{children}</View>
+      <View style={styles.footer}>
+        <CompactTextScope>{children}</CompactTextScope>
+      </View>
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import { GuidePlacePicker } from '@/components/sharing/GuidePlacePicker';
 import { LocationSharingSheet } from '@/components/sharing/LocationSharingSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { CompactTextScope } from '@/components/ui/CompactTextScope';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { radius, spacing } from '@/constants/theme';
@@ -38,7 +39,9 @@ export function RequestCard({ message, isOwn }: MessageProps<'request'>): ReactE
         </Text>
       </View>
       {canAnswer && (
-        <Button size="medium" label={t(`message.${topic}Action`)} onPress={() => setOpenTopic(topic)} />
+        <CompactTextScope>
+          <Button size="medium" label={t(`message.${topic}Action`)} onPress={() => setOpenTopic(topic)} />
+        </CompactTextScope>
       )}
       <LocationSharingSheet
         friendId={openTopic === 'shareBack' ? senderId : null}
