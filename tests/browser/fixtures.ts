@@ -20,9 +20,8 @@ export const test = baseTest.extend<Fixtures>({
     // Saving a source file must not reload a page in the middle of a test.
     await context.routeWebSocket(/\/(hot|message)/, () => {});
     await provide(context);
-    // The emulator keeps serving the listeners of a page that just closes, and slows down with each one.
-    const frames = context.pages().flatMap((page) => page.frames());
-    await Promise.all(frames.map((frame) => frame.evaluate(() => window.phone?.setOnline(false))));
+    // A phone disconnects from the emulator on `pagehide`, which closing the context does not fire.
+    await Promise.all(context.pages().map((page) => page.goto('about:blank')));
   },
 
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
