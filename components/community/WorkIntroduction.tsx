@@ -38,20 +38,18 @@ export function WorkIntroduction({ work, panelTop }: WorkIntroductionProps): Rea
   const titleStyle = useFontScale() > 1 ? styles.titleBelowThumbnail : styles.titleBesideThumbnail;
   // Undefined if the cover is the photo of a place, which that place's gallery opens.
   const coverImage = work.media.find(({ url }) => url === work.coverUrl);
-  const mapButtonProps = {
-    label: t('work.showMap'),
-    onPress: () => navigation.navigate('WorkMap', { trackId: work.id }),
-  };
+  const coverStyle = [styles.coverButton, { height: panelTop }];
+
+  function openMap(): void {
+    navigation.navigate('WorkMap', { trackId: work.id });
+  }
 
   return (
     <View style={{ paddingTop: panelTop }}>
+      {!hasPhotoCover && <PressTarget label={t('work.mapCover')} onPress={openMap} style={coverStyle} />}
       {coverImage && (
         <>
-          <PressTarget
-            label={t('work.cover')}
-            onPress={() => setIsViewerOpen(true)}
-            style={[styles.coverButton, { height: panelTop }]}
-          />
+          <PressTarget label={t('work.cover')} onPress={() => setIsViewerOpen(true)} style={coverStyle} />
           <MediaViewer
             images={[coverImage]}
             initialIndex={isViewerOpen ? 0 : null}
@@ -60,9 +58,14 @@ export function WorkIntroduction({ work, panelTop }: WorkIntroductionProps): Rea
         </>
       )}
       <View style={[styles.panel, { backgroundColor: colors.surface }]}>
-        <Text role="heading" variant="detailTitle" style={hasPhotoCover && titleStyle}>
-          {work.title}
-        </Text>
+        <View style={[styles.titleRow, hasPhotoCover && titleStyle]}>
+          <Text role="heading" variant="detailTitle" style={styles.title}>
+            {work.title}
+          </Text>
+          {!hasPhotoCover && (
+            <IconButton icon="map-outline" variant="tonal" label={t('work.showMap')} onPress={openMap} />
+          )}
+        </View>
         <View style={styles.authorRow}>
           <Byline userId={work.ownerId} date={work.publishedAt} isCompact />
           <StatusChip
@@ -76,15 +79,15 @@ export function WorkIntroduction({ work, panelTop }: WorkIntroductionProps): Rea
         {work.intro !== '' && <Text selectable>{work.intro}</Text>}
         <MediaGallery media={work.media.filter((media) => media !== coverImage)} />
       </View>
-      <View style={[styles.mapButton, { top: panelTop - THUMBNAIL_SIZE / 2 - spacing.sm }]}>
-        {hasPhotoCover ? (
-          <PressTarget {...mapButtonProps} style={styles.thumbnailButton}>
-            <WorkThumbnail work={work} size={THUMBNAIL_SIZE} />
-          </PressTarget>
-        ) : (
-          <IconButton {...mapButtonProps} icon="arrow-expand" />
-        )}
-      </View>
+      {hasPhotoCover && (
+        <PressTarget
+          label={t('work.showMap')}
+          onPress={openMap}
+          style={[styles.thumbnailButton, { top: panelTop - THUMBNAIL_SIZE / 2 - spacing.sm }]}
+        >
+          <WorkThumbnail work={work} size={THUMBNAIL_SIZE} />
+        </PressTarget>
+      )}
     </View>
   );
 }
@@ -98,9 +101,10 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.banner,
   },
   coverButton: { position: 'absolute', top: 0, left: 0, right: 0 },
+  titleRow: { flexDirection: 'row', gap: spacing.sm },
+  title: { flex: 1 },
   titleBesideThumbnail: { marginRight: THUMBNAIL_SIZE + spacing.sm },
   titleBelowThumbnail: { marginTop: spacing.xl },
   authorRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginVertical: -spacing.sm },
-  mapButton: { position: 'absolute', right: spacing.lg },
-  thumbnailButton: { borderRadius: radius.field },
+  thumbnailButton: { position: 'absolute', right: spacing.lg, borderRadius: radius.field },
 });

@@ -34,7 +34,7 @@ export function AddMediaTile({ imageCount, isBusy, onPress }: AddMediaTileProps)
       )}
       <CompactTextScope>
         <Text variant="caption" color="primaryForeground" isCentered>
-          {imageCount === 0 ? t('addShort') : t('imageCount', { count: imageCount, max: MAX_IMAGE_COUNT })}
+          {t('imageCount', { count: imageCount, max: MAX_IMAGE_COUNT })}
         </Text>
       </CompactTextScope>
     </PressTarget>

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { spacing } from '@/constants/theme';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
@@ -38,6 +39,7 @@ export function AttachmentEditor({
   const images = attachments.filter(({ kind }) => kind === 'image');
   const clip = attachments.find(({ kind }) => kind !== 'image');
   const capacity = getAttachmentCapacity(attachments, variant);
+  const canAdd = capacity.imageCount > 0 || capacity.canAddVideo;
 
   async function addSelection(selection: Promise<LocalMedia[]>): Promise<void> {
     setIsImporting(true);
@@ -49,7 +51,7 @@ export function AttachmentEditor({
   async function confirmRemoval(attachment: Attachment): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t(`removal.title.${attachment.kind}`),
-      message: t('removal.message'),
+      message: t(attachment.kind === 'audio' ? 'removal.audioMessage' : 'removal.message'),
       confirmLabel: t('removal.confirm'),
       isDestructive: true,
     });
@@ -58,28 +60,40 @@ export function AttachmentEditor({
 
   return (
     <View style={styles.editor}>
-      <View style={styles.grid}>
-        {images.map((image, index) => (
-          <View key={image.id} style={styles.cell}>
-            <ImageTile
-              image={image}
-              position={index + 1}
-              count={images.length}
-              onPress={() => setViewerIndex(index)}
-              onRemove={() => void confirmRemoval(image)}
-            />
-          </View>
-        ))}
-        {(capacity.imageCount > 0 || capacity.canAddVideo) && (
-          <View style={styles.cell}>
-            <AddMediaTile
-              imageCount={images.length}
-              isBusy={isImporting}
-              onPress={() => setIsSheetOpen(true)}
-            />
-          </View>
-        )}
-      </View>
+      {images.length > 0 && (
+        <View style={styles.grid}>
+          {images.map((image, index) => (
+            <View key={image.id} style={styles.cell}>
+              <ImageTile
+                image={image}
+                position={index + 1}
+                count={images.length}
+                onPress={() => setViewerIndex(index)}
+                onRemove={() => void confirmRemoval(image)}
+              />
+            </View>
+          ))}
+          {canAdd && (
+            <View style={styles.cell}>
+              <AddMediaTile
+                imageCount={images.length}
+                isBusy={isImporting}
+                onPress={() => setIsSheetOpen(true)}
+              />
+            </View>
+          )}
+        </View>
+      )}
+      {images.length === 0 && canAdd && (
+        <Button
+          variant="tonal"
+          size="medium"
+          icon="plus"
+          label={t('add')}
+          isBusy={isImporting}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
       {clip && (
         <View style={styles.clipRow}>
           <View style={styles.clip}>

@@ -49,7 +49,7 @@ export const test = baseTest.extend<CommunityFixtures>({
     const source = await firestore.doc(`works/${getSeedTrackId(SEED_USERS.mara.id, 'slow-morning')}`).get();
     const work = await firestore
       .collection('works')
-      .add({ ...source.data(), ownerId: author.id, title: LONG_TITLE, likeCount: 12_345 });
+      .add({ ...source.data(), ownerId: author.id, title: LONG_TITLE, likeCount: 12_345, commentCount: 1 });
     for (const place of (await source.ref.collection('places').get()).docs) {
       await work.collection('places').add(place.data());
     }

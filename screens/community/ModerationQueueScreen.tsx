@@ -11,6 +11,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 import { spacing } from '@/constants/theme';
 import { hasErrorCode } from '@/domain/errors';
 import { useReportGroups } from '@/lib/hooks/community/useReports';
@@ -50,17 +51,23 @@ export function ModerationQueueScreen(): ReactElement {
         subtitle={groups?.length ? t('queue.itemCount', { count: groups.length }) : undefined}
         scrollOffset={scrollOffset}
       />
-      <FlashList
-        {...scrollProps}
-        data={groups}
-        keyExtractor={({ targetPath }) => targetPath}
-        // The key stops a recycled card from showing another item's pending decision.
-        renderItem={({ item }) => <ReportCard key={item.targetPath} group={item} />}
-        ListHeaderComponent={<OfflineNotice message={t('queue.offline')} style={styles.notice} />}
-        ListEmptyComponent={renderPlaceholder()}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
-      />
+      {groups?.length ? (
+        <FlashList
+          {...scrollProps}
+          data={groups}
+          keyExtractor={({ targetPath }) => targetPath}
+          // The key stops a recycled card from showing another item's pending decision.
+          renderItem={({ item }) => <ReportCard key={item.targetPath} group={item} />}
+          ListHeaderComponent={<OfflineNotice message={t('queue.offline')} style={styles.notice} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
+        />
+      ) : (
+        <ScrollContent {...scrollProps}>
+          <OfflineNotice message={t('queue.offline')} />
+          {renderPlaceholder()}
+        </ScrollContent>
+      )}
     </Screen>
   );
 }
