@@ -48,6 +48,9 @@ export function PlacePickerView({
   const [isSearching, setIsSearching] = useState(false);
   const [panelHeight, setPanelHeight] = useState(0);
 
+  // `initialCenter` can be a friend's position that loads after the picker has opened.
+  if (center === null && pin === null && initialCenter !== null) setCenter(initialCenter);
+
   useAndroidBackHandler(isSearching ? () => setIsSearching(false) : onClose);
 
   function showSearchResult(result: NamedCoordinate): void {
