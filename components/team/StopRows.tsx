@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
     flex: 1,
     paddingLeft: spacing.sm + spacing.md,
     paddingRight: spacing.sm,
-    paddingVertical: spacing.xs,
+    marginVertical: spacing.xs,
   },
 });

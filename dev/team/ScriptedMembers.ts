@@ -20,8 +20,17 @@ export class ScriptedMembers {
 
   /** Writes the position that the member's phone would publish `progressM` along the route. */
   async moveMember(userId: string, progressM: number, overrides: Partial<LivePosition> = {}): Promise<void> {
+    await this.moveMembers([userId], progressM, overrides);
+  }
+
+  /** As `moveMember`, in one batch: the emulator resends the whole team's positions after each commit. */
+  async moveMembers(
+    userIds: string[],
+    progressM: number,
+    overrides: Partial<LivePosition> = {},
+  ): Promise<void> {
     const { lat, lon, headingDeg } = getPointAlongLine(this.line, progressM);
-    const position = createLivePosition(userId, {
+    const fields = {
       lat,
       lon,
       heading: headingDeg,
@@ -30,8 +39,14 @@ export class ScriptedMembers {
       estimatedArrivalAt: new Date(),
       teamSessionId: this.teamSessionId,
       ...overrides,
+    };
+    // The emulator occasionally fails a commit with UNKNOWN while a gRPC client listens, so it is retried.
+    await waitUntil(() => {
+      const batch = this.firestore.batch();
+      userIds.forEach((id) =>
+        batch.set(this.firestore.doc(`livePositions/${id}`), createLivePosition(id, fields)),
+      );
+      return batch.commit();
     });
-    // The emulator occasionally fails a write with UNKNOWN while a phone listens, so it is repeated.
-    await waitUntil(() => this.firestore.doc(`livePositions/${userId}`).set(position));
   }
 }

@@ -36,7 +36,7 @@ export function MessageSummary({ message, maxLineCount }: MessageSummaryProps): 
           <Text variant="footnote" color={captionColor} numberOfLines={1} style={styles.name}>
             {name}
           </Text>
-          <Text variant="footnote" color={captionColor}>{`· ${status}`}</Text>
+          <Text variant="footnote" color={captionColor} style={styles.status}>{`· ${status}`}</Text>
         </View>
         <Text variant="rowTitle" numberOfLines={maxLineCount}>
           {preview}
@@ -51,4 +51,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   caption: { flexDirection: 'row', gap: spacing.xs },
   name: { flexShrink: 1 },
+  status: { flexShrink: 0 },
 });

@@ -1,10 +1,12 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { getDistanceM } from '@/domain/geo/spherical';
 import { createGroup } from '@/tests/support/chats';
 import { openChat } from '@/tests/support/chatScreens';
+import { getCameraMove } from '@/tests/support/map';
 import { renderApps } from '@/tests/support/renderApps';
 import { findRegionPlace } from '@/tests/support/routePlanning';
-import { startFriendPhones, startSharingPhones } from '@/tests/support/sharing';
+import { shareLocation, startFriendPhones, startSharingPhones } from '@/tests/support/sharing';
 import { createUser } from '@/tests/support/users';
 
 it('changes the duration of a share from Who can see me', async () => {
@@ -63,6 +65,20 @@ it('disables Guide me for a user who does not share, even if the friend does', a
   await openChat(app, 'Theo');
 
   expect(await app.findByRole('button', { name: 'Guide me' })).toBeDisabled();
+});
+
+it('centres the guide picker on a friend who started sharing while the chat was open', async () => {
+  const { mara, theoPhone, maraPhone, chatId } = await startFriendPhones();
+  const place = await findRegionPlace('Alder Lighthouse');
+  const [app] = renderApps(maraPhone);
+  await openChat(app, 'Theo');
+  await theoPhone.gps.setPosition(place);
+  await shareLocation(theoPhone, mara);
+  await theoPhone.session.outbox.enqueueMessage(chatId, { kind: 'request', body: { topic: 'guideMe' } });
+
+  await app.pressControl('Pick a place');
+
+  await waitFor(() => expect(getDistanceM(getCameraMove(app).center, place)).toBeLessThan(1));
 });
 
 it('ends navigation when a guide without a previous destination is cancelled', async () => {
