@@ -61,3 +61,11 @@ export async function readStoredDocument(path: string) {
 export function waitForMemberIds(phone: SimulatedPhone, users: { id: string }[]) {
   return waitUntil(() => expect(getTeamState(phone).session.memberIds).toEqual(users.map(({ id }) => id)));
 }
+
+/** Publishes only the arrival: the positions of a whole drive take a minute on a loaded machine. */
+export async function skipToDestination(phone: SimulatedPhone) {
+  phone.deviceStatus.setState({ isOnline: false });
+  await phone.movement.skipAhead();
+  phone.deviceStatus.setState({ isOnline: true });
+  await phone.gps.remainStationary(1);
+}

@@ -4,7 +4,7 @@ import { waitUntil } from '@/dev/simulated/waitUntil';
 import { getCameraMove } from '@/tests/support/map';
 import { renderApps } from '@/tests/support/renderApps';
 import { pickPlace } from '@/tests/support/routePlanning';
-import { findTeamMember, getTeamState, startTeamTrip } from '@/tests/support/team';
+import { findTeamMember, getTeamState, skipToDestination, startTeamTrip } from '@/tests/support/team';
 
 async function openNavigation(phone) {
   const [app] = renderApps(phone);
@@ -18,7 +18,7 @@ describe('the leader', () => {
       users,
       phones: [theo, mara],
     } = await startTeamTrip(['Theo', 'Mara', 'Jonas']);
-    await mara.movement.skipAhead();
+    await skipToDestination(mara);
     await waitUntil(() => findTeamMember(theo, users[1]).status === 'arrived');
     const app = await openNavigation(theo);
 

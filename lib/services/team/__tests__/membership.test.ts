@@ -8,6 +8,7 @@ import {
   joinTeamTrip,
   planDrive,
   readStoredDocument,
+  skipToDestination,
   startTeamTrip,
   waitForInvitation,
   waitForMemberIds,
@@ -144,7 +145,7 @@ describe('a leader who has arrived', () => {
       phones: [theo, mara],
     } = await startTeamTrip();
 
-    await theo.movement.skipAhead();
+    await skipToDestination(theo);
 
     await waitUntil(() => findTeamMember(mara, users[0]).status === 'arrived');
     expect(getTeamState(theo).session).not.toBeNull();
@@ -155,7 +156,7 @@ describe('a leader who has arrived', () => {
       teamSessionId,
       phones: [theo],
     } = await startTeamTrip(['Theo']);
-    await theo.movement.skipAhead();
+    await skipToDestination(theo);
     const { lastFix } = theo.session.location.store.getState();
 
     await theo.gps.emitFix({ ...lastFix, timestampMs: lastFix.timestampMs + 30 * MINUTE_MS });
