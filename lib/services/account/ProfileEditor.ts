@@ -74,7 +74,8 @@ export class ProfileEditor implements SessionService {
     if (this.isStopped) return;
     assertOnline(this.context.deviceStatus);
     const profile = await fetchCommittedProfile(this.context.backend, this.context.userId);
-    for (const candidate of candidates) await this.resolveCandidate(candidate, profile?.avatarUrl ?? null);
+    if (!profile) return;
+    for (const candidate of candidates) await this.resolveCandidate(candidate, profile.avatarUrl);
   }
 
   private async resolveCandidate(candidate: AvatarSource, avatarUrl: string | null): Promise<void> {

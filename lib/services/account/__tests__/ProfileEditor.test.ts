@@ -2,7 +2,7 @@ import { waitUntil } from '@/dev/simulated/waitUntil';
 import { AppError } from '@/domain/errors';
 import { importSampleMedia } from '@/tests/support/media';
 import { restartPhone, startPhone } from '@/tests/support/phones';
-import { createUser } from '@/tests/support/users';
+import { adminContext, createUser } from '@/tests/support/users';
 
 let phone, oldImage, newImage;
 
@@ -81,6 +81,16 @@ test('the upload is retained when its write is applied after the timeout', async
   await phone.session.profileEditor.discardUnusedAvatars();
 
   await expectStoredImages([newImage]);
+});
+
+test('no file is deleted if the profile on the server cannot be parsed', async () => {
+  const { ownProfile, profileEditor } = phone.session;
+  ownProfile.stop();
+  await adminContext.firestore.doc(`users/${ownProfile.store.getState().profile.id}`).update({ publicId: 1 });
+
+  await profileEditor.discardUnusedAvatars();
+
+  expect(await phone.services.fileStore.readText(newImage.path)).not.toBeNull();
 });
 
 test('the file of an image that was picked but not saved is deleted', async () => {
