@@ -119,6 +119,15 @@ test('Unsent messages', async ({ adminContext, openPhone, users: { theo, mara } 
   await captureContent(page, 'chats/direct-offline', page.getByText('Sending…'));
 });
 
+test('Holding the voice note button', async ({ openPhone, users }) => {
+  const page = await openPhone(users.theo);
+  await openChat(page, 'Mara');
+  await getButton(page, 'Record a voice note').hover();
+  await page.mouse.down();
+  await expect(page.getByText(/slide.* to cancel/i)).toBeVisible();
+  await captureContent(page, 'chats/hold-to-record');
+});
+
 test('Direct chat without messages', async ({ openPhone, users }) => {
   const page = await openPhone(users.mara);
   await openChatList(page);
@@ -164,16 +173,20 @@ test('A message history that failed to load in part', async ({ openPhone, users:
   await openChat(page, ines.nickname);
   await sendTextMessage(page, 'See you at nine');
   await expect(page.getByText('Sending…')).toHaveCount(0);
-  await page.evaluate(
-    async (chatId) => {
-      await window.phone.setOnline(false);
-      window.phone.session.messages.getFeed(chatId).store.setState(({ history: { messages } }) => ({
-        history: { messages, olderCursor: messages[0] },
-        error: new Error('Listener failed'),
-      }));
-    },
+  await page.evaluate(() => window.phone.setOnline(false));
+  const feedStore = await page.evaluateHandle(
+    (chatId) => window.phone.session.messages.getFeed(chatId).store,
     getDirectChatId(theo.id, ines.id),
   );
+
+  await feedStore.evaluate((store) =>
+    store.setState(({ history: { messages } }) => ({ history: { messages, olderCursor: messages[0] } })),
+  );
+  await pressButton(page, 'Earlier messages');
+  await expect(page.getByText('Earlier messages didn’t load.')).toBeVisible();
+  await captureState(page, 'chats/earlier-messages-error');
+
+  await feedStore.evaluate((store) => store.setState({ error: new Error('Listener failed') }));
   await expect(page.getByText('Some messages didn’t load.')).toBeVisible();
   await captureState(page, 'chats/chat-incomplete');
 });

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { seedUser } from '@/dev/seed/seedUsers';
 import { defineSeedUser } from '@/dev/seed/testLogins';
+import { blockUser } from '@/functions/src/friends/endFriendship';
 import { sendFriendRequest } from '@/functions/src/friends/friendRequests';
 import { updateSearchIndex } from '@/functions/src/friends/userSearch';
 import { openChatList } from '@/tests/browser/chatScreens';
@@ -20,6 +21,21 @@ async function createUser(adminContext, nickname) {
 async function openFriends(page) {
   await openChatList(page);
   await pressButton(page, /^Friends/);
+}
+
+async function openBlockedUsers(page) {
+  await page.getByRole('tab', { name: 'Me', exact: true }).click();
+  await pressButton(page, 'Blocked people');
+}
+
+async function captureLoadingAndError(page, name) {
+  await page.evaluate(() => window.phone.session.friends.store.setState({ isLoaded: false }));
+  await captureState(page, `${name}-loading`);
+
+  await page.evaluate(() =>
+    window.phone.session.friends.store.setState({ error: new Error('Listener failed') }),
+  );
+  await captureState(page, `${name}-error`);
 }
 
 test('Friends', async ({ adminContext, users, openPhone }) => {
@@ -83,12 +99,25 @@ test('Friends of a new user', async ({ adminContext, openPhone }) => {
   await openFriends(page);
   await expect(page.getByText('Trips are better together')).toBeVisible();
   await captureState(page, 'friends/friends-empty');
+  await captureLoadingAndError(page, 'friends/friends');
+});
 
-  await page.evaluate(() => window.phone.session.friends.store.setState({ isLoaded: false }));
-  await captureState(page, 'friends/friends-loading');
+test('Blocked people', async ({ adminContext, users, openPhone }) => {
+  await setLongNickname(adminContext, users.noor);
+  await blockUser(adminContext, { userId: users.theo.id }, { userId: users.noor.id });
+  const page = await openPhone(users.theo);
+  await openBlockedUsers(page);
+  await expect(page.getByText(LONG_NICKNAME)).toBeVisible();
+  await captureContent(page, 'friends/blocked');
 
-  await page.evaluate(() =>
-    window.phone.session.friends.store.setState({ error: new Error('Listener failed') }),
-  );
-  await captureState(page, 'friends/friends-error');
+  await page.evaluate(() => window.phone.setOnline(false));
+  await captureState(page, 'friends/blocked-offline');
+});
+
+test('Blocked people of a new user', async ({ adminContext, openPhone }) => {
+  const page = await openPhone(await createUser(adminContext, 'Sam'));
+  await openBlockedUsers(page);
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await captureState(page, 'friends/blocked-empty');
+  await captureLoadingAndError(page, 'friends/blocked');
 });

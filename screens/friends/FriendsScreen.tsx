@@ -36,6 +36,7 @@ export function FriendsScreen(): ReactElement {
       <View style={styles.search}>
         <SearchField
           label={t('search.label')}
+          placeholder={t('search.placeholder')}
           value={query}
           onChangeText={setQuery}
           maxLength={MAX_USER_QUERY_LENGTH}
