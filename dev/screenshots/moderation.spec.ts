@@ -51,8 +51,11 @@ test('Moderation queue while the role is revoked', async ({ openPhone, adminCont
   const page = await openPhone(author);
   const queueButton = await findQueueButton(page);
   await page.evaluate(() => window.phone.setOnline(false));
-  await page.evaluate(() => window.phone.deviceStatus.setState({ isOnline: true }));
   await queueButton.click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureState(page, 'community/moderation-error');
+
+  await page.evaluate(() => window.phone.deviceStatus.setState({ isOnline: true }));
   await captureState(page, 'community/moderation-loading');
 
   await setModeratorRole(adminContext, author.id, false);

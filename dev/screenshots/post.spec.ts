@@ -81,4 +81,7 @@ test('Post offline', async ({ openPhone, author }) => {
   await pressButton(page, 'Send comment');
   await expect(page.getByText('Sending…')).toBeInViewport();
   await captureState(page, 'community/post-offline');
+
+  await page.evaluate(() => window.phone.deviceStatus.setState({ isOnline: true }));
+  await captureState(page, 'community/comments-loading', page.getByRole('progressbar', { name: 'Loading' }));
 });

@@ -15,13 +15,15 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { spacing } from '@/constants/theme';
 import { hasErrorCode } from '@/domain/errors';
 import { useReportGroups } from '@/lib/hooks/community/useReports';
+import { useLoadError } from '@/lib/hooks/useLoadError';
 import { useScreenScroll } from '@/lib/hooks/useScreenScroll';
 
 export function ModerationQueueScreen(): ReactElement {
   const { t } = useTranslation('moderation');
   const { bottom } = useSafeAreaInsets();
   const { scrollOffset, scrollProps } = useScreenScroll();
-  const { data: groups, error, resubscribe } = useReportGroups();
+  const { data: groups, error: listenerError, resubscribe } = useReportGroups();
+  const error = useLoadError({ isLoaded: groups !== undefined, error: listenerError });
 
   function renderPlaceholder(): ReactElement {
     if (hasErrorCode(error, 'common/FORBIDDEN')) {
@@ -64,7 +66,7 @@ export function ModerationQueueScreen(): ReactElement {
         />
       ) : (
         <ScrollContent {...scrollProps}>
-          <OfflineNotice message={t('queue.offline')} />
+          {!error && <OfflineNotice message={t('queue.offline')} />}
           {renderPlaceholder()}
         </ScrollContent>
       )}
