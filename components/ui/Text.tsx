@@ -8,9 +8,6 @@ import { useTheme } from '@/contexts/ThemeContext';
 
 import { MaxFontScaleContext } from './CompactTextScope';
 
-/** The `maxFontSizeMultiplier` of text in a control whose size is fixed. */
-export const COMPACT_FONT_SCALE = 1.3;
-
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
