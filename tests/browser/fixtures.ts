@@ -5,6 +5,8 @@ import { seedPrivateData } from '@/dev/seed/seedBackend';
 import { defineSeedUsers, type SeedUsers } from '@/dev/seed/testLogins';
 import type { ServerContext } from '@/functions/src/serverContext';
 
+import { trackListenChannels } from './listenChannels';
+
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 interface Fixtures {
@@ -19,9 +21,10 @@ export const test = baseTest.extend<Fixtures>({
   async context({ context }, provide) {
     // Saving a source file must not reload a page in the middle of a test.
     await context.routeWebSocket(/\/(hot|message)/, () => {});
+    const listenChannels = trackListenChannels(context);
     await provide(context);
-    // A phone disconnects from the emulator on `pagehide`, which closing the context does not fire.
-    await Promise.all(context.pages().map((page) => page.goto('about:blank')));
+    await context.setOffline(true);
+    await Promise.all(listenChannels.map((channel) => channel.removeTargets()));
   },
 
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.

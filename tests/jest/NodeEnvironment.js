@@ -1,6 +1,6 @@
 const { TestEnvironment } = require('jest-environment-node');
 
-const StreamingXmlHttpRequest = require('./StreamingXmlHttpRequest');
+const EmulatorXmlHttpRequest = require('./EmulatorXmlHttpRequest');
 
 /**
  * Node's test environment, with the XMLHttpRequest that Firestore needs. As under jsdom, a file's timers end
@@ -11,7 +11,7 @@ module.exports = class NodeEnvironment extends TestEnvironment {
 
   constructor(config, context) {
     super(config, context);
-    this.global.XMLHttpRequest = StreamingXmlHttpRequest;
+    this.global.XMLHttpRequest = EmulatorXmlHttpRequest;
     this.global.setTimeout = (...args) => this.#trackTimer(setTimeout(...args));
     this.global.setInterval = (...args) => this.#trackTimer(setInterval(...args));
   }

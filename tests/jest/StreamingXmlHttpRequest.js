@@ -39,6 +39,7 @@ module.exports = class StreamingXmlHttpRequest {
     this.#responseHeaders = response.headers;
     response.setEncoding('utf8').on('data', (text) => {
       this.responseText += text;
+      this.onprogress?.();
       this.#setReadyState(READY_STATES.loading);
     });
     response.on('close', () => {

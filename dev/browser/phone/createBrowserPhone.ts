@@ -1,6 +1,6 @@
 import { browserMediaPicker, browserMicrophone } from '@/dev/media/browserCapture';
 import { browserMediaFiles, createBrowserMediaStore } from '@/dev/media/browserMediaFiles';
-import { createEmulatorBackend, setBackendReachable } from '@/dev/simulated/emulatorBackend';
+import { createEmulatorBackend } from '@/dev/simulated/emulatorBackend';
 import { type FileTable, MemoryFileStore } from '@/dev/simulated/MemoryFileStore';
 import { SimulatedPhone } from '@/dev/simulated/SimulatedPhone';
 import { browserDocumentExchange } from '@/dev/tracks/browserDocumentExchange';
@@ -36,8 +36,6 @@ export function createBrowserPhone(name: string): SimulatedPhone {
   phone.mediaPicker.delegate = browserMediaPicker;
   phone.microphone.delegate = browserMicrophone;
   phone.movement.start();
-  // The emulator would keep serving the listeners of the unloaded page, and slow down with each reload.
-  addEventListener('pagehide', () => void setBackendReachable(backend, false));
   Object.assign(window, { phone, displayStore });
   return phone;
 }
