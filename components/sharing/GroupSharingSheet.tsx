@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { ListSection } from '@/components/ui/ListSection';
+import { PagedListSection } from '@/components/ui/PagedListSection';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineNotice } from '@/components/ui/OfflineNotice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -71,7 +71,7 @@ function GroupSharingControls({ friendIds }: { friendIds: string[] }): ReactElem
     <>
       <OfflineNotice message={t('offline')} />
       <ShareDurationControl value={duration} onChange={changeDuration} />
-      <ListSection color="surfaceVariant">
+      <PagedListSection color="surfaceVariant">
         {friendIds.map((friendId) => (
           <FriendSwitchRow
             key={friendId}
@@ -79,7 +79,7 @@ function GroupSharingControls({ friendIds }: { friendIds: string[] }): ReactElem
             onChange={(isOn) => (isOn ? startShares([friendId]) : stopSharing([friendId]))}
           />
         ))}
-      </ListSection>
+      </PagedListSection>
       {unsharedIds.length > 0 ? (
         <Button
           icon="access-point"

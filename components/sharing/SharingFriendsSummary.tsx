@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
-import { ListSection } from '@/components/ui/ListSection';
+import { PagedListSection } from '@/components/ui/PagedListSection';
 import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/constants/theme';
 import { getDisplayedStatus } from '@/domain/positions/livePosition';
@@ -53,7 +53,7 @@ export function SharingFriendsSummary({
       </View>
       <Divider />
       <Sheet isOpen={isListOpen} title={t('friend.listTitle')} onClose={() => setIsListOpen(false)}>
-        <ListSection color="surfaceVariant">
+        <PagedListSection color="surfaceVariant">
           {locations.map((location) => (
             <FriendLocationRow
               key={location.position.userId}
@@ -63,7 +63,7 @@ export function SharingFriendsSummary({
               onPress={() => onSelect(location.position.userId)}
             />
           ))}
-        </ListSection>
+        </PagedListSection>
       </Sheet>
     </>
   );

@@ -5,7 +5,7 @@ import { LocationPermissionNotice } from '@/components/location/LocationPermissi
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { ListSection } from '@/components/ui/ListSection';
+import { PagedListSection } from '@/components/ui/PagedListSection';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { useFriendIds } from '@/lib/hooks/friends/useFriendIds';
 import { useShareActions } from '@/lib/hooks/sharing/useShareActions';
@@ -45,7 +45,7 @@ export function ViewerList({ onSelect }: { onSelect: (friendId: string) => void 
   return (
     <>
       <LocationPermissionNotice />
-      <ListSection caption={t('viewers.count', { count: viewers.length })}>
+      <PagedListSection caption={t('viewers.count', { count: viewers.length })}>
         {viewers.map((viewer) => (
           <ViewerRow
             key={viewer.share.viewerId}
@@ -53,7 +53,7 @@ export function ViewerList({ onSelect }: { onSelect: (friendId: string) => void 
             onPress={() => onSelect(viewer.share.viewerId)}
           />
         ))}
-      </ListSection>
+      </PagedListSection>
       <Button
         variant="danger"
         size="medium"
