@@ -13,11 +13,11 @@ import { startTeam } from '@/functions/src/team/startTeam';
 
 import { createGroup } from './chats';
 import { storeComment, storeLike, storePost, storeReport } from './community';
-import { createLivePosition, createLiveRoute } from './positions';
 import { createRoutePlan } from './routes';
 import { createCaller } from './serverContext';
 import { storeImage } from './storedMedia';
 import { createWork } from './works';
+import { createLivePosition, createLiveRoute } from '@/dev/team/liveDocuments';
 
 async function addRelationships(context: ServerContext, { theo, lena, noor, kenji }: SeedUsers) {
   for (const { id } of [theo, noor]) {

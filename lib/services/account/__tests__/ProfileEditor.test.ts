@@ -83,10 +83,10 @@ test('the upload is retained when its write is applied after the timeout', async
   await expectStoredImages([newImage]);
 });
 
-test('no file is deleted if the profile on the server cannot be parsed', async () => {
+test('no file is deleted if the server returns no profile', async () => {
   const { ownProfile, profileEditor } = phone.session;
   ownProfile.stop();
-  await adminContext.firestore.doc(`users/${ownProfile.store.getState().profile.id}`).update({ publicId: 1 });
+  await adminContext.firestore.doc(`users/${ownProfile.store.getState().profile.id}`).delete();
 
   await profileEditor.discardUnusedAvatars();
 

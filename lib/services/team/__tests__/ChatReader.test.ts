@@ -7,6 +7,11 @@ import { createTextContent } from '@/tests/support/messages';
 import { createRoute, createRoutePlan } from '@/tests/support/routes';
 import { createGroupPhones } from '@/tests/support/team';
 
+/** Messages in the listener's first result are history, and are not read. */
+function waitForLiveFeed(phone, chatId) {
+  return waitUntil(() => phone.session.messages.getFeed(chatId).store.getState().isLive);
+}
+
 /** Theo navigates with the group attached and the screen locked; `sendAsMara` writes to that group. */
 async function startTripWithChat() {
   const {
@@ -17,8 +22,7 @@ async function startTripWithChat() {
   const route = createRoute();
   await theo.gps.setPosition(route.origin);
   theo.session.guidance.startTrip({ route, plan: createRoutePlan(route), isRecording: false, chatId });
-  const feed = theo.session.messages.getFeed(chatId);
-  await waitUntil(() => feed.store.getState().isLive);
+  await waitForLiveFeed(theo, chatId);
   theo.setForeground(false);
 
   const sendAsMara = (content) =>
@@ -76,11 +80,12 @@ test('only a voice note from the media store is played', async () => {
 });
 
 test('a message that arrives while reading is turned off is never read', async () => {
-  const { theo, sendAsMara } = await startTripWithChat();
+  const { theo, chatId, sendAsMara } = await startTripWithChat();
   await theo.session.settings.updateSettings({ isReadAloudEnabled: false });
   await sendAsMara(createTextContent('Need fuel'));
 
   await theo.session.settings.updateSettings({ isReadAloudEnabled: true });
+  await waitForLiveFeed(theo, chatId);
   await sendAsMara(createTextContent('Wait for me'));
 
   await waitUntil(() => expect(getReadTexts(theo)).toEqual(['Mara says: Wait for me']));
