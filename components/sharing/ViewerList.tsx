@@ -5,8 +5,8 @@ import { LocationPermissionNotice } from '@/components/location/LocationPermissi
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { PagedListSection } from '@/components/ui/PagedListSection';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
+import { PagedListSection } from '@/components/ui/PagedListSection';
 import { useFriendIds } from '@/lib/hooks/friends/useFriendIds';
 import { useShareActions } from '@/lib/hooks/sharing/useShareActions';
 import { useViewers } from '@/lib/hooks/sharing/useViewers';

@@ -1,5 +1,6 @@
 import { seedPrivateData } from '@/dev/seed/seedBackend';
 import { defineSeedUsers, type SeedUsers } from '@/dev/seed/testLogins';
+import { createLivePosition, createLiveRoute } from '@/dev/team/liveDocuments';
 import { getDirectChatId } from '@/domain/chats/chat';
 import { blockUser } from '@/functions/src/friends/endFriendship';
 import { updateSearchIndex } from '@/functions/src/friends/userSearch';
@@ -17,7 +18,6 @@ import { createRoutePlan } from './routes';
 import { createCaller } from './serverContext';
 import { storeImage } from './storedMedia';
 import { createWork } from './works';
-import { createLivePosition, createLiveRoute } from '@/dev/team/liveDocuments';
 
 async function addRelationships(context: ServerContext, { theo, lena, noor, kenji }: SeedUsers) {
   for (const { id } of [theo, noor]) {

@@ -1,8 +1,9 @@
 import { MAX_FONT_SCALE } from '@/constants/theme';
-import type { DisplaySettings } from '@/dev/browser/phone/phoneWindow';
 import type { SimulatedPhone } from '@/dev/simulated/SimulatedPhone';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+
+import type { DisplaySettings } from '@/dev/browser/phone/phoneWindow';
 
 interface DeviceControlsProps {
   phone: SimulatedPhone;
