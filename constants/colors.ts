@@ -54,6 +54,7 @@ export const materialLightColors: Colors = {
   surface: '#FBFDFC',
   surfaceVariant: '#E2EBE9',
   onSurfaceVariant: '#566266',
+  outlineVariant: '#D4DFDD',
   primaryContainer: '#C4E7E0',
 };
 

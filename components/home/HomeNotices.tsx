@@ -18,9 +18,9 @@ export function HomeNotices(): ReactElement {
   return (
     <ScrollView alwaysBounceVertical={false} style={styles.list} contentContainerStyle={styles.content}>
       <CompactTextScope>
+        <JoinTeamBanners />
         <OfflineNotice message={t('offline')} style={noticeStyle} />
         <LocationPermissionNotice style={noticeStyle} />
-        <JoinTeamBanners />
       </CompactTextScope>
     </ScrollView>
   );

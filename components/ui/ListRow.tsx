@@ -10,7 +10,7 @@ import { Text } from './Text';
 import { useFontScale } from './useFontScale';
 
 /** `value` and `trailing` move below the texts when they would leave the texts less than this. */
-const MIN_TEXT_WIDTH = 100;
+const MIN_TEXT_WIDTH = 92;
 
 export interface ListRowProps {
   title: string;

@@ -69,6 +69,7 @@ test('Sharing in a group', async ({ openPhone, users, adminContext }) => {
   const page = await openPhone(users.theo);
   await openChat(page, 'Coast weekend');
   await pressButton(page, 'Share location');
+  await expect(page.getByRole('switch', { name: /Kenji|Inês|Wolff/ })).toHaveCount(3);
   await captureContent(page, 'sharing/group-sheet');
 });
 

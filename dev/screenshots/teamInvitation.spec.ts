@@ -23,6 +23,7 @@ test('An invitation to a team', async ({ openPhone, users, adminContext }) => {
 
   await pressButton(page, /^Hide this invitation/);
   await openChat(page, 'Coast weekend');
+  await page.getByRole('button', { name: /^Kenji: / }).waitFor();
   await captureContent(page, 'team/invitation-in-chat');
 });
 
