@@ -1,3 +1,5 @@
+import { Agent } from 'node:http';
+
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -14,7 +16,8 @@ export function createAdminContext(projectId: string = PROJECT_ID): ServerContex
     FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${getPort('auth')}`,
     METADATA_SERVER_DETECTION: 'none',
   });
-  const app = initializeApp({ projectId }, crypto.randomUUID());
+  // No keep-alive: the Auth emulator can close an idle connection while this process is too busy to notice.
+  const app = initializeApp({ projectId, httpAgent: new Agent({ keepAlive: false }) }, crypto.randomUUID());
   return { ...createDevProviders(), auth: getAuth(app), firestore: getFirestore(app), getNowMs: Date.now };
 }
 

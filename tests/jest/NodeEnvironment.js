@@ -1,6 +1,7 @@
 const { TestEnvironment } = require('jest-environment-node');
 
 const EmulatorXmlHttpRequest = require('./EmulatorXmlHttpRequest');
+const fetchWithoutKeepAlive = require('./fetchWithoutKeepAlive');
 
 /**
  * Node's test environment, with the XMLHttpRequest that Firestore needs. As under jsdom, a file's timers end
@@ -11,6 +12,7 @@ module.exports = class NodeEnvironment extends TestEnvironment {
 
   constructor(config, context) {
     super(config, context);
+    this.global.fetch = fetchWithoutKeepAlive;
     this.global.XMLHttpRequest = EmulatorXmlHttpRequest;
     this.global.setTimeout = (...args) => this.#trackTimer(setTimeout(...args));
     this.global.setInterval = (...args) => this.#trackTimer(setInterval(...args));

@@ -1,3 +1,4 @@
+const fetchWithoutKeepAlive = require('./fetchWithoutKeepAlive');
 const NodeEnvironment = require('./NodeEnvironment');
 
 /** React Native's test environment, keeping Node's network globals for phoneSetup.js to restore. */
@@ -6,6 +7,12 @@ module.exports = class PhoneEnvironment extends NodeEnvironment {
 
   async setup() {
     await super.setup();
-    this.global.nodeGlobals = { fetch, URL, URLSearchParams, TextDecoder, performance };
+    this.global.nodeGlobals = {
+      fetch: fetchWithoutKeepAlive,
+      URL,
+      URLSearchParams,
+      TextDecoder,
+      performance,
+    };
   }
 };
