@@ -23,7 +23,6 @@ export function WorkPlaceRow({ place, index, isLast }: WorkPlaceRowProps): React
     <View style={[styles.row, { backgroundColor: colors.surface }]}>
       <View style={styles.timeline}>
         <View style={[styles.number, { minHeight: titleLineHeight }]}>
-          {' '}
           <PlaceNumber number={index + 1} />
         </View>
         {!isLast && <View style={[styles.connector, { backgroundColor: colors.outlineVariant }]} />}

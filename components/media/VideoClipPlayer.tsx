@@ -36,7 +36,6 @@ export function VideoClipPlayer({ media }: { media: Attachment }): ReactElement 
     return (
       <View style={frameStyle}>
         <CompactTextScope>
-          {' '}
           <Text role="alert" variant="secondary" color="onMedia" isCentered>
             {t('video.failed')}
           </Text>
